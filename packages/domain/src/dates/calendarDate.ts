@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import { z } from 'zod';
+
+/** A `YYYY-MM-DD` date with no time zone. It never passes through UTC, and sorts as a string. */
+export const calendarDateSchema = z.iso.date();
+export type CalendarDate = string;
+
+/** Returns the date that `instant` has in the device's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+/** Returns noon of `date` in the device's time zone. Midnight does not exist on some daylight-saving days. */
+export function toLocalNoon(date: CalendarDate): Date {
+  return dayjs(date).hour(12).toDate();
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return dayjs(toLocalNoon(to)).diff(toLocalNoon(from), 'day');
+}

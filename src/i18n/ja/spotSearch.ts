@@ -1,0 +1,4 @@
+import type { spotSearch as english } from '../en/spotSearch';
+import type { JapaneseMessages } from '../JapaneseMessages';
+
+export const spotSearch: JapaneseMessages<typeof english> = {};

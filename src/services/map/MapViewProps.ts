@@ -1,0 +1,29 @@
+import type { Coordinates } from '@meguricho/domain/geography/coordinates';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** A centre with the visible span in degrees. */
+export interface MapViewport extends Coordinates {
+  latDelta: number;
+  lngDelta: number;
+}
+
+export interface MapMarker extends Coordinates {
+  /** Must change whenever `view` does: a native marker is rasterised once. */
+  key: string;
+  accessibilityLabel: string;
+  /** Centred on the coordinates. */
+  view: ReactElement;
+  onPress?: () => void;
+}
+
+export interface MapViewProps {
+  /** The map moves whenever this object's identity changes; the user can pan freely in between. */
+  viewport: MapViewport;
+  markers: readonly MapMarker[];
+  isInteractive?: boolean;
+  showsUserLocation?: boolean;
+  onViewportChange?: (viewport: MapViewport) => void;
+  onPress?: (coordinates: Coordinates) => void;
+  style?: StyleProp<ViewStyle>;
+}
