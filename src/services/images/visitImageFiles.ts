@@ -1,0 +1,42 @@
+import type { VisitImage } from '@meguricho/domain/visits/visit';
+import { randomUUID } from 'expo-crypto';
+
+import type { AppServices } from '../AppServices';
+import { getImagePath } from '../files/filePaths';
+import type { FileStore } from '../files/FileStore';
+
+const FULL_LONG_EDGE = 2048;
+const THUMBNAIL_LONG_EDGE = 800;
+
+/** Re-encodes an image into the document directory: the OS can clear the picker's file at any time. */
+export async function storeVisitImage(
+  { imageLibrary, fileStore }: Pick<AppServices, 'imageLibrary' | 'fileStore'>,
+  uid: string,
+  sourceUri: string,
+): Promise<VisitImage> {
+  const full = await imageLibrary.encodeJpeg(sourceUri, FULL_LONG_EDGE);
+  const thumbnail = await imageLibrary.encodeJpeg(full.uri, THUMBNAIL_LONG_EDGE);
+
+  const image = { id: randomUUID(), width: full.width, height: full.height };
+  try {
+    await fileStore.copyFile(full.uri, getImagePath(uid, image.id, 'full'));
+    await fileStore.copyFile(thumbnail.uri, getImagePath(uid, image.id, 'thumbnail'));
+  } catch (error) {
+    await removeVisitImages(fileStore, uid, [image]);
+    throw error;
+  }
+  return image;
+}
+
+/** Never rejects: a file that cannot be removed only takes up space. */
+export async function removeVisitImages(
+  fileStore: FileStore,
+  uid: string,
+  images: readonly VisitImage[],
+): Promise<void> {
+  const paths = images.flatMap(({ id }) => [
+    getImagePath(uid, id, 'full'),
+    getImagePath(uid, id, 'thumbnail'),
+  ]);
+  await Promise.allSettled(paths.map((path) => fileStore.removeFile(path)));
+}
