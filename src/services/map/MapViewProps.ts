@@ -1,12 +1,9 @@
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
+import type { Viewport } from '@meguricho/domain/map/viewport';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** A centre with the visible span in degrees. */
-export interface MapViewport extends Coordinates {
-  latDelta: number;
-  lngDelta: number;
-}
+export type MapViewport = Viewport;
 
 export interface MapMarker extends Coordinates {
   /** Must change whenever `view` does: a native marker is rasterised once. */

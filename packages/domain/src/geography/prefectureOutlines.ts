@@ -1,0 +1,44 @@
+import { geoContains } from 'd3-geo';
+import type { Feature, FeatureCollection, MultiPolygon } from 'geojson';
+
+import { getDistanceMeters, type Coordinates } from './coordinates';
+import outlines from './prefectureOutlines.generated.json';
+
+interface OutlineProperties {
+  prefectureCode: number;
+}
+
+export type PrefectureOutline = Feature<MultiPolygon, OutlineProperties>;
+
+/**
+ * Natural Earth's outlines (public domain) in JIS code order, simplified, with the Amami islands moved from
+ * Okinawa to Kagoshima. Rings are clockwise, as d3-geo requires.
+ */
+export const PREFECTURE_OUTLINES = outlines as FeatureCollection<MultiPolygon, OutlineProperties>;
+
+/** The outlines omit reclaimed land and small islands, so a point this far offshore still has a prefecture. */
+const MAX_OFFSHORE_METERS = 30_000;
+
+/** Approximate near borders: a spot's stored `prefectureCode` takes precedence. Returns null outside Japan. */
+export function findPrefectureAt(coordinates: Coordinates): number | null {
+  const outline =
+    PREFECTURE_OUTLINES.features.find((feature) =>
+      geoContains(feature, [coordinates.lng, coordinates.lat]),
+    ) ?? findNearestOutline(coordinates);
+  return outline?.properties.prefectureCode ?? null;
+}
+
+function findNearestOutline(coordinates: Coordinates): PrefectureOutline | null {
+  let nearestOutline = null;
+  let nearestMeters = MAX_OFFSHORE_METERS;
+  for (const outline of PREFECTURE_OUTLINES.features) {
+    for (const [lng = 0, lat = 0] of outline.geometry.coordinates.flat(2)) {
+      const distanceMeters = getDistanceMeters(coordinates, { lat, lng });
+      if (distanceMeters < nearestMeters) {
+        nearestOutline = outline;
+        nearestMeters = distanceMeters;
+      }
+    }
+  }
+  return nearestOutline;
+}
