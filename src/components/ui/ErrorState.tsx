@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      picture="clouds"
+      title={title ?? t('common.error.title')}
+      message={message ?? t('common.error.message')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

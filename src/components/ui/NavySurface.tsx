@@ -1,0 +1,30 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { DARK_COLORS, FIXED_COLORS } from '../../constants/theme';
+import { type Theme, ThemeContext } from '../../hooks/useTheme';
+
+const NAVY_THEME: Theme = {
+  isDark: true,
+  colors: {
+    ...DARK_COLORS,
+    surface: DARK_COLORS.border,
+    border: FIXED_COLORS.onNavyTrack,
+    textSecondary: FIXED_COLORS.onNavySecondary,
+  },
+};
+
+/** A navy gradient in both themes. Components inside it take light-on-navy colours from `useTheme()`. */
+export function NavySurface({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+  return (
+    <LinearGradient
+      colors={FIXED_COLORS.navyGradient}
+      start={{ x: 0.3, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
+      style={style}
+    >
+      <ThemeContext value={NAVY_THEME}>{children}</ThemeContext>
+    </LinearGradient>
+  );
+}

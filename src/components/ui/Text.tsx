@@ -1,0 +1,29 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+/** Display sizes are already large, so they grow less than body text. */
+const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  counterLarge: 1.2,
+  heading: 1.6,
+  counter: 1.6,
+};
+
+export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { en } from './en';
+import { ja } from './ja';
+
+export const LANGUAGES = ['en', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: Language): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { en: { translation: en }, ja: { translation: ja } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
