@@ -1,0 +1,9 @@
+// The functions that need no vendor, and so are the same in every entry point.
+export { finishPendingDeletions, onDeletionRequestCreated } from './accountDeletion/deletionTriggers';
+export { onBlockCreated } from './community/onBlockCreated';
+export { onFollowWritten } from './community/onFollowWritten';
+export { onLikeWritten } from './community/onLikeWritten';
+export { deleteMedia, getMedia, uploadMedia } from './media/mediaEndpoints';
+export { onPushTokenWritten } from './push/onPushTokenWritten';
+export { onUserUpdated } from './users/onUserUpdated';
+export { onVisitWritten } from './visits/onVisitWritten';

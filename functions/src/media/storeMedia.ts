@@ -1,0 +1,57 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { runAccountTransaction } from '../accountDeletion/runAccountTransaction';
+import { computeSha256 } from '../computeSha256';
+import { chargeUploadQuota } from './chargeUploadQuota';
+import { HttpError } from './HttpError';
+import { CHUNK_BYTE_COUNT, getChunkRefs, getMediaRef } from './storedMedia';
+
+export const MAX_MEDIA_BYTE_COUNT = 5_000_000;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+function validateImage(bytes: Buffer): void {
+  if (bytes.length > MAX_MEDIA_BYTE_COUNT) {
+    throw new HttpError(413, `body must be at most ${MAX_MEDIA_BYTE_COUNT} bytes, received ${bytes.length}`);
+  }
+  if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw new HttpError(415, 'body must start with the JPEG signature');
+  }
+}
+
+async function runUploadTransaction<Result>(
+  userId: string,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const result = await runAccountTransaction([userId], operation);
+  if (result === null) throw new HttpError(403, `User ${userId} has requested deletion`);
+  return result;
+}
+
+/** Stores a JPEG image and returns its id. The same `userId` and `path` give the same id and store nothing new. */
+export async function storeMedia(userId: string, path: string, bytes: Buffer): Promise<string> {
+  validateImage(bytes);
+  const mediaId = computeSha256(`${userId}/${path}`);
+  const mediaRef = getMediaRef(mediaId);
+  const uploadedAt = FieldValue.serverTimestamp();
+
+  const isStored = await runUploadTransaction(userId, async (transaction) => {
+    const { exists } = await transaction.get(mediaRef);
+    // The update tells a delayed clean-up that the image is needed again.
+    if (exists) transaction.update(mediaRef, { uploadedAt });
+    else await chargeUploadQuota(transaction, userId, bytes.length);
+    return exists;
+  });
+  if (isStored) return mediaId;
+
+  const chunkCount = Math.ceil(bytes.length / CHUNK_BYTE_COUNT);
+  for (const [index, chunkRef] of getChunkRefs(mediaId, chunkCount).entries()) {
+    await runUploadTransaction(userId, async (transaction) => {
+      const offset = index * CHUNK_BYTE_COUNT;
+      transaction.set(chunkRef, { userId, bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT) });
+      if (index === chunkCount - 1) {
+        transaction.set(mediaRef, { userId, chunkCount, byteCount: bytes.length, uploadedAt });
+      }
+    });
+  }
+  return mediaId;
+}
