@@ -21,6 +21,8 @@ export const spotSchema = z.object({
   coordinatePrecision: z.enum(['site', 'area']).default('site'),
   prefectureCode: prefectureCodeSchema,
   municipality: optionalTextSchema,
+  /** In Latin letters, ward first: `Higashiyama, Kyoto`. */
+  municipalityEn: optionalTextSchema,
   address: optionalTextSchema,
   popularity: z.number().default(0),
   wikiTitle: optionalTextSchema,

@@ -1,0 +1,62 @@
+import { toRomaji } from 'wanakana';
+
+import { standardizeKanji } from './kanjiVariants';
+
+const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
+/** Everything except Latin letters, digits, kana and kanji. Includes the long-vowel mark ー. */
+const IGNORED_CHARACTERS = /[^a-z0-9ぁ-ゖァ-ヺ々\u3400-\u9fff\ud840-\ud8bf\udc00-\udfff]/g;
+/** Written in several ways or not at all: 鶴ヶ岡 and 鶴岡; 一之宮, 一の宮 and 一宮; 88ヶ所 and 88箇所. */
+const LINKING_PARTICLES =
+  /([0-9\u3400-\u9fff])(?:[ヶケヵがガのノ之箇](?=[\u3400-\u9fff]|$)|[かカ](?=[所寺]))/g;
+const KANA_RUNS = /[ぁ-ゖァ-ヺ]+/g;
+
+/** Applied in order. Folds Kunrei, wāpuro and traditional Hepburn spellings into Hepburn without long sounds. */
+const ROMAJI_FOLDS: readonly (readonly [RegExp, string])[] = [
+  [/'/g, ''],
+  [/s(?:y|(?=i))/g, 'sh'],
+  [/[tc]y|t(?=i)|tch/g, 'ch'],
+  [/[zjd]y|[zd](?=i)/g, 'j'],
+  [/tu/g, 'tsu'],
+  [/dz?u/g, 'zu'],
+  [/oh(?![aiueoy])/g, 'o'],
+  [/(^|[^sc])hu/g, '$1fu'],
+  [/w(?=[ieo])/g, ''],
+  [/m(?=[bpm])/g, 'n'],
+  [/o[ou]+/g, 'o'],
+  [/([a-z])\1+/g, '$1'],
+];
+
+/**
+ * Returns the form in which names and queries are compared. Kana becomes romaji, so ぜんつうじ, ｾﾞﾝﾂｳｼﾞ,
+ * Zentsū-ji and zentuuzi all give `zentsuji`. Kanji stays kanji, in its standard form.
+ */
+export function normalizeSearchText(text: string): string {
+  const plainText = text.normalize('NFKD').replace(LATIN_DIACRITICS, '').normalize('NFC').toLowerCase();
+  const romanizedText = standardizeKanji(plainText)
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(LINKING_PARTICLES, '$1')
+    .replace(KANA_RUNS, (kana) => toRomaji(kana));
+  return ROMAJI_FOLDS.reduce(
+    (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
+    romanizedText,
+  );
+}
+
+/** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
+const UNCOMPOSED_CONSONANTS = /([ぁ-ー\u3400-\u9fff])[b-df-hj-np-tv-z]{1,3}$/i;
+const WORD_SEPARATORS = /[\s,、。・/()「」]+/;
+
+/** Splits a query into normalised words. */
+export function splitSearchWords(query: string): string[] {
+  return query
+    .normalize('NFKC')
+    .replace(UNCOMPOSED_CONSONANTS, '$1')
+    .split(WORD_SEPARATORS)
+    .map(normalizeSearchText)
+    .filter((word) => word !== '');
+}
+
+/** Joins normalised words. Folds apply across the join: `fushimi` and `inari` give `fushiminari`. */
+export function joinSearchWords(words: readonly string[]): string {
+  return normalizeSearchText(words.join(''));
+}

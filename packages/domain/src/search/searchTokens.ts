@@ -1,0 +1,60 @@
+import type { Spot } from '../catalog/spot';
+import { getPrefecture, getShortPrefectureName } from '../geography/prefectures';
+import { ENGLISH_CATEGORY_WORDS, splitCategorySuffix } from './categoryWords';
+import { splitKeyList } from './keyList';
+import { joinSearchWords, normalizeSearchText, splitSearchWords } from './normalize';
+import { getSpotSearchKeys } from './searchKeys';
+
+const MAX_PREFIX_LENGTH = 16;
+const MAX_QUERY_WORD_COUNT = 6;
+
+/** A shorter prefix matches too many spots to be worth a query: two kanji, or three letters. */
+function isSelectivePrefix(prefix: string): boolean {
+  return prefix.length >= (/^[a-z0-9]/.test(prefix) ? 3 : 2);
+}
+
+function listPrefixes(key: string): string[] {
+  const prefixLength = Math.min(key.length, MAX_PREFIX_LENGTH);
+  return Array.from({ length: prefixLength }, (_, index) => key.slice(0, index + 1)).filter(
+    isSelectivePrefix,
+  );
+}
+
+function formatPlaceToken(name: string, place: string): string {
+  return `${name}@${place.replace(/(..)[都府県市区町村]$/, '$1')}`;
+}
+
+/**
+ * Returns the values of a spot document's `searchTokens`: each prefix of each name, and each whole name with each
+ * place. An array lets one query match any name and still use its range filter for `geohash`.
+ */
+export function getSpotSearchTokens(spot: Spot): string[] {
+  const keys = getSpotSearchKeys(spot);
+  const prefecture = getPrefecture(spot.prefectureCode);
+  const names = splitKeyList(keys.names);
+  const places = [
+    ...[getShortPrefectureName(prefecture), prefecture.nameEn].map(normalizeSearchText),
+    ...splitKeyList(keys.places),
+  ];
+  const placeTokens = names.flatMap((name) => places.map((place) => formatPlaceToken(name, place)));
+  return [...new Set([...names.flatMap(listPrefixes), ...placeTokens])];
+}
+
+/** Returns the tokens of which a spot needs one to match `query`. Empty when the query is too short. */
+export function getQuerySearchTokens(query: string): string[] {
+  const words = splitSearchWords(query).slice(0, MAX_QUERY_WORD_COUNT);
+  const wholeName = joinSearchWords(words);
+  const suffixedName = splitCategorySuffix(wholeName);
+  const hasEnglishSuffix =
+    suffixedName && suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category];
+  const prefixTokens = [wholeName, ...(hasEnglishSuffix ? [suffixedName.stem] : [])]
+    .filter(isSelectivePrefix)
+    .map((name) => name.slice(0, MAX_PREFIX_LENGTH));
+
+  const placeTokens = words.slice(1).flatMap((_, index) => {
+    const head = joinSearchWords(words.slice(0, index + 1));
+    const tail = joinSearchWords(words.slice(index + 1));
+    return [formatPlaceToken(head, tail), formatPlaceToken(tail, head)];
+  });
+  return [...new Set([...prefixTokens, ...placeTokens])];
+}
