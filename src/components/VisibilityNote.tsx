@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../constants/theme';
+import { Icon } from './ui/Icon';
+import { Text } from './ui/Text';
+
+interface VisibilityNoteProps {
+  isPrivate?: boolean;
+  visitCount?: number;
+}
+
+/** Says who will see the visits that are about to be saved. */
+export function VisibilityNote({ isPrivate = false, visitCount = 1 }: VisibilityNoteProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <Icon name={isPrivate ? 'lock-closed-outline' : 'earth-outline'} size={18} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {t(isPrivate ? 'record.visibility.private' : 'record.visibility.public', { count: visitCount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  text: { flexShrink: 1 },
+});
