@@ -1,1 +1,4 @@
-export const sharing = {};
+export const sharing = {
+  shareImage: 'Share image',
+  failed: 'Couldn’t share the image. Try again.',
+};

@@ -1,4 +1,30 @@
 import type { map as english } from '../en/map';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const map: JapaneseMessages<typeof english> = {};
+export const map: JapaneseMessages<typeof english> = {
+  title: '地図',
+  nearby: '近くを探す',
+  share: '地図を共有',
+  shareTitle: 'わたしの日本地図',
+  mode: { pins: 'ピン', prefectures: '都道府県' },
+  pin: { visited: '{{name}}、訪問済み', unvisited: '{{name}}', bookmarked: '{{name}}、行きたい' },
+  pinFilter: { visited: '訪問済み {{count, number}}', bookmarked: '行きたい {{count, number}}' },
+  cluster: '{{count, number}}か所のまとまり',
+  sameGrounds: 'この場所の{{count, number}}か所',
+  showAllPins: 'すべてのピンを表示',
+  miniMap: '{{name}}の地図',
+  placeDetails: '詳しく見る',
+  recordVisit: '記録する',
+  noPins: { title: 'まだピンがありません', message: '訪れた場所を記録すると、地図にピンが立ちます。' },
+  prefectureMap: '日本地図。{{totalCount}}都道府県のうち{{visitedCount}}を訪問済み。{{names}}',
+  nameSeparator: '、',
+  prefectureUnit: '都道府県',
+  legend: '訪れた場所の数',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  firstVisit: '最初の記録をつけると、その都道府県に色がつきます。',
+  regions: '地方別',
+  regionProgress: '{{name}}、{{totalCount}}のうち{{visitedCount}}を訪問済み',
+  notVisited: '未訪問',
+  suggestions: 'はじめに訪れたい名所',
+};

@@ -1,4 +1,7 @@
 import type { sharing as english } from '../en/sharing';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const sharing: JapaneseMessages<typeof english> = {};
+export const sharing: JapaneseMessages<typeof english> = {
+  shareImage: '画像を共有',
+  failed: '画像を共有できませんでした。もう一度お試しください。',
+};

@@ -18,6 +18,7 @@ export interface MapViewProps {
   /** The map moves whenever this object's identity changes; the user can pan freely in between. */
   viewport: MapViewport;
   markers: readonly MapMarker[];
+  isDark: boolean;
   isInteractive?: boolean;
   showsUserLocation?: boolean;
   onViewportChange?: (viewport: MapViewport) => void;

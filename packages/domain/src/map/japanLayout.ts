@@ -13,6 +13,8 @@ const KAGOSHIMA_CODE = 46;
 /** The Ryukyu chain, from Amami to Yonaguni, is drawn in the empty sea at the top left. */
 export const INSET: ViewBox = { x: 10, y: 20, width: 520, height: 400 };
 
+export const INSET_VIEW_BOX = fitViewBox({ x: 250, y: 60, width: 260, height: 220 });
+
 function getExtent({ x, y, width, height }: ViewBox): Extent {
   return [
     [x, y],

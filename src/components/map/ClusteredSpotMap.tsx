@@ -1,0 +1,102 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import type { Coordinates } from '@meguricho/domain/geography/coordinates';
+import { areOnSameGrounds, clusterPins, type PinCluster, type SpotPin } from '@meguricho/domain/map/clusters';
+import { fitViewport, type Viewport } from '@meguricho/domain/map/viewport';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CARD_SHADOW, RADIUS, SPACING } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import type { MapMarker } from '../../services/map/MapViewProps';
+import { IconButton } from '../ui/IconButton';
+import { PinChooserSheet } from './PinChooserSheet';
+import { ClusterMarker, SpotMarker } from './SpotMarker';
+import { ThemedMapView } from './ThemedMapView';
+
+/** About 2 km, so that a single pin is shown with its surroundings. */
+const MIN_OVERVIEW_DELTA = 0.02;
+
+interface ClusteredSpotMapProps {
+  /** One for each spot. Memoise it: the pins are clustered again whenever the array changes. */
+  pins: readonly SpotPin[];
+  /** The user's position, which is marked and framed together with the pins. */
+  origin?: Coordinates | null;
+  onSelectSpot: (spot: Spot) => void;
+}
+
+/** Fills its parent. It frames the pins that it has on mount; a new `key` frames them again. */
+export function ClusteredSpotMap({ pins, origin = null, onSelectSpot }: ClusteredSpotMapProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [targetViewport, setTargetViewport] = useState(getOverview);
+  const [visibleViewport, setVisibleViewport] = useState(targetViewport);
+  const [chooserPins, setChooserPins] = useState<readonly SpotPin[]>([]);
+  const clusters = useMemo(() => clusterPins(pins, visibleViewport), [pins, visibleViewport]);
+
+  function getOverview(): Viewport {
+    const spots = pins.map(({ spot }) => spot);
+    return fitViewport(origin ? [origin, ...spots] : spots, MIN_OVERVIEW_DELTA);
+  }
+
+  function openCluster(cluster: PinCluster) {
+    const spots = cluster.pins.map(({ spot }) => spot);
+    if (areOnSameGrounds(spots)) setChooserPins(cluster.pins);
+    else setTargetViewport(fitViewport(spots, 0));
+  }
+
+  function createMarker(cluster: PinCluster): MapMarker {
+    const { lat, lng } = cluster;
+    const [{ spot, variant }] = cluster.pins;
+    const pinCount = cluster.pins.length;
+    if (pinCount > 1) {
+      return {
+        key: `${spot.id}:${pinCount}`,
+        lat,
+        lng,
+        accessibilityLabel: t('map.cluster', { count: pinCount }),
+        view: <ClusterMarker pinCount={pinCount} />,
+        onPress: () => openCluster(cluster),
+      };
+    }
+    return {
+      key: `${spot.id}:${spot.category}:${variant}`,
+      lat,
+      lng,
+      accessibilityLabel: t(`map.pin.${variant}`, { name: format.getName(spot) }),
+      view: <SpotMarker category={spot.category} variant={variant} />,
+      onPress: () => onSelectSpot(spot),
+    };
+  }
+
+  return (
+    <View style={styles.container}>
+      <ThemedMapView
+        viewport={targetViewport}
+        markers={clusters.map(createMarker)}
+        showsUserLocation={origin !== null}
+        onViewportChange={setVisibleViewport}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.control}>
+        <IconButton
+          icon="scan-outline"
+          label={t('map.showAllPins')}
+          onPress={() => setTargetViewport(getOverview())}
+        />
+      </View>
+      <PinChooserSheet pins={chooserPins} onSelectSpot={onSelectSpot} onClose={() => setChooserPins([])} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  control: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.md,
+    borderRadius: RADIUS.full,
+    boxShadow: CARD_SHADOW,
+  },
+});

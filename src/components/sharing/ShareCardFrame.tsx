@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS, SPACING } from '../../constants/theme';
+import { useSession } from '../../contexts/SessionContext';
+import { CategoryIcon } from '../art/CategoryIcon';
+import { NavySurface } from '../ui/NavySurface';
+import { Text } from '../ui/Text';
+
+/** The navy background of a share card, signed with the user's name and the app's. */
+export function ShareCardFrame({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { profile } = useSession();
+
+  return (
+    <NavySurface style={styles.card}>
+      {children}
+      <View style={styles.signature}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.userName}>
+          {profile.displayName}
+        </Text>
+        <CategoryIcon category="shrine" size={18} fill={FIXED_COLORS.gold} />
+        <Text variant="name" color="accentText">
+          {t('common.appName')}
+        </Text>
+      </View>
+    </NavySurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: SPACING.xl },
+  signature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  userName: { flex: 1 },
+});
