@@ -139,7 +139,7 @@ service cloud.firestore {
     match /visits/{visitId} {
       function getEditableFields() {
         return ['spotId', 'category', 'prefectureCode', 'region', 'visitDate', 'note', 'isPrivate',
-          'photos', 'goshuin', 'updatedAt'];
+          'photos', 'goshuin', 'editIds', 'updatedAt'];
       }
 
       // The phone's time zone is unknown, so the latest date is today at UTC+14.
@@ -156,6 +156,7 @@ service cloud.firestore {
           && visit.isPrivate is bool
           && visit.photos is list && visit.photos.size() <= 20
           && visit.goshuin is list && visit.goshuin.size() <= 10
+          && visit.get('editIds', []) is list && visit.get('editIds', []).size() <= 20
           && visit.updatedAt == request.time;
       }
 
@@ -183,7 +184,7 @@ service cloud.firestore {
       allow create: if canWriteAs(request.resource.data.userId)
         && isUuid(visitId)
         && !exists(getPath('visitTombstones', visitId))
-        && hasExactFields(getEditableFields().concat(['userId', 'createdAt']))
+        && request.resource.data.keys().hasOnly(getEditableFields().concat(['userId', 'createdAt']))
         && request.resource.data.createdAt == request.time
         && isValidContent(request.resource.data)
         && matchesSpot(request.resource.data)

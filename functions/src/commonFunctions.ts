@@ -1,5 +1,6 @@
 // The functions that need no vendor, and so are the same in every entry point.
 export { finishPendingDeletions, onDeletionRequestCreated } from './accountDeletion/deletionTriggers';
+export * from './catalog';
 export { onBlockCreated } from './community/onBlockCreated';
 export { onFollowWritten } from './community/onFollowWritten';
 export { onLikeWritten } from './community/onLikeWritten';
