@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { renderAsync } from '@resvg/resvg-js';
+import { encode } from 'jpeg-js';
+
+import type { ImageSize } from '../../../src/services/files/filePaths';
+import { readVisitRows } from '../visitRows';
+import { getDemoImageFileName, type DemoImage } from './demoImage';
+import { BRUSH_FONT_FAMILY } from './drawGoshuin';
+import { drawVisitImages } from './drawVisitImages';
+
+export const DEMO_IMAGE_DIRECTORY = path.join(
+  __dirname,
+  '../../../node_modules/.cache/meguricho-demo-images',
+);
+
+const FONT_FILE = require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf');
+const THUMBNAIL_LONG_EDGE = 800;
+const JPEG_QUALITY = 80;
+
+async function renderImage(image: DemoImage, size: ImageSize): Promise<void> {
+  const filePath = path.join(DEMO_IMAGE_DIRECTORY, getDemoImageFileName(image, size));
+  if (existsSync(filePath)) return;
+
+  const zoom = size === 'full' ? 1 : THUMBNAIL_LONG_EDGE / Math.max(image.width, image.height);
+  const { pixels, width, height } = await renderAsync(image.svg, {
+    fitTo: { mode: 'zoom', value: zoom },
+    font: { fontFiles: [FONT_FILE], defaultFontFamily: BRUSH_FONT_FAMILY, loadSystemFonts: false },
+  });
+  // An interrupted run must not leave a truncated file under the name that the next run skips.
+  const partialPath = `${filePath}.${process.pid}.partial`;
+  await writeFile(partialPath, encode({ data: pixels, width, height }, JPEG_QUALITY).data);
+  await rename(partialPath, filePath);
+}
+
+/** Renders every image that the demo data refers to, and skips those already rendered. */
+export async function generateDemoImages(): Promise<void> {
+  await mkdir(DEMO_IMAGE_DIRECTORY, { recursive: true });
+  const images = readVisitRows()
+    .map(drawVisitImages)
+    .flatMap(({ photos, goshuin }) => [...photos, ...goshuin]);
+  for (const image of images) {
+    await Promise.all([renderImage(image, 'full'), renderImage(image, 'thumbnail')]);
+  }
+}
