@@ -1,1 +1,82 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync status',
+  syncNow: 'Sync now',
+  review: 'Review',
+  pendingCount_one: '{{count, number}} change waiting',
+  pendingCount_other: '{{count, number}} changes waiting',
+  sending_one: 'Sending {{count, number}} change',
+  sending_other: 'Sending {{count, number}} changes',
+  uploading: 'Uploading image {{number}} of {{total}}',
+  refusedCount_one: '{{count, number}} change needs your attention',
+  refusedCount_other: '{{count, number}} changes need your attention',
+  summary: {
+    syncedTitle: 'Everything is synced',
+    syncedMessage: 'Your journal is on this phone and in your account.',
+    nothingWaitingTitle: 'Nothing is waiting',
+    unreachableMessage: 'Changes from your other phones will arrive once there is a connection.',
+    waitingMessage: 'Everything is saved on this phone, and is sent by itself when there is signal.',
+    sendingMessage: 'You can keep using the app meanwhile.',
+    refusedMessage: 'Nothing is lost, and your other changes sync as usual.',
+    stillUnreachable: 'Couldn’t sync yet. Your changes are safe on this phone.',
+  },
+  refusedSection: 'Needs attention',
+  pendingSection: 'Waiting to be sent',
+  entries: {
+    create: 'New visit',
+    edit: 'Edited visit',
+    delete: 'Deleted visit',
+    bookmarks: 'Want to go',
+    stampBooks: 'Stamp book',
+    routeCircuits: 'Circuit',
+    removed: 'Removed',
+  },
+  refusals: {
+    privateNeedsPremium: {
+      title: 'Private visits need Premium',
+      message: 'Your Premium ended before this was sent. It stays on this phone until you choose.',
+    },
+    photosNeedPremium: {
+      title: 'More than 4 photos need Premium',
+      message: 'Get Premium to send them all, or keep 4 photos.',
+    },
+    tooManyImages: {
+      title: 'Too many images',
+      message: 'With those added on another phone, this visit has more than 20 photos or 10 goshuin.',
+    },
+    spotMissing: {
+      title: 'This place is no longer listed',
+      message: 'Choose another place for the visit.',
+    },
+    imageRefused: {
+      title: 'An image couldn’t be uploaded',
+      message: 'It may be damaged. Remove it to send the rest of the visit.',
+    },
+    deletedElsewhere: {
+      title: 'Deleted on another phone',
+      message: 'This visit was deleted before your changes were sent. You can keep it as a new visit.',
+    },
+    denied: {
+      title: 'This wasn’t accepted',
+      message: 'Check that your phone’s date is right, and that no date here is in the future.',
+    },
+  },
+  stillPublic: 'Until then, the earlier version of this visit is still public.',
+  fixes: {
+    renew: 'Renew Premium',
+    makePublic: 'Make public',
+    edit: 'Edit visit',
+    removeImage: 'Remove the image',
+    restore: 'Keep as a new visit',
+    discard: 'Discard',
+  },
+  confirm: {
+    makePublicTitle: 'Make this visit public?',
+    makePublicMessage: 'Everyone will be able to see its photos, goshuin and note.',
+    removeImageTitle: 'Remove this image?',
+    removeImageMessage: 'It will be deleted from this phone.',
+    discardVisitTitle: 'Discard this visit?',
+    discardVisitMessage: 'It is only on this phone, so its photos, goshuin and note will be lost.',
+    discardChangeTitle: 'Discard this change?',
+    discardChangeMessage: 'What hasn’t been sent will be lost.',
+  },
+};

@@ -1,4 +1,51 @@
 import type { visits as english } from '../en/visits';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const visits: JapaneseMessages<typeof english> = {};
+export const visits: JapaneseMessages<typeof english> = {
+  pending: '送信待ち',
+  refused: '同期できません',
+  private: '非公開',
+  detail: {
+    title: '記録',
+    notAvailable: 'この記録は表示できません',
+    photo: '写真 {{number}}/{{total}}',
+    goshuin: '御朱印',
+    castleStamp: '御城印',
+    note: 'メモ',
+    place: 'スポット',
+    aboutPlace: 'スポットの詳細',
+    placeUnavailable: 'このスポットの情報は、まだ端末にありません。',
+    routes: '巡礼ルート',
+    navigate: 'ナビ',
+    history: '歴史・由緒',
+    edit: '記録を編集',
+    delete: '記録を削除',
+    reportOrBlock: '報告・ブロック',
+    pending: 'この端末に保存済みです。電波が届くと自動で同期します。',
+    deleteTitle: 'この記録を削除しますか？',
+    deleteMessage: '写真・御朱印・メモも、すべての端末から削除されます。獲得したバッジは残ります。',
+    deleted: '記録を削除しました',
+  },
+  viewer: { position: '画像 {{number}}/{{total}}' },
+  search: {
+    title: '自分の記録',
+    field: 'スポット名やメモで検索',
+    filter: '絞り込み',
+    filterActive: '絞り込み（適用中）',
+    emptyTitle: 'まだ記録がありません',
+    emptyMessage: '記録した参拝は、電波がなくてもここから探せます。',
+    noMatchTitle: '該当する記録がありません',
+    noMatchMessage: '別の名前や、メモに書いた言葉で探してみてください。',
+    showAll: 'すべての記録を表示',
+  },
+  navigate: {
+    title: '{{name}}への経路',
+    modes: { driving: '車', walking: '徒歩', transit: '電車・バス' },
+    openApp: '{{app}}で開く',
+    openWeb: 'ブラウザで経路を開く',
+    noApp: '対応する地図アプリがないため、ブラウザでGoogle マップを開きます。',
+    approximate: 'ピンはおおよその位置です。近くまで来たら現地の案内をご確認ください。',
+    openFailed: '経路を開けませんでした。別の地図アプリをお試しください。',
+  },
+  mapsApps: { apple: 'Apple マップ', google: 'Google マップ', yahoo: 'Yahoo!カーナビ', waze: 'Waze' },
+};

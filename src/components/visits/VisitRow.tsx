@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useFormat } from '../../hooks/useFormat';
+import type { JournalVisit } from '../../hooks/useJournal';
+import { joinDetails } from '../../i18n/createFormatter';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VisitTags } from './VisitTags';
+import { VisitThumbnail } from './VisitThumbnail';
+
+/** One of the user's own visits. It has no background: put it in a `CardListItem` or a `RowGroup`. */
+export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const spot = useCatalog().getSpot(visit.spotId);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={styles.row}>
+      <VisitThumbnail visit={visit} />
+      <View style={styles.text}>
+        <Text variant="name" numberOfLines={2}>
+          {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            format.formatShortDate(visit.visitDate),
+            format.getPrefectureName(visit.prefectureCode),
+          )}
+        </Text>
+        {visit.note !== '' && (
+          <Text variant="caption" numberOfLines={1}>
+            {visit.note}
+          </Text>
+        )}
+        <VisitTags isPrivate={visit.isPrivate} syncState={visit.syncState} />
+      </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { getBadgeCode, getQualifyingBadges } from '@meguricho/domain/progress/badges';
+import { computeProgress, isRouteComplete } from '@meguricho/domain/progress/progress';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useAutoSync } from '../hooks/useAutoSync';
+import { useCatalog } from '../hooks/useCatalog';
+import { useLoadSpots } from '../hooks/useSpot';
+import { createJournal, type Journal } from '../services/journal/createJournal';
+import { createFirestoreJournalRemote } from '../services/journal/firestoreJournalRemote';
+import { AchievementsContext, JournalContext, type Achievements } from './JournalContext';
+import { useServices } from './ServicesContext';
+import { useSession } from './SessionContext';
+
+function useComputedAchievements(journal: Journal): Achievements {
+  const { profile, hasPremium } = useSession();
+  const { routes } = useCatalog();
+  const visits = useStore(journal.store, (state) => state.visits);
+  const keptBadgeCodes = useStore(journal.store, (state) => state.earnedBadgeCodes);
+
+  const progress = useMemo(() => computeProgress(visits), [visits]);
+  const qualifyingBadgeCodes = useMemo(() => {
+    const completedRoutes = routes.filter((route) => isRouteComplete(route, progress.visitedSpots));
+    return getQualifyingBadges({
+      spotCount: progress.spotCount,
+      prefectureCodes: [...progress.spotCountByPrefecture.keys()],
+      completedRouteIds: completedRoutes.map(({ id }) => id),
+      hasPremium,
+    }).map(getBadgeCode);
+  }, [progress, routes, hasPremium]);
+
+  useEffect(() => {
+    void journal.keepBadgeCodes(qualifyingBadgeCodes);
+  }, [journal, qualifyingBadgeCodes]);
+
+  return useMemo(
+    () => ({
+      progress,
+      earnedBadgeCodes: new Set([...profile.badgeCodes, ...keptBadgeCodes, ...qualifyingBadgeCodes]),
+    }),
+    [progress, profile.badgeCodes, keptBadgeCodes, qualifyingBadgeCodes],
+  );
+}
+
+export function JournalProvider({ children }: { children: ReactNode }) {
+  const { firestore, keyValueStore, fileStore, mediaStore } = useServices();
+  const { uid } = useSession();
+  const journal = useMemo(() => {
+    const remote = createFirestoreJournalRemote(firestore, uid);
+    return createJournal({ uid, keyValueStore, fileStore, mediaStore, remote, createUuid: randomUUID });
+  }, [uid, firestore, keyValueStore, fileStore, mediaStore]);
+  useAutoSync(journal);
+
+  const achievements = useComputedAchievements(journal);
+  const { visitedSpots } = achievements.progress;
+  const bookmarks = useStore(journal.store, (state) => state.documents.bookmarks);
+  useLoadSpots(
+    useMemo(
+      () => [...visitedSpots.keys(), ...bookmarks.map(({ spotId }) => spotId)],
+      [visitedSpots, bookmarks],
+    ),
+  );
+
+  return (
+    <JournalContext value={journal}>
+      <AchievementsContext value={achievements}>{children}</AchievementsContext>
+    </JournalContext>
+  );
+}

@@ -1,0 +1,73 @@
+import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useJournalContext } from '../contexts/JournalContext';
+import { useSession } from '../contexts/SessionContext';
+import type { Journal } from '../services/journal/createJournal';
+import type {
+  JournalState,
+  JournalStatus,
+  JournalVisit,
+  UploadProgress,
+} from '../services/journal/journalState';
+import type { OutboxEntry } from '../services/journal/outboxEntries';
+
+export type { JournalVisit };
+
+export interface SyncStatus {
+  pendingCount: number;
+  refusedCount: number;
+  isSyncing: boolean;
+  hasSyncFailed: boolean;
+  upload: UploadProgress | null;
+}
+
+/** Returns the journal's commands. The object and its functions are stable. */
+export function useJournal(): Omit<Journal, 'store'> {
+  return useJournalContext();
+}
+
+function useJournalState<Selection>(select: (state: JournalState) => Selection): Selection {
+  return useStore(useJournalContext().store, select);
+}
+
+/** Returns the user's own visits, unsent changes included, newest first. */
+export function useVisits(): readonly JournalVisit[] {
+  return useJournalState((state) => state.visits);
+}
+
+export function useVisit(visitId: string): JournalVisit | undefined {
+  return useJournalState((state) => state.visits.find(({ id }) => id === visitId));
+}
+
+/** A new phone is `loading` until the first visits arrive, and `error` when they cannot be downloaded. */
+export function useJournalStatus(): JournalStatus {
+  const hasVisitsOnServer = useSession().profile.visitCount > 0;
+  return useJournalState(({ storageStatus, visits, hasDownloadedVisits, hasSyncFailed, isSyncing }) => {
+    if (storageStatus !== 'ready') return storageStatus;
+    if (visits.length > 0 || hasDownloadedVisits || !hasVisitsOnServer) return 'ready';
+    return hasSyncFailed && !isSyncing ? 'error' : 'loading';
+  });
+}
+
+/** Returns the user's documents in `collection`, oldest first. */
+export function useOwnedDocuments<Collection extends OwnedCollection>(
+  collection: Collection,
+): readonly OwnedDocument<Collection>[] {
+  return useJournalState((state) => state.documents[collection]);
+}
+
+export function useOutbox(): readonly OutboxEntry[] {
+  return useJournalState((state) => state.outbox);
+}
+
+/** `pendingCount` excludes refused entries. */
+export function useSyncStatus(): SyncStatus {
+  return useJournalState(
+    useShallow(({ outbox, isSyncing, hasSyncFailed, upload }) => {
+      const refusedCount = outbox.filter((entry) => entry.refusal).length;
+      return { pendingCount: outbox.length - refusedCount, refusedCount, isSyncing, hasSyncFailed, upload };
+    }),
+  );
+}

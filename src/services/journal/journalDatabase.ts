@@ -1,0 +1,139 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStore } from '../storage/KeyValueStore';
+import {
+  INITIAL_JOURNAL_STATE,
+  listOwnedDocuments,
+  updateVisitList,
+  type JournalState,
+} from './journalState';
+import {
+  createJournalTables,
+  listOutboxEntries,
+  loadJournalTables,
+  type JournalTables,
+} from './journalTables';
+import { isSaveEntry } from './outboxEntries';
+import { listImages } from './pendingVisits';
+
+export interface JournalDatabase {
+  /** Read at any time; write only inside `update`. */
+  tables: JournalTables;
+  store: StoreApi<JournalState>;
+  /** Runs `write` after every earlier one, then publishes the result. Reads the storage first if necessary. */
+  update: (write: () => Promise<void>) => Promise<void>;
+  ensureLoaded: () => Promise<void>;
+  open: () => void;
+  /** Resolves once the write in progress has ended. Later writes reject. */
+  close: () => Promise<void>;
+  isOpen: () => boolean;
+}
+
+interface JournalDatabaseOptions {
+  uid: string;
+  keyValueStore: KeyValueStore;
+  /** Receives the images that a visit referred to before an update and no longer does. */
+  onImagesOrphaned: (imageIds: string[]) => Promise<void>;
+}
+
+/** Includes images that a pending edit removes, because the edit can still be discarded. */
+function listReferencedImageIds({ visits, visitOutbox }: JournalTables, visitId: string): string[] {
+  const cachedVisit = visits.rows.get(visitId);
+  const entry = visitOutbox.rows.get(visitId);
+  const images = cachedVisit ? listImages(cachedVisit) : [];
+  if (isSaveEntry(entry)) {
+    images.push(...listImages(entry.visit));
+    for (const edit of entry.edits)
+      images.push(...(edit.photos?.after ?? []), ...(edit.goshuin?.after ?? []));
+  }
+  return images.map(({ id }) => id);
+}
+
+export function createJournalDatabase({
+  uid,
+  keyValueStore,
+  onImagesOrphaned,
+}: JournalDatabaseOptions): JournalDatabase {
+  const store = createStore(() => INITIAL_JOURNAL_STATE);
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+  let isOpen = true;
+  let haveDocumentsChanged = false;
+  /** Has a key for each visit that changed since the last publication. */
+  const previousImageIds = new Map<string, string[]>();
+
+  const tables: JournalTables = createJournalTables(keyValueStore, uid, {
+    onVisitChange: (visitId) => {
+      if (!previousImageIds.has(visitId))
+        previousImageIds.set(visitId, listReferencedImageIds(tables, visitId));
+    },
+    onDocumentChange: () => {
+      haveDocumentsChanged = true;
+    },
+  });
+
+  function listOrphanedImageIds(): string[] {
+    return [...previousImageIds].flatMap(([visitId, imageIds]) =>
+      imageIds.filter((imageId) => !listReferencedImageIds(tables, visitId).includes(imageId)),
+    );
+  }
+
+  function publishChanges() {
+    const { visits, earnedBadgeCodes } = store.getState();
+    const haveVisitsChanged = previousImageIds.size > 0;
+    const badgeRows = tables.earnedBadgeCodes.rows;
+    store.setState({
+      storageStatus: 'ready',
+      hasDownloadedVisits: tables.cursors.rows.has('visits'),
+      ...(haveVisitsChanged && { visits: updateVisitList(visits, tables, [...previousImageIds.keys()]) }),
+      ...(haveDocumentsChanged && { documents: listOwnedDocuments(tables) }),
+      ...((haveVisitsChanged || haveDocumentsChanged) && { outbox: listOutboxEntries(tables) }),
+      ...(badgeRows.size !== earnedBadgeCodes.length && { earnedBadgeCodes: [...badgeRows.keys()] }),
+    });
+    previousImageIds.clear();
+    haveDocumentsChanged = false;
+  }
+
+  async function loadTables() {
+    store.setState({ storageStatus: 'loading' });
+    try {
+      await loadJournalTables(keyValueStore, tables);
+    } catch (error) {
+      store.setState({ storageStatus: 'error' });
+      throw error;
+    }
+    publishChanges();
+  }
+
+  async function runUpdate(write: () => Promise<void>) {
+    if (!isOpen) throw new Error(`Journal of user ${uid} is disposed`);
+    if (store.getState().storageStatus !== 'ready') await loadTables();
+    try {
+      await write();
+    } finally {
+      const orphanedImageIds = listOrphanedImageIds();
+      publishChanges();
+      await onImagesOrphaned(orphanedImageIds);
+    }
+  }
+
+  function update(write: () => Promise<void>): Promise<void> {
+    const result = lastUpdate.then(() => runUpdate(write));
+    lastUpdate = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    tables,
+    store,
+    update,
+    isOpen: () => isOpen,
+    ensureLoaded: () => update(async () => {}),
+    open: () => {
+      isOpen = true;
+    },
+    close: async () => {
+      isOpen = false;
+      await lastUpdate;
+    },
+  };
+}
