@@ -1,1 +1,12 @@
-export const spotSearch = {};
+export const spotSearch = {
+  place: '{{municipality}}, {{prefecture}}',
+  visited: 'Visited',
+  searching: 'Searching…',
+  deviceOnly: 'Only the places saved on this phone were searched. More may appear with a connection.',
+  empty: {
+    title: 'No places found',
+    message: 'Try part of the name, its reading, or a route and number such as “Shikoku 12”.',
+  },
+  requestSpot: 'Request this place',
+  notListed: 'Not listed? Request this place',
+};

@@ -1,4 +1,16 @@
 import type { spotSearch as english } from '../en/spotSearch';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const spotSearch: JapaneseMessages<typeof english> = {};
+export const spotSearch: JapaneseMessages<typeof english> = {
+  place: '{{prefecture}}{{municipality}}',
+  visited: '訪問済み',
+  searching: '検索中…',
+  deviceOnly:
+    'この端末に保存されているスポットだけを検索しました。通信できると、ほかにも見つかることがあります。',
+  empty: {
+    title: 'スポットが見つかりません',
+    message: '名前の一部や読みがな、「四国 12」のような札所番号でも検索できます。',
+  },
+  requestSpot: '追加をリクエスト',
+  notListed: '見つからないときは追加をリクエスト',
+};

@@ -46,17 +46,27 @@ export function normalizeSearchText(text: string): string {
 const UNCOMPOSED_CONSONANTS = /([ぁ-ー\u3400-\u9fff])[b-df-hj-np-tv-z]{1,3}$/i;
 const WORD_SEPARATORS = /[\s,、。・/()「」]+/;
 
-/** Splits a query into normalised words. */
+const MAX_QUERY_LENGTH = 100;
+const MAX_WORD_COUNT = 8;
+
+/** Splits a query into normalised words. The limits bound the work that a pasted paragraph causes. */
 export function splitSearchWords(query: string): string[] {
   return query
+    .slice(0, MAX_QUERY_LENGTH)
     .normalize('NFKC')
     .replace(UNCOMPOSED_CONSONANTS, '$1')
     .split(WORD_SEPARATORS)
     .map(normalizeSearchText)
-    .filter((word) => word !== '');
+    .filter((word) => word !== '')
+    .slice(0, MAX_WORD_COUNT);
 }
 
 /** Joins normalised words. Folds apply across the join: `fushimi` and `inari` give `fushiminari`. */
 export function joinSearchWords(words: readonly string[]): string {
   return normalizeSearchText(words.join(''));
+}
+
+/** Whether normalised `text` is long enough to narrow a search: three letters, or two kanji. */
+export function isSelectiveText(text: string): boolean {
+  return text.length >= (/^[a-z0-9]/.test(text) ? 3 : 2);
 }

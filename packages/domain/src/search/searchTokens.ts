@@ -2,22 +2,14 @@ import type { Spot } from '../catalog/spot';
 import { getPrefecture, getShortPrefectureName } from '../geography/prefectures';
 import { ENGLISH_CATEGORY_WORDS, splitCategorySuffix } from './categoryWords';
 import { splitKeyList } from './keyList';
-import { joinSearchWords, normalizeSearchText, splitSearchWords } from './normalize';
+import { isSelectiveText, joinSearchWords, normalizeSearchText, splitSearchWords } from './normalize';
 import { getSpotSearchKeys } from './searchKeys';
 
 const MAX_PREFIX_LENGTH = 16;
-const MAX_QUERY_WORD_COUNT = 6;
-
-/** A shorter prefix matches too many spots to be worth a query: two kanji, or three letters. */
-function isSelectivePrefix(prefix: string): boolean {
-  return prefix.length >= (/^[a-z0-9]/.test(prefix) ? 3 : 2);
-}
 
 function listPrefixes(key: string): string[] {
   const prefixLength = Math.min(key.length, MAX_PREFIX_LENGTH);
-  return Array.from({ length: prefixLength }, (_, index) => key.slice(0, index + 1)).filter(
-    isSelectivePrefix,
-  );
+  return Array.from({ length: prefixLength }, (_, index) => key.slice(0, index + 1)).filter(isSelectiveText);
 }
 
 function formatPlaceToken(name: string, place: string): string {
@@ -42,13 +34,13 @@ export function getSpotSearchTokens(spot: Spot): string[] {
 
 /** Returns the tokens of which a spot needs one to match `query`. Empty when the query is too short. */
 export function getQuerySearchTokens(query: string): string[] {
-  const words = splitSearchWords(query).slice(0, MAX_QUERY_WORD_COUNT);
+  const words = splitSearchWords(query);
   const wholeName = joinSearchWords(words);
   const suffixedName = splitCategorySuffix(wholeName);
   const hasEnglishSuffix =
     suffixedName && suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category];
   const prefixTokens = [wholeName, ...(hasEnglishSuffix ? [suffixedName.stem] : [])]
-    .filter(isSelectivePrefix)
+    .filter(isSelectiveText)
     .map((name) => name.slice(0, MAX_PREFIX_LENGTH));
 
   const placeTokens = words.slice(1).flatMap((_, index) => {

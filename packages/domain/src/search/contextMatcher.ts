@@ -1,0 +1,75 @@
+import type { Catalog } from '../catalog/catalog';
+import { SPOT_CATEGORIES, type Spot, type SpotCategory } from '../catalog/spot';
+import { getShortPrefectureName, PREFECTURES, type Region } from '../geography/prefectures';
+import { CATEGORY_SUFFIXES } from './categoryWords';
+import { createKeyList, toExactPattern, toPrefixPattern, type KeyList } from './keyList';
+import { isSelectiveText, normalizeSearchText } from './normalize';
+import { getRouteSearchKeys, type SpotSearchKeys } from './searchKeys';
+
+const REGION_KEYS: Record<Region, readonly string[]> = {
+  hokkaido: [],
+  tohoku: ['東北'],
+  kanto: ['関東'],
+  chubu: ['中部'],
+  kinki: ['近畿', '関西', 'kansai'],
+  chugoku: ['中国'],
+  shikoku: ['四国'],
+  kyushu: ['九州'],
+};
+
+/** Indexed by prefecture code minus 1. A prefecture's reading normalises to the same key as its English name. */
+export const PREFECTURE_KEYS: readonly KeyList[] = PREFECTURES.map((prefecture) =>
+  createKeyList([
+    prefecture.name,
+    getShortPrefectureName(prefecture),
+    normalizeSearchText(prefecture.nameEn),
+    prefecture.region,
+    ...REGION_KEYS[prefecture.region],
+  ]),
+);
+
+const CATEGORY_KEYS: Record<SpotCategory, KeyList> = {
+  shrine: createKeyList([...CATEGORY_SUFFIXES.shrine, 'shrines', 'grand', 'shinto']),
+  temple: createKeyList([...CATEGORY_SUFFIXES.temple, 'tenples', 'o寺', 'otera', '寺院', 'budhist']),
+  castle: createKeyList([...CATEGORY_SUFFIXES.castle, 'castles', 'o城', 'ruins', 'site']),
+};
+
+/** Words that surround a name or a place without narrowing it: "Hase-dera in Kamakura City, Japan". */
+const FILLER_KEYS: KeyList = createKeyList(
+  'the of in at near mount mt japan prefecture city town ward shi ken fu ku no'
+    .split(' ')
+    .map(normalizeSearchText),
+);
+
+const ADMINISTRATIVE_AFFIXES = /^(?:..+?[都府県]|北海道)(?=.)|(?:shi|ken|fu|to|ku|cho|machi|mura)$/;
+
+export type ContextMatcher = (spot: Spot, keys: SpotSearchKeys) => boolean;
+
+function collectRouteSpotIds(catalog: Catalog, pattern: string): Set<string> {
+  const routes = catalog.routes.filter((route) => getRouteSearchKeys(route).includes(pattern));
+  return new Set(routes.flatMap((route) => route.spotIds));
+}
+
+/**
+ * Returns a test of whether the normalised `word` describes a spot other than by name: its place, its category or,
+ * when `word` accompanies other words, one of its routes.
+ */
+export function createContextMatcher(catalog: Catalog, word: string, hasOtherWords: boolean): ContextMatcher {
+  if (hasOtherWords && FILLER_KEYS.includes(toExactPattern(word))) return () => true;
+  if (!hasOtherWords && !isSelectiveText(word)) return () => false;
+
+  const pattern = toPrefixPattern(word);
+  const barePattern = toExactPattern(word.replace(ADMINISTRATIVE_AFFIXES, ''));
+  const matchesPlace = (keys: KeyList) => keys.includes(pattern) || keys.includes(barePattern);
+
+  const prefectureMatches = PREFECTURE_KEYS.map(matchesPlace);
+  const categories = SPOT_CATEGORIES.filter((category) => CATEGORY_KEYS[category].includes(pattern));
+  const namesRoute = hasOtherWords && isSelectiveText(word) && !prefectureMatches.includes(true);
+  const routeSpotIds = namesRoute ? collectRouteSpotIds(catalog, pattern) : undefined;
+
+  return (spot, keys) =>
+    prefectureMatches[spot.prefectureCode - 1] === true ||
+    categories.includes(spot.category) ||
+    matchesPlace(keys.places) ||
+    routeSpotIds?.has(spot.id) === true;
+}

@@ -1,0 +1,62 @@
+import type { Spot } from '../catalog/spot';
+import { CATEGORY_SUFFIXES, ENGLISH_CATEGORY_WORDS, splitCategorySuffix } from './categoryWords';
+import { toExactPattern, toPrefixPattern } from './keyList';
+import type { SpotSearchKeys } from './searchKeys';
+
+/** How well a spot matches a query. Nearness and popularity order only spots with the same score. */
+export const MATCH_SCORES = {
+  exactName: 7,
+  exactAlias: 6,
+  prefix: 5,
+  /** 住吉神社 for 住吉大社, or Hase-ji for Hase-dera. */
+  otherSuffix: 4,
+  substring: 3,
+  /** Each word is found, in the names or the context, but not as one name. */
+  scatteredWords: 2,
+  context: 1,
+  none: 0,
+} as const;
+
+export type NameMatcher = (spot: Spot, keys: SpotSearchKeys) => number;
+
+/** Returns a test for `text` anywhere in `names` except inside a syllable: `ise` is not part of `shisendo`. */
+function createSubstringTest(text: string): (names: string) => boolean {
+  if (/^[a-z]$/.test(text)) return () => false;
+  if (!/^[aiueoyhs]/.test(text)) return (names) => names.includes(text);
+
+  const pattern = new RegExp(`[^b-df-hj-mp-tv-z]${text}`);
+  return (names) => names.includes(text) && pattern.test(names);
+}
+
+/** Returns a function that scores a spot's names against the normalised `name`. */
+export function createNameMatcher(name: string): NameMatcher {
+  const exactPattern = toExactPattern(name);
+  const prefixPattern = toPrefixPattern(name);
+  const hasSubstring = createSubstringTest(name);
+
+  const suffixedName = splitCategorySuffix(name);
+  const stemPattern = toPrefixPattern(suffixedName?.stem ?? name);
+  const otherSuffixPatterns = suffixedName
+    ? CATEGORY_SUFFIXES[suffixedName.category].map((suffix) => toExactPattern(suffixedName.stem + suffix))
+    : [];
+  // "Shrine" translates jinja, jingū and taisha alike, so "Sumiyoshi Shrine" is an exact name of Sumiyoshi Taisha.
+  const isTranslatedSuffix =
+    suffixedName && suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category];
+
+  return (spot, { names, aliasOffset }) => {
+    if (!names.includes(stemPattern)) return hasSubstring(names) ? MATCH_SCORES.substring : MATCH_SCORES.none;
+
+    const otherSuffixPattern =
+      spot.category === suffixedName?.category
+        ? otherSuffixPatterns.find((pattern) => names.includes(pattern))
+        : undefined;
+    let exactIndex = names.indexOf(exactPattern);
+    if (exactIndex < 0 && isTranslatedSuffix && otherSuffixPattern)
+      exactIndex = names.indexOf(otherSuffixPattern);
+
+    if (exactIndex >= 0) return exactIndex < aliasOffset ? MATCH_SCORES.exactName : MATCH_SCORES.exactAlias;
+    if (names.includes(prefixPattern)) return MATCH_SCORES.prefix;
+    if (otherSuffixPattern) return MATCH_SCORES.otherSuffix;
+    return hasSubstring(names) ? MATCH_SCORES.substring : MATCH_SCORES.none;
+  };
+}

@@ -1,0 +1,79 @@
+import type { Catalog } from '../catalog/catalog';
+import type { Route } from '../catalog/route';
+import type { Spot } from '../catalog/spot';
+import { joinSearchWords, splitSearchWords } from './normalize';
+import { convertKanjiNumbers } from './numerals';
+import { createRouteScorer } from './routeSearch';
+import { createSpotScorer } from './spotScorer';
+
+const KANJI_SITE_NUMBER = /[一二三四五六七八九十百]+(?=番)|(?:第|\s)[一二三四五六七八九十百]+\s*$/g;
+/** The last number, with the words that mark it as a site number: 第12番札所, No. 12, #12, 12th temple. */
+const SITE_NUMBER =
+  /(?:(?:\b(?:temple|site|fudasho)|札所)\s*)?(?:第|#|\bno\b\.?|\bno(?=\d)|\bnumber)?\s*(\d{1,3})(?:st|nd|rd|th)?(?:番目?|ばん?|\s?ban\b)?(?:札所?|霊場|\s(?:temple|site)\b)?(?=\D*$)/i;
+const FILLER_WORDS = new Set(['of', 'on', 'the', 'no']);
+
+interface SiteQuery {
+  label: string;
+  wordsBefore: string[];
+  wordsAfter: string[];
+}
+
+function parseSiteQuery(query: string): SiteQuery | null {
+  const text = query.normalize('NFKC').replace(KANJI_SITE_NUMBER, convertKanjiNumbers);
+  const match = /\d/.test(text) ? SITE_NUMBER.exec(text) : null;
+  if (!match) return null;
+
+  const splitWords = (part: string) => splitSearchWords(part).filter((word) => !FILLER_WORDS.has(word));
+  return {
+    label: String(Number(match[1])),
+    wordsBefore: splitWords(text.slice(0, match.index)),
+    wordsAfter: splitWords(text.slice(match.index + match[0].length)),
+  };
+}
+
+function listSpots(catalog: Catalog, spotIds: readonly string[]): Spot[] {
+  return spotIds.flatMap((spotId) => catalog.getSpot(spotId) ?? []).filter((spot) => !spot.isArchived);
+}
+
+/** Of routes that match equally, the best-known comes first: "Saigoku" is the 33 Kannon, not the longer 49 Yakushi. */
+function rankRoutes(catalog: Catalog, routes: readonly Route[], words: readonly string[]): Route[] {
+  const scoreRoute = createRouteScorer(words);
+  const sumPopularity = (route: Route) =>
+    route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0);
+  return routes
+    .filter((route) => scoreRoute(route) > 0)
+    .map((route) => ({ route, score: scoreRoute(route), popularity: sumPopularity(route) }))
+    .sort((a, b) => b.score - a.score || b.popularity - a.popularity)
+    .map(({ route }) => route);
+}
+
+/** Finds the sites that a query such as 四国12番, "saigoku no. 1" or "13番 大日寺" gives by number, best route first. */
+export function findSitesByNumber(catalog: Catalog, query: string): Spot[] {
+  const siteQuery = parseSiteQuery(query);
+  if (!siteQuery) return [];
+  const { label, wordsBefore, wordsAfter } = siteQuery;
+  const getSiteId = (route: Route) => route.sites.find((site) => site.label === label)?.spotId ?? [];
+  const routes = catalog.routes.filter((route) => route.isNumbered);
+
+  // The words on each side of the number name either the route or the spot.
+  const allWords = [...wordsBefore, ...wordsAfter];
+  const readings = [
+    { routeWords: allWords, spotWords: [] },
+    { routeWords: wordsBefore, spotWords: wordsAfter },
+    { routeWords: wordsAfter, spotWords: wordsBefore },
+    { routeWords: [], spotWords: allWords },
+  ];
+  for (const { routeWords, spotWords } of readings) {
+    const spots = listSpots(catalog, rankRoutes(catalog, routes, routeWords).flatMap(getSiteId));
+    const matches = spotWords.length > 0 ? spots.filter(createSpotScorer(catalog, spotWords)) : spots;
+    if (matches.length > 0) return [...new Set(matches)];
+  }
+  return [];
+}
+
+/** Lists, in order, the sites of the route that the normalised `words` name best. */
+export function findSitesByRouteName(catalog: Catalog, words: readonly string[]): Spot[] {
+  if (joinSearchWords(words).length < 3) return [];
+  const [route] = rankRoutes(catalog, catalog.routes, words);
+  return listSpots(catalog, route?.spotIds ?? []);
+}

@@ -1,0 +1,81 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../i18n/createFormatter';
+import { CategoryIcon } from '../art/CategoryIcon';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface SpotRowProps {
+  spot: Spot;
+  distanceMeters?: number | null;
+  isVisited?: boolean;
+  /** A mark at the end of the row, such as a bookmark. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+/** A padded row for a `RowGroup` or `CardListItem`. It shows the place, because hundreds of spots share a name. */
+export function SpotRow({ spot, distanceMeters = null, isVisited = false, trailing, onPress }: SpotRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = format.getName(spot);
+  const municipality =
+    spot.municipality && format.getName({ name: spot.municipality, nameEn: spot.municipalityEn });
+  const prefecture = format.getPrefectureName(spot.prefectureCode);
+  const place =
+    municipality && !municipality.endsWith(prefecture)
+      ? t('spotSearch.place', { municipality, prefecture })
+      : (municipality ?? prefecture);
+  const distance = distanceMeters === null ? null : format.formatDistance(distanceMeters);
+  const label = [
+    name,
+    t(`common.category.${spot.category}`),
+    place,
+    distance,
+    isVisited && t('spotSearch.visited'),
+  ];
+
+  return (
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <IconTile size={44}>
+        <CategoryIcon category={spot.category} size={26} />
+      </IconTile>
+      <View style={styles.text}>
+        <Text variant="name">{name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(format.getSecondaryName(spot), place)}
+        </Text>
+      </View>
+      {(isVisited || distance !== null) && (
+        <View style={styles.status}>
+          {isVisited && <Icon name="checkmark-circle" color="seal" />}
+          {distance !== null && (
+            <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {distance}
+            </Text>
+          )}
+        </View>
+      )}
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  status: { alignItems: 'flex-end', gap: 2 },
+});
