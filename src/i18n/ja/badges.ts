@@ -1,4 +1,37 @@
 import type { badges as english } from '../en/badges';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const badges: JapaneseMessages<typeof english> = {};
+export const badges: JapaneseMessages<typeof english> = {
+  title: 'バッジ',
+  seeAll: 'すべて見る（{{count, number}}）',
+  none: 'バッジはまだありません',
+  firstBadgeHint: '最初の記録でバッジを獲得できます。',
+  group: { prefectures: '都道府県', routes: '巡礼', milestones: '節目' },
+  earned: '獲得済み',
+  earnedOn: '{{date}}に獲得',
+  earnedCount: '{{totalCount}}個中{{earnedCount}}個を獲得',
+  notVisited: '未訪問',
+  remaining: 'あと{{count, number}}',
+  needsPremium: 'プレミアムで獲得',
+  requirement: {
+    prefecture: '{{name}}の寺社やお城を記録すると獲得できます。',
+    count_other: '{{count, number}}か所を訪れると獲得できます。',
+    route: 'この巡礼をすべて巡ると獲得できます。',
+    allPrefectures: '47都道府県すべてで記録すると獲得できます。',
+  },
+  routeCompleted: 'この巡礼は達成済みです。プレミアムに登録すると、すぐにバッジを受け取れます。',
+  routesArePremium: '巡礼バッジはプレミアムの特典です。達成した巡礼は、登録前でも記録されています。',
+  seePremium: 'プレミアムを見る',
+  openRoute: '巡礼を開く',
+  openVisits: 'この都道府県の記録を見る',
+  datesFailed: '獲得日を読み込めませんでした。',
+  rank: {
+    level: 'レベル{{level}}',
+    next_other: '「{{rank}}」まであと{{count, number}}か所',
+    highest: '最高ランクに到達しました。',
+    ladder: 'ランク一覧',
+    start: 'はじめのランク',
+    current: '現在のランク',
+    reached: '到達済み',
+  },
+};
