@@ -1,9 +1,9 @@
 // Traces the seal characters from Yuji Syuku (SIL OFL 1.1) and renders the app icon and splash image.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import { getShortPrefectureName, PREFECTURES } from '@meguricho/domain/geography/prefectures';
 import { Resvg } from '@resvg/resvg-js';
-import { loadSync } from 'opentype.js';
+import { parse } from 'opentype.js';
 
 import { BUILDING_PATHS } from '../../src/components/art/buildingPaths';
 import * as inscriptions from '../../src/components/art/sealInscriptions';
@@ -14,7 +14,8 @@ const CREAM = '#F6F3EB';
 const VERMILION = '#C23B22';
 const GLYPH_BOX_SIZE = 200;
 
-const font = loadSync(require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf'));
+const fontPath = require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf');
+const font = parse(new Uint8Array(readFileSync(fontPath)).buffer);
 
 function traceGlyph(character: string): string {
   return font.getPath(character, 0, GLYPH_BOX_SIZE * 0.87, GLYPH_BOX_SIZE).toPathData(0);

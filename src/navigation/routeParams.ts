@@ -6,7 +6,6 @@ export type LegalDocumentName = 'terms' | 'guidelines' | 'privacy' | 'credits';
 export type TabParamList = {
   Timeline: undefined;
   Map: undefined;
-  RecordTab: undefined;
   Routes: undefined;
   Profile: undefined;
 };
@@ -15,7 +14,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };
-  ProfileSetup: undefined;
+  ProfileSetup: { uid: string };
   Legal: { document: LegalDocumentName };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

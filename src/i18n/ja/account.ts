@@ -1,4 +1,24 @@
 import type { account as english } from '../en/account';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const account: JapaneseMessages<typeof english> = {};
+export const account: JapaneseMessages<typeof english> = {
+  title: 'アカウントを削除',
+  heading: 'この操作は取り消せません',
+  intro: 'すぐにログアウトし、この端末のデータを消去します。サーバー上のデータは30日以内に削除されます。',
+  whatIsDeleted: '削除されるもの',
+  visits: '記録、写真、御朱印',
+  progress: '地図、巡礼の進み具合、称号、バッジ',
+  community: 'プロフィール、いいね、フォロー',
+  beforeYouGo: '削除する前に',
+  exportTitle: '記録を書き出す',
+  exportDetail: '記録と写真をファイルとして残せます（無料）。',
+  subscription:
+    'アカウントを削除しても、プレミアムの定期購入は解約されません。App Store または Google Play で解約してください。',
+  needsConnection:
+    'アカウントの削除にはインターネット接続が必要です。電波の届く場所でもう一度お試しください。',
+  confirmTitle: 'アカウントを削除しますか？',
+  confirmMessage: 'すべての記録、写真、御朱印が失われ、元に戻せません。',
+  confirm: '完全に削除する',
+  deleted: 'アカウントの削除を受け付けました。',
+  clearFailed: '端末のデータを消去できませんでした。次回の起動時にもう一度試します。',
+};

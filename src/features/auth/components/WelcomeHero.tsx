@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { BUILDING_PATHS } from '../../../components/art/buildingPaths';
+import { NavySurface } from '../../../components/ui/NavySurface';
+import { Text } from '../../../components/ui/Text';
+import { FIXED_COLORS, SPACING } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/useTheme';
+
+export function WelcomeHero() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <NavySurface style={styles.hero}>
+      <View style={styles.text}>
+        <Text role="heading" variant="title" isCentered>
+          {t('common.appName')}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {t('auth.tagline')}
+        </Text>
+      </View>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={124}
+        viewBox="0 0 600 124"
+        preserveAspectRatio="xMidYMax slice"
+        style={styles.scene}
+      >
+        <Circle cx={300} cy={66} r={56} fill={FIXED_COLORS.gold} />
+        <Path d="M0 96Q90 60 180 82T300 104T420 80T600 92V124H0Z" fill={FIXED_COLORS.onNavyTrack} />
+        <Path
+          d={BUILDING_PATHS.temple}
+          fill={FIXED_COLORS.onNavySecondary}
+          fillRule="evenodd"
+          transform="translate(158 24) scale(1.3)"
+        />
+        <Path
+          d={BUILDING_PATHS.castle}
+          fill={FIXED_COLORS.onNavySecondary}
+          fillRule="evenodd"
+          transform="translate(384 30) scale(1.2)"
+        />
+        <Path
+          d={BUILDING_PATHS.shrine}
+          fill={FIXED_COLORS.vermilion}
+          fillRule="evenodd"
+          transform="translate(254.4 25) scale(1.9)"
+        />
+        <Path d="M0 124Q300 92 600 124Z" fill={colors.background} />
+      </Svg>
+    </NavySurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.xs },
+  text: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+  scene: { marginBottom: -1 },
+});
