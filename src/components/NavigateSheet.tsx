@@ -9,7 +9,6 @@ import {
 import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { useInstalledMapsApps } from '../hooks/useInstalledMapsApps';
@@ -54,7 +53,7 @@ export function NavigateSheet({ spot, isVisible, onClose }: NavigateSheetProps) 
       isVisible={isVisible}
       onClose={onClose}
       title={t('visits.navigate.title', { name: format.getName(spot) })}
-      footer={<Button icon="navigate" label={openLabel} onPress={openDirections} style={styles.button} />}
+      footer={<Button icon="navigate" label={openLabel} onPress={openDirections} />}
     >
       <SegmentedControl
         options={TRAVEL_MODES.map((value) => ({ value, label: t(`visits.navigate.modes.${value}`) }))}
@@ -80,7 +79,3 @@ export function NavigateSheet({ spot, isVisible, onClose }: NavigateSheetProps) 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

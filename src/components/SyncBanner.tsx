@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useJournal, useSyncStatus } from '../hooks/useJournal';
+import { useSyncStatus } from '../hooks/useJournal';
+import { useSyncNow } from '../hooks/useSyncNow';
 import { useSyncProgressText } from '../hooks/useSyncProgressText';
 import { useTheme } from '../hooks/useTheme';
 import { joinDetails } from '../i18n/createFormatter';
@@ -25,10 +26,10 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const isOnline = useIsOnline();
-  const { syncNow } = useJournal();
+  const { syncNow, isRunning } = useSyncNow();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
-  const { pendingCount, refusedCount, hasSyncFailed, isSyncing, upload } = status;
+  const { pendingCount, refusedCount, hasSyncFailed, upload } = status;
 
   const isDisconnected = !isOnline || (hasSyncFailed && pendingCount > 0);
   const isBusy = upload !== null || pendingCount >= MIN_ANNOUNCED_WRITE_COUNT;
@@ -56,7 +57,7 @@ export function SyncBanner() {
         <Button variant="link" isCompact label={t('sync.review')} onPress={openSyncStatus} />
       )}
       {isDisconnected && pendingCount > 0 && (
-        <Button variant="link" isCompact label={t('sync.syncNow')} isLoading={isSyncing} onPress={syncNow} />
+        <Button variant="link" isCompact label={t('sync.syncNow')} isLoading={isRunning} onPress={syncNow} />
       )}
     </View>
   );

@@ -23,7 +23,7 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
 
   return (
     <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={styles.row}>
-      <VisitThumbnail visit={visit} />
+      <VisitThumbnail visit={visit} size={56} />
       <View style={styles.text}>
         <Text variant="name" numberOfLines={2}>
           {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}

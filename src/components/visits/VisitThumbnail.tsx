@@ -6,16 +6,14 @@ import { CategoryIcon } from '../art/CategoryIcon';
 import { IconTile } from '../ui/IconTile';
 import { VisitImageView } from './VisitImageView';
 
-const THUMBNAIL_SIZE = 56;
-
 /** The visit's first photo, else its first goshuin, else its category. */
-export function VisitThumbnail({ visit }: { visit: Visit }) {
+export function VisitThumbnail({ visit, size }: { visit: Visit; size: number }) {
   const [photo] = visit.photos;
   const image = photo ?? visit.goshuin[0];
   if (!image) {
     return (
-      <IconTile size={THUMBNAIL_SIZE}>
-        <CategoryIcon category={visit.category} size={30} />
+      <IconTile size={size}>
+        <CategoryIcon category={visit.category} size={size * 0.56} />
       </IconTile>
     );
   }
@@ -26,16 +24,14 @@ export function VisitThumbnail({ visit }: { visit: Visit }) {
       ownerId={visit.userId}
       size="thumbnail"
       contentFit={photo ? 'cover' : 'contain'}
-      style={photo ? styles.photo : styles.goshuin}
+      style={[{ width: size, height: size }, photo ? styles.photo : styles.goshuin]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.tile },
+  photo: { borderRadius: RADIUS.tile },
   goshuin: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
     borderRadius: 4,
     backgroundColor: FIXED_COLORS.paper,
   },

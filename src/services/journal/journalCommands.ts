@@ -33,6 +33,8 @@ export interface JournalCommands {
     document: OwnedDocument<Collection>,
   ) => Promise<void>;
   removeDocument: (collection: OwnedCollection, id: string) => Promise<void>;
+  /** Sends a refused visit again, also one that `syncNow` leaves to the user. */
+  retryEntry: (entryKey: string) => Promise<void>;
   /** Drops an entry's unsent changes. A visit that never reached the server is deleted. */
   discardEntry: (entryKey: string) => Promise<void>;
   /** Saves an edit of a visit that was deleted on another phone as a new visit. */
@@ -108,6 +110,11 @@ export function createJournalCommands(
     if (current) await queueRecord({ ...current, isDeleted: true });
   }
 
+  async function retryEntry(entryKey: string) {
+    const entry = visitOutbox.rows.get(entryKey);
+    if (entry) await visitOutbox.put([{ ...entry, refusal: null }]);
+  }
+
   function discardEntry(entryKey: string) {
     const entry = visitOutbox.rows.get(entryKey);
     if (!entry) return documentOutbox.remove([entryKey]);
@@ -150,6 +157,7 @@ export function createJournalCommands(
     deleteVisit: createCommand(deleteVisit),
     putDocument: createCommand(putDocument),
     removeDocument: createCommand(removeDocument),
+    retryEntry: createCommand(retryEntry),
     discardEntry: createCommand(discardEntry),
     restoreVisit: createCommand(restoreVisit),
   };

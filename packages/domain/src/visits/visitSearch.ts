@@ -1,0 +1,69 @@
+import type { Catalog } from '../catalog/catalog';
+import { splitSearchWords } from '../search/normalize';
+import { createSpotScorer } from '../search/spotScorer';
+import type { VisitContent } from './visit';
+import { matchesVisitFilter, type VisitFilter } from './visitFilter';
+
+const MAX_TERM_COUNT = 8;
+
+/** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
+const UNCOMPOSED_CONSONANTS = /([ぁ-ー])[b-df-hj-np-tv-z]{1,3}$/;
+
+const foldedNotes = new WeakMap<VisitContent, string>();
+
+/** The romanisation that names get is too slow for thousands of notes. */
+function foldText(text: string): string {
+  return text.normalize('NFKC').toLowerCase();
+}
+
+function getFoldedNote(visit: VisitContent): string {
+  const foldedNote = foldedNotes.get(visit) ?? foldText(visit.note);
+  foldedNotes.set(visit, foldedNote);
+  return foldedNote;
+}
+
+/** Memoised by spot, because a journal returns to the same spots. */
+function createSpotTest(catalog: Catalog, text: string): (spotId: string) => boolean {
+  const words = splitSearchWords(text);
+  if (words.length === 0) return () => false;
+
+  const scoreSpot = createSpotScorer(catalog, words);
+  const results = new Map<string, boolean>();
+  return (spotId) => {
+    if (!results.has(spotId)) {
+      const spot = catalog.getSpot(spotId);
+      results.set(spotId, spot !== undefined && scoreSpot(spot) > 0);
+    }
+    return results.get(spotId) === true;
+  };
+}
+
+/** Keeps the visits whose spot matches `query`, or that have each of its terms in their spot's name or their note. */
+export function searchVisits<Visit extends VisitContent>(
+  visits: readonly Visit[],
+  catalog: Catalog,
+  query: string,
+  filter: VisitFilter,
+): Visit[] {
+  const terms = foldText(query)
+    .replace(UNCOMPOSED_CONSONANTS, '$1')
+    .split(/\s+/)
+    .filter((text) => text !== '')
+    .slice(0, MAX_TERM_COUNT)
+    .map((text) => ({ text, matchesSpot: createSpotTest(catalog, text) }));
+  const matchesWholeQuery = terms.length > 1 ? createSpotTest(catalog, query) : () => false;
+
+  return visits.filter(
+    (visit) =>
+      matchesVisitFilter(visit, filter) &&
+      (terms.every(
+        ({ text, matchesSpot }) => getFoldedNote(visit).includes(text) || matchesSpot(visit.spotId),
+      ) ||
+        matchesWholeQuery(visit.spotId)),
+  );
+}
+
+/** Returns the years in which there is a visit, latest first. */
+export function listVisitYears(visits: readonly VisitContent[]): number[] {
+  return [...new Set(visits.map(({ visitDate }) => Number(visitDate.slice(0, 4))))].sort((a, b) => b - a);
+}

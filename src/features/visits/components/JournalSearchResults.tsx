@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { CardListItem } from '../../../components/ui/CardListItem';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { VisitRow } from '../../../components/visits/VisitRow';
+import { useJournal, useJournalStatus, type JournalVisit } from '../../../hooks/useJournal';
+import { useListContentStyle } from '../../../hooks/useListContentStyle';
+
+interface JournalSearchResultsProps {
+  results: readonly JournalVisit[];
+  hasVisits: boolean;
+  onShowAll: () => void;
+}
+
+function NoResults({ hasVisits, onShowAll }: Omit<JournalSearchResultsProps, 'results'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useJournalStatus();
+  const { reload } = useJournal();
+
+  if (status === 'loading') return <SkeletonRows />;
+  if (status === 'error') return <ErrorState onRetry={reload} />;
+  if (hasVisits) {
+    return (
+      <EmptyState
+        picture="search"
+        title={t('visits.search.noMatchTitle')}
+        message={t('visits.search.noMatchMessage')}
+        action={{ label: t('visits.search.showAll'), onPress: onShowAll }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      picture="book"
+      title={t('visits.search.emptyTitle')}
+      message={t('visits.search.emptyMessage')}
+      action={{ label: t('common.tabs.record'), onPress: () => navigation.navigate('Record') }}
+    />
+  );
+}
+
+export function JournalSearchResults({ results, ...noResultsProps }: JournalSearchResultsProps) {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+
+  return (
+    <FlashList
+      data={results}
+      keyExtractor={(visit) => visit.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        results.length > 0 ? (
+          <SectionHeader title={t('common.visitCount', { count: results.length })} />
+        ) : null
+      }
+      ListEmptyComponent={<NoResults {...noResultsProps} />}
+      renderItem={({ item, index }) => (
+        <CardListItem isFirst={index === 0} isLast={index === results.length - 1}>
+          <VisitRow visit={item} />
+        </CardListItem>
+      )}
+    />
+  );
+}

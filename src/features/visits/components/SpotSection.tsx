@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RouteProgressRow } from '../../../components/routes/RouteProgressRow';
+import { SpotRow } from '../../../components/spots/SpotRow';
+import { Notice } from '../../../components/ui/Notice';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useCatalog } from '../../../hooks/useCatalog';
+import type { SpotState } from '../../../hooks/useSpot';
+
+/** Links to the visit's spot and to the routes that it is on. */
+export function SpotSection({ spot, status, retry }: SpotState) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const catalog = useCatalog();
+
+  if (status === 'loading') return <SkeletonRows rowCount={1} />;
+  if (!spot) {
+    return (
+      <Notice
+        message={t('visits.detail.placeUnavailable')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    );
+  }
+
+  const routes = catalog.getRoutesForSpot(spot.id);
+  return (
+    <>
+      <View>
+        <SectionHeader title={t('visits.detail.place')} />
+        <RowGroup>
+          <SpotRow spot={spot} onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })} />
+        </RowGroup>
+      </View>
+      {routes.length > 0 && (
+        <View>
+          <SectionHeader title={t('visits.detail.routes')} />
+          <RowGroup>
+            {routes.map((route) => (
+              <RouteProgressRow
+                key={route.id}
+                route={route}
+                spotId={spot.id}
+                onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import { useVisit, type JournalVisit } from '../../../hooks/useJournal';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { OwnVisitDetail } from '../components/OwnVisitDetail';
+import { PublicVisitDetail } from '../components/PublicVisitDetail';
+
+export function VisitDetailScreen({ route, navigation }: RootScreenProps<'VisitDetail'>) {
+  const { visitId } = route.params;
+  // A visit that is being deleted stays on screen until the screen has closed.
+  const [closingVisit, setClosingVisit] = useState<JournalVisit>();
+  const ownVisit = useVisit(visitId) ?? closingVisit;
+
+  if (!ownVisit) return <PublicVisitDetail visitId={visitId} />;
+  return (
+    <OwnVisitDetail
+      visit={ownVisit}
+      onDelete={() => {
+        setClosingVisit(ownVisit);
+        navigation.goBack();
+      }}
+    />
+  );
+}
