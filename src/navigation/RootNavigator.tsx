@@ -17,6 +17,7 @@ import { UserProfileScreen } from '../features/profile/screens/UserProfileScreen
 import { EditVisitScreen } from '../features/record/screens/EditVisitScreen';
 import { RecordScreen } from '../features/record/screens/RecordScreen';
 import { RouteDetailScreen } from '../features/routes/screens/RouteDetailScreen';
+import { TickRouteScreen } from '../features/routes/screens/TickRouteScreen';
 import { EditProfileScreen } from '../features/settings/screens/EditProfileScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { RequestSpotScreen } from '../features/spotRequests/screens/RequestSpotScreen';
@@ -66,6 +67,7 @@ export function RootNavigator() {
           component={RouteDetailScreen}
           getId={({ params }) => params.routeId}
         />
+        <Stack.Screen name="TickRoute" component={TickRouteScreen} />
         <Stack.Screen name="GoshuinAlbum" component={GoshuinAlbumScreen} />
         <Stack.Screen name="StampBooks" component={StampBooksScreen} />
         <Stack.Screen name="StampBookReader" component={StampBookReaderScreen} />

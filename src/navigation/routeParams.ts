@@ -36,6 +36,7 @@ export type RootStackParamList = {
   SpotRequests: undefined;
 
   RouteDetail: { routeId: string };
+  TickRoute: { routeId: string; circuitNumber?: number };
 
   GoshuinAlbum: undefined;
   StampBooks: undefined;

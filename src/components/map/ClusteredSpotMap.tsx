@@ -23,26 +23,30 @@ interface ClusteredSpotMapProps {
   /** The user's position, which is marked and framed together with the pins. */
   origin?: Coordinates | null;
   onSelectSpot: (spot: Spot) => void;
+  onPressMap?: () => void;
 }
 
-/** Fills its parent. It frames the pins that it has on mount; a new `key` frames them again. */
-export function ClusteredSpotMap({ pins, origin = null, onSelectSpot }: ClusteredSpotMapProps) {
+/** Keeps its identity while the frame is unchanged, so that a sync does not move the map under the user. */
+function useOverviewViewport(pins: readonly SpotPin[], origin: Coordinates | null): Viewport {
+  const points = [...pins.map(({ spot }) => spot), ...(origin ? [origin] : [])];
+  const { lat, lng, latDelta, lngDelta } = fitViewport(points, MIN_OVERVIEW_DELTA);
+  return useMemo(() => ({ lat, lng, latDelta, lngDelta }), [lat, lng, latDelta, lngDelta]);
+}
+
+/** Fills its parent, and frames all the pins whenever their extent changes. */
+export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap }: ClusteredSpotMapProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [targetViewport, setTargetViewport] = useState(getOverview);
-  const [visibleViewport, setVisibleViewport] = useState(targetViewport);
+  const overview = useOverviewViewport(pins, origin);
+  const [zoom, setZoom] = useState({ overview, viewport: overview });
+  const [visibleViewport, setVisibleViewport] = useState(overview);
   const [chooserPins, setChooserPins] = useState<readonly SpotPin[]>([]);
   const clusters = useMemo(() => clusterPins(pins, visibleViewport), [pins, visibleViewport]);
-
-  function getOverview(): Viewport {
-    const spots = pins.map(({ spot }) => spot);
-    return fitViewport(origin ? [origin, ...spots] : spots, MIN_OVERVIEW_DELTA);
-  }
 
   function openCluster(cluster: PinCluster) {
     const spots = cluster.pins.map(({ spot }) => spot);
     if (areOnSameGrounds(spots)) setChooserPins(cluster.pins);
-    else setTargetViewport(fitViewport(spots, 0));
+    else setZoom({ overview, viewport: fitViewport(spots, 0) });
   }
 
   function createMarker(cluster: PinCluster): MapMarker {
@@ -72,17 +76,18 @@ export function ClusteredSpotMap({ pins, origin = null, onSelectSpot }: Clustere
   return (
     <View style={styles.container}>
       <ThemedMapView
-        viewport={targetViewport}
+        viewport={zoom.overview === overview ? zoom.viewport : overview}
         markers={clusters.map(createMarker)}
         showsUserLocation={origin !== null}
         onViewportChange={setVisibleViewport}
+        onPress={onPressMap}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.control}>
         <IconButton
           icon="scan-outline"
           label={t('map.showAllPins')}
-          onPress={() => setTargetViewport(getOverview())}
+          onPress={() => setZoom({ overview, viewport: { ...overview } })}
         />
       </View>
       <PinChooserSheet pins={chooserPins} onSelectSpot={onSelectSpot} onClose={() => setChooserPins([])} />

@@ -8,8 +8,14 @@ import { CategoryIcon } from '../art/CategoryIcon';
 import { NavySurface } from '../ui/NavySurface';
 import { Text } from '../ui/Text';
 
-/** The navy background of a share card, signed with the user's name and the app's. */
-export function ShareCardFrame({ children }: { children: ReactNode }) {
+interface ShareCardFrameProps {
+  /** Defaults to the signed-in user's name. */
+  authorName?: string;
+  children: ReactNode;
+}
+
+/** The navy background of a share card, signed with its author's name and the app's. */
+export function ShareCardFrame({ authorName, children }: ShareCardFrameProps) {
   const { t } = useTranslation();
   const { profile } = useSession();
 
@@ -18,7 +24,7 @@ export function ShareCardFrame({ children }: { children: ReactNode }) {
       {children}
       <View style={styles.signature}>
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.userName}>
-          {profile.displayName}
+          {authorName ?? profile.displayName}
         </Text>
         <CategoryIcon category="shrine" size={18} fill={FIXED_COLORS.gold} />
         <Text variant="name" color="accentText">

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { RADIUS } from '../../constants/theme';
@@ -12,11 +12,13 @@ import { showToast } from '../ui/Toast';
 interface ShareCardSheetProps {
   isVisible: boolean;
   onClose: () => void;
+  /** A deep link, offered as an alternative to the image. */
+  link?: string;
   /** The card. It is captured as previewed, without the rounded corners, so it needs its own background. */
   children: ReactNode;
 }
 
-export function ShareCardSheet({ isVisible, onClose, children }: ShareCardSheetProps) {
+export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCardSheetProps) {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
   const cardRef = useRef<View>(null);
@@ -33,20 +35,31 @@ export function ShareCardSheet({ isVisible, onClose, children }: ShareCardSheetP
     }
   }
 
-  return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
-      title={t('common.share')}
-      footer={
+  function shareLink(message: string) {
+    Share.share({ message }).catch(() => showToast('error', t('sharing.failed')));
+  }
+
+  const footer = (
+    <>
+      <Button
+        icon="share-outline"
+        label={t('sharing.shareImage')}
+        isLoading={isSharing}
+        onPress={shareCard}
+      />
+      {!!link && (
         <Button
-          icon="share-outline"
-          label={t('sharing.shareImage')}
-          isLoading={isSharing}
-          onPress={shareCard}
+          variant="outline"
+          icon="link-outline"
+          label={t('sharing.shareLink')}
+          onPress={() => shareLink(link)}
         />
-      }
-    >
+      )}
+    </>
+  );
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('common.share')} footer={footer}>
       <View style={styles.preview}>
         <View ref={cardRef} collapsable={false}>
           {children}

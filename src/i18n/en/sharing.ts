@@ -1,4 +1,5 @@
 export const sharing = {
   shareImage: 'Share image',
-  failed: 'Couldn’t share the image. Try again.',
+  shareLink: 'Share a link',
+  failed: 'Couldn’t share this. Try again.',
 };

@@ -3,5 +3,6 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const sharing: JapaneseMessages<typeof english> = {
   shareImage: '画像を共有',
-  failed: '画像を共有できませんでした。もう一度お試しください。',
+  shareLink: 'リンクを共有',
+  failed: '共有できませんでした。もう一度お試しください。',
 };

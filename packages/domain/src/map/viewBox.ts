@@ -53,3 +53,7 @@ export function zoomViewBox(viewBox: ViewBox, scale: number, anchor: Point): Vie
 export function panViewBox(viewBox: ViewBox, offset: Point): ViewBox {
   return createViewBox(viewBox, offset, viewBox.width);
 }
+
+export function isZoomedIn(viewBox: ViewBox): boolean {
+  return viewBox.width < JAPAN_VIEW_BOX.width;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PREFECTURE_SHADES } from '../../../components/map/prefectureShades';
+import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/useTheme';
+
+export function MapLegend() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View accessible style={styles.legend}>
+      <Text variant="caption" color="textSecondary">
+        {t('map.legend')}
+      </Text>
+      {PREFECTURE_SHADES.filter(({ minSpotCount }) => minSpotCount > 0).map(({ label, color }) => (
+        <View key={color} style={styles.entry}>
+          <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingVertical: SPACING.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+});

@@ -1,0 +1,89 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import { createJournalPins } from '@meguricho/domain/map/journalPins';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ClusteredSpotMap } from '../../../components/map/ClusteredSpotMap';
+import { Card } from '../../../components/ui/Card';
+import { Chip, ChipScroller } from '../../../components/ui/Chip';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useOwnedDocuments } from '../../../hooks/useJournal';
+import { useProgress } from '../../../hooks/useProgress';
+import { SelectedSpotCard } from './SelectedSpotCard';
+
+type PinFilter = 'all' | 'visited' | 'bookmarked';
+
+export function PinsView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const catalog = useCatalog();
+  const { visitedSpots } = useProgress();
+  const bookmarks = useOwnedDocuments('bookmarks');
+  const [chosenFilter, setChosenFilter] = useState<PinFilter>('all');
+  const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
+
+  const hasBothKinds = visitedSpots.size > 0 && bookmarks.length > 0;
+  const filter = hasBothKinds ? chosenFilter : 'all';
+  const pins = useMemo(
+    () =>
+      createJournalPins(
+        catalog,
+        filter === 'bookmarked' ? [] : visitedSpots.keys(),
+        filter === 'visited' ? [] : bookmarks.map(({ spotId }) => spotId),
+      ),
+    [catalog, filter, visitedSpots, bookmarks],
+  );
+
+  if (visitedSpots.size === 0 && bookmarks.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          picture="pin"
+          title={t('map.noPins.title')}
+          message={t('map.noPins.message')}
+          action={{ label: t('map.recordVisit'), onPress: () => navigation.navigate('Record') }}
+        />
+      </ScrollView>
+    );
+  }
+
+  const filterOptions: { value: PinFilter; label: string }[] = [
+    { value: 'all', label: t('common.all') },
+    { value: 'visited', label: t('map.pinFilter.visited', { count: visitedSpots.size }) },
+    { value: 'bookmarked', label: t('map.pinFilter.bookmarked', { count: bookmarks.length }) },
+  ];
+
+  return (
+    <>
+      {hasBothKinds && (
+        <ChipScroller>
+          {filterOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={value === filter}
+              onPress={() => setChosenFilter(value)}
+            />
+          ))}
+        </ChipScroller>
+      )}
+      <Card isFlush style={styles.map}>
+        <ClusteredSpotMap
+          pins={pins}
+          onSelectSpot={setSelectedSpot}
+          onPressMap={() => setSelectedSpot(null)}
+        />
+        {selectedSpot && <SelectedSpotCard spot={selectedSpot} onClose={() => setSelectedSpot(null)} />}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1, paddingBottom: TAB_CONTENT_INSET },
+  map: { flex: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: TAB_CONTENT_INSET },
+});

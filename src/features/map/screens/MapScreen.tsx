@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ShareCardSheet } from '../../../components/sharing/ShareCardSheet';
+import { Button } from '../../../components/ui/Button';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { Header } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Screen } from '../../../components/ui/Screen';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
+import { MapShareCard } from '../components/MapShareCard';
+import { PinsView } from '../components/PinsView';
+import { PrefecturesView } from '../components/PrefecturesView';
+
+const MAP_MODES = ['pins', 'prefectures'] as const;
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const journal = useJournal();
+  const journalStatus = useJournalStatus();
+  // The prefecture map needs no tiles, so it is the one that always works offline.
+  const [mode, setMode] = useState<(typeof MAP_MODES)[number]>('prefectures');
+  const [isSharing, setIsSharing] = useState(false);
+
+  const header = (
+    <Header kind="tab" title={t('map.title')}>
+      <Button
+        isCompact
+        variant="outline"
+        icon="navigate-outline"
+        label={t('map.nearby')}
+        onPress={() => navigation.navigate('Nearby')}
+        style={styles.nearbyButton}
+      />
+      <IconButton
+        icon="share-outline"
+        label={t('map.share')}
+        isDisabled={journalStatus !== 'ready'}
+        onPress={() => setIsSharing(true)}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <View style={styles.modes}>
+        <SegmentedControl
+          options={MAP_MODES.map((value) => ({ value, label: t(`map.mode.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      </View>
+      {journalStatus === 'loading' && (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock height={420} radius={RADIUS.card} />
+          <SkeletonBlock height={200} radius={RADIUS.card} />
+        </Skeleton>
+      )}
+      {journalStatus === 'error' && <ErrorState onRetry={journal.reload} />}
+      {journalStatus === 'ready' && (mode === 'pins' ? <PinsView /> : <PrefecturesView />)}
+      <ShareCardSheet isVisible={isSharing} onClose={() => setIsSharing(false)}>
+        <MapShareCard />
+      </ShareCardSheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  nearbyButton: { maxWidth: '55%' },
+  modes: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  skeleton: { flex: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, overflow: 'hidden' },
+});

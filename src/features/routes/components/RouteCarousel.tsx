@@ -1,0 +1,81 @@
+import type { Route } from '@meguricho/domain/catalog/route';
+import { countVisitedSites } from '@meguricho/domain/progress/progress';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { NavySurface } from '../../../components/ui/NavySurface';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useProgress } from '../../../hooks/useProgress';
+import { RouteDrawing } from './RouteDrawing';
+
+const CARD_WIDTH = 268;
+
+interface RouteCarouselProps {
+  /** `caption` says why the route is suggested. */
+  entries: readonly { route: Route; caption: string }[];
+}
+
+/** Navy cards that scroll sideways, out to the edges of a padded screen. */
+export function RouteCarousel({ entries }: RouteCarouselProps) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { visitedSpots } = useProgress();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={CARD_WIDTH + SPACING.md}
+      decelerationRate="fast"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {entries.map(({ route, caption }) => {
+        const visitedCount = countVisitedSites(route, visitedSpots);
+        return (
+          <Touchable key={route.id} onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}>
+            <NavySurface style={styles.card}>
+              <View style={styles.text}>
+                <Text variant="name" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+                  {format.getName(route)}
+                </Text>
+                <View style={styles.progress}>
+                  <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.3}>
+                    {caption}
+                  </Text>
+                  {visitedCount > 0 && <ProgressBar value={visitedCount} max={route.siteCount} />}
+                </View>
+              </View>
+              <RouteDrawing route={route} visitedSpotIds={visitedSpots} style={styles.drawing} />
+            </NavySurface>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    width: CARD_WIDTH,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  text: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  progress: { gap: 6 },
+  drawing: { alignSelf: 'center', width: 120 },
+});

@@ -1,0 +1,61 @@
+import type { Route } from '@meguricho/domain/catalog/route';
+import { countVisitedSites, type SpotIdLookup } from '@meguricho/domain/progress/progress';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressCounter } from '../../../components/ProgressCounter';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { RouteDrawing } from './RouteDrawing';
+
+interface RouteHeroProps {
+  route: Route;
+  visitedSpotIds: SpotIdLookup;
+  nextSpotId?: string;
+  /** Names the circuit that the figures belong to. */
+  circuitName?: string;
+}
+
+/** A route's name, drawing and progress, for a navy background. */
+export function RouteHero({ route, visitedSpotIds, nextSpotId, circuitName }: RouteHeroProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const visitedCount = countVisitedSites(route, visitedSpotIds);
+
+  return (
+    <View>
+      <Text role="heading" variant="title">
+        {format.getName(route)}
+      </Text>
+      <View style={styles.columns}>
+        <View style={styles.textColumn}>
+          <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {format.getSecondaryName(route)}
+          </Text>
+          <View accessible aria-label={t('routes.progress', { visitedCount, siteCount: route.siteCount })}>
+            <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
+              {circuitName ?? format.getRegionName(route.region)}
+            </Text>
+            <ProgressCounter value={visitedCount} max={route.siteCount} color="accent" />
+          </View>
+        </View>
+        <RouteDrawing
+          hasScaleBar
+          route={route}
+          visitedSpotIds={visitedSpotIds}
+          nextSpotId={nextSpotId}
+          style={styles.drawing}
+        />
+      </View>
+      <ProgressBar value={visitedCount} max={route.siteCount} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', paddingBottom: SPACING.md },
+  textColumn: { flex: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingTop: SPACING.xs },
+  drawing: { alignSelf: 'flex-end', width: '58%', maxWidth: 280 },
+});

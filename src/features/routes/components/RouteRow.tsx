@@ -1,0 +1,65 @@
+import { getBadgeCode, type Badge } from '@meguricho/domain/progress/badges';
+import type { RouteSummary } from '@meguricho/domain/routes/routeList';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BadgeSeal } from '../../../components/art/BadgeSeal';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { SPACING } from '../../../constants/theme';
+import { useSession } from '../../../contexts/SessionContext';
+import { useFormat } from '../../../hooks/useFormat';
+import { useEarnedBadgeCodes } from '../../../hooks/useProgress';
+import { joinDetails } from '../../../i18n/createFormatter';
+
+/** A free user sees progress only on the routes that they have started. */
+export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: RouteSummary) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { hasPremium } = useSession();
+  const badge: Badge = { kind: 'route', routeId: route.id };
+  const isBadgeEarned = useEarnedBadgeCodes().has(getBadgeCode(badge));
+  const isProgressShown = hasPremium || status !== 'notStarted';
+
+  return (
+    <Touchable onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })} style={styles.row}>
+      <BadgeSeal badge={badge} isLocked={!isBadgeEarned} size={44} />
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <Text variant="name" style={styles.name}>
+            {format.getName(route)}
+          </Text>
+          {isProgressShown ? (
+            <Text variant="captionStrong">{`${visitedCount}/${route.siteCount}`}</Text>
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {t('routes.siteCount', { count: route.siteCount })}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(format.getSecondaryName(route), format.getRegionName(route.region))}
+        </Text>
+        {isProgressShown && <ProgressBar value={visitedCount} max={route.siteCount} style={styles.bar} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  body: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  name: { flex: 1 },
+  bar: { marginTop: 6 },
+});

@@ -1,0 +1,122 @@
+import type { Route } from '@meguricho/domain/catalog/route';
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BulkSummarySheet } from '../../../components/BulkSummarySheet';
+import { DateField } from '../../../components/DateField';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { Header } from '../../../components/ui/Header';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { VisibilityNote } from '../../../components/VisibilityNote';
+import { SPACING } from '../../../constants/theme';
+import { useSession } from '../../../contexts/SessionContext';
+import { useBulkSave } from '../../../hooks/useBulkSave';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRouteView } from '../hooks/useRouteView';
+import { useSiteSelection } from '../hooks/useSiteSelection';
+import { SameDayWarning } from './SameDayWarning';
+import { SiteList } from './SiteList';
+
+/** Records visits to many sites on one date. Without a `circuitNumber` the ticks shown cover all time. */
+export function TickSitesForm({ route, circuitNumber }: { route: Route; circuitNumber?: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const catalog = useCatalog();
+  const { hasPremium } = useSession();
+  const view = useRouteView(route, circuitNumber ?? 'allTime');
+  const { selectedSpotIds, toggleSpot, selectSpots } = useSiteSelection();
+  const { saveEntries, isSaving, summary, clearSummary } = useBulkSave();
+  const [visitDate, setVisitDate] = useState(() => toCalendarDate(new Date()));
+  const [isPrivate, setIsPrivate] = useState(false);
+
+  // `spotIds` has each spot once, so a temple with two numbers gets one visit.
+  const selectedSpots = route.spotIds
+    .filter((spotId) => selectedSpotIds.has(spotId))
+    .flatMap((spotId) => catalog.getSpot(spotId) ?? []);
+  const unvisitedSpotIds = route.spotIds.filter((spotId) => !view.visitedSpots.has(spotId));
+  const hasSelection = selectedSpots.length > 0;
+  const isBeforeCircuit = visitDate < (view.circuit?.document?.startDate ?? visitDate);
+  useDiscardGuard(hasSelection);
+
+  async function saveVisits() {
+    const isSaved = await saveEntries(selectedSpots.map((spot) => ({ spot, visitDate, isPrivate })));
+    if (isSaved) selectSpots([]);
+  }
+
+  function closeSummary() {
+    clearSummary();
+    navigation.goBack();
+  }
+
+  const selectionAction = hasSelection
+    ? { label: t('routes.tick.clearSelection'), onPress: () => selectSpots([]) }
+    : { label: t('routes.tick.selectUnvisited'), onPress: () => selectSpots(unvisitedSpotIds) };
+
+  const footer = (
+    <>
+      <SameDayWarning spotIds={selectedSpotIds} visitDate={visitDate} onChangeSpotIds={selectSpots} />
+      <Button
+        label={
+          hasSelection ? t('routes.tick.save', { count: selectedSpots.length }) : t('routes.tick.chooseSites')
+        }
+        isDisabled={!hasSelection}
+        isLoading={isSaving}
+        onPress={saveVisits}
+      />
+    </>
+  );
+
+  const listHeader = (
+    <View style={styles.form}>
+      <DateField value={visitDate} onChange={setVisitDate} />
+      {isBeforeCircuit && <Notice message={t('routes.tick.beforeCircuit')} />}
+      <View style={styles.visibility}>
+        <VisibilityNote isPrivate={isPrivate} visitCount={selectedSpots.length} />
+        {hasPremium && (
+          <Chip
+            icon="lock-closed-outline"
+            label={t('record.visibility.switch')}
+            isSelected={isPrivate}
+            onPress={() => setIsPrivate(!isPrivate)}
+          />
+        )}
+      </View>
+      <SectionHeader
+        title={format.getName(route)}
+        action={hasSelection || unvisitedSpotIds.length > 0 ? selectionAction : undefined}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={<Header title={t('routes.tick.start')} />} footer={footer}>
+      <SiteList
+        view={view}
+        selectedSpotIds={selectedSpotIds}
+        onPressSite={toggleSpot}
+        ListHeaderComponent={listHeader}
+      />
+      <BulkSummarySheet summary={summary} onClose={closeSummary} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  visibility: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,79 @@
+import { filterRoutes, type RouteFilter } from '@meguricho/domain/routes/routeList';
+import { searchRoutes } from '@meguricho/domain/search/routeSearch';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { SPACING } from '../../../constants/theme';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
+import { RouteFilterChips } from '../components/RouteFilterChips';
+import { RouteHighlights } from '../components/RouteHighlights';
+import { RouteList } from '../components/RouteList';
+
+const NO_FILTER: RouteFilter = { region: null, kind: null };
+
+export function RoutesScreen() {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const journal = useJournal();
+  const journalStatus = useJournalStatus();
+  const location = useCurrentLocation({ shouldRequest: false });
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  const searchQuery = useDeferredValue(query.trim());
+  const isNarrowed = searchQuery !== '' || filter.region !== null || filter.kind !== null;
+  const routes = useMemo(() => {
+    const matchingRoutes = searchQuery
+      ? searchRoutes(catalog.routes, searchQuery)
+      : [...catalog.routes].sort((a, b) => b.siteCount - a.siteCount);
+    return filterRoutes(matchingRoutes, filter);
+  }, [catalog, searchQuery, filter]);
+
+  function showAllRoutes() {
+    setQuery('');
+    setFilter(NO_FILTER);
+  }
+
+  return (
+    <Screen header={<Header kind="tab" title={t('routes.title')} />}>
+      <View style={styles.search}>
+        <SearchField label={t('routes.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <RouteFilterChips filter={filter} onChange={setFilter} />
+      {journalStatus === 'loading' && (
+        <View style={styles.skeleton}>
+          <SkeletonRows rowCount={8} />
+        </View>
+      )}
+      {journalStatus === 'error' && <ErrorState onRetry={journal.reload} />}
+      {journalStatus === 'ready' && (
+        <RouteList
+          routes={routes}
+          ListHeaderComponent={isNarrowed ? null : <RouteHighlights location={location} />}
+          ListEmptyComponent={
+            <EmptyState
+              picture="search"
+              title={t('routes.noMatch.title')}
+              message={t('routes.noMatch.message')}
+              action={{ label: t('routes.noMatch.action'), onPress: showAllRoutes }}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  skeleton: { flex: 1, padding: SPACING.lg, overflow: 'hidden' },
+});
