@@ -1,1 +1,54 @@
-export const community = {};
+export const community = {
+  openProfile: '{{name}}’s profile',
+  like: {
+    like_one: 'Like, {{count, number}} like',
+    like_other: 'Like, {{count, number}} likes',
+    unlike_one: 'Unlike, {{count, number}} like',
+    unlike_other: 'Unlike, {{count, number}} likes',
+    failed: 'Couldn’t update your like. You may be offline, or the visit may no longer be available.',
+  },
+  list: {
+    loadMore: 'Show more',
+    loadMoreFailed: 'Couldn’t load any more.',
+    refreshFailed: 'Couldn’t refresh, so this may be out of date.',
+  },
+  filter: {
+    title: 'Filter visits',
+    category: 'Category',
+    region: 'Region',
+    prefecture: 'Prefecture',
+    year: 'Year',
+    yearLabel: '{{year}}',
+    apply: 'Show visits',
+  },
+  safetyMenu: 'Report or block',
+  report: {
+    visit: 'Report this visit',
+    user: 'Report this user',
+    introduction: 'Tell us what’s wrong. They won’t know who reported it.',
+    reason: {
+      spam: 'Spam or advertising',
+      harassment: 'Harassment or hate',
+      inappropriate: 'Inappropriate content',
+      privacy: 'Exposes someone’s privacy',
+      other: 'Something else',
+    },
+    reasonRequired: 'Choose a reason.',
+    details: 'Details (optional)',
+    detailsTooLong: 'Use {{limit}} characters or fewer.',
+    send: 'Send report',
+    failed: 'Couldn’t send the report. Check your connection, then try again.',
+    sentTitle: 'Report sent',
+    sentMessage: 'Thank you. We’ll review it against the community guidelines.',
+    discardTitle: 'Discard this report?',
+    discard: 'Discard',
+  },
+  block: {
+    action: 'Block this user',
+    confirmTitle: 'Block this user?',
+    effect:
+      'You won’t see their visits or activity, and they can’t follow you or like your visits. Any follows between you end. They won’t be told.',
+    confirm: 'Block',
+    failed: 'Couldn’t block this user. Check your connection, then try again.',
+  },
+};

@@ -1,4 +1,51 @@
 import type { profile as english } from '../en/profile';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const profile: JapaneseMessages<typeof english> = {};
+export const profile: JapaneseMessages<typeof english> = {
+  rank: '{{rank}} · レベル{{level}}',
+  toNextRank_other: '「{{rank}}」まであと{{count, number}}か所',
+  highestRank: '最高ランクに到達しました',
+  count: { visits: '記録', places: 'スポット' },
+  relation: { followers: 'フォロワー', following: 'フォロー中' },
+  visits: '記録',
+  searchVisits: '自分の記録を検索',
+  searchAndFilter: '検索・絞り込み',
+  notAvailable: 'このアカウントは削除された可能性があります。',
+  link: {
+    album: '御朱印アルバム',
+    statistics: '統計',
+    bookmarks: '行きたい場所',
+    premium: 'プレミアム',
+    premiumActive: '利用中',
+    import: '過去の記録を取り込む',
+    spotRequests: 'スポットの申請',
+    settings: '設定',
+    deleteAccount: 'アカウントを削除',
+  },
+  empty: {
+    title: 'まだ記録がありません',
+    own: '神社やお寺、お城を訪れたら、最初の記録を残しましょう。',
+    other: '{{name}}さんが公開している記録はありません。',
+    record: '最初の記録をつける',
+  },
+  follow: {
+    follow: 'フォロー',
+    following: 'フォロー中',
+    failed: 'フォローを更新できませんでした。オフラインか、このユーザーをフォローできない可能性があります。',
+  },
+  followList: {
+    empty: { followers: 'フォロワーはまだいません', following: 'まだ誰もフォローしていません' },
+    emptyMessage: 'タイムラインで、めぐり仲間を見つけましょう。',
+    browse: 'タイムラインへ',
+  },
+  blocked: {
+    title: 'ブロック中のユーザー',
+    emptyTitle: 'ブロック中のユーザーはいません',
+    emptyMessage: '相手のプロフィールや記録のメニューからブロックできます。',
+    profileTitle: '{{name}}さんをブロック中です',
+    profileMessage: '相手の記録やお知らせは表示されず、相手はあなたへのフォローやいいねができません。',
+    unblock: 'ブロック解除',
+    confirmTitle: '{{name}}さんのブロックを解除しますか？',
+    confirmMessage: '相手の記録が再び表示され、相手はあなたへのフォローやいいねができるようになります。',
+  },
+};

@@ -1,0 +1,14 @@
+import type { Visit } from '@meguricho/domain/visits/visit';
+
+import { usePublicVisit } from '../../hooks/usePublicVisits';
+import { LikeToggle } from './LikeToggle';
+
+/** Reads the visit's current likes. Renders nothing for a private visit, or one that the server does not have. */
+export function LikeButton({ visit }: { visit: Visit }) {
+  return visit.isPrivate ? null : <PublicLikeButton visitId={visit.id} />;
+}
+
+function PublicLikeButton({ visitId }: { visitId: string }) {
+  const { visit } = usePublicVisit(visitId);
+  return visit && <LikeToggle visit={visit} />;
+}

@@ -1,0 +1,93 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS, SPACING } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import type { PagedList } from '../../hooks/usePages';
+import { useTheme } from '../../hooks/useTheme';
+import { ErrorState } from '../ui/ErrorState';
+import { Notice } from '../ui/Notice';
+import { PagedListFooter } from './PagedListFooter';
+
+export interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
+  list: PagedList<Item>;
+  header?: ReactElement;
+  /** The header is navy and extends upwards, behind the refresh indicator. */
+  hasNavyHeader?: boolean;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+}
+
+// FlashList would otherwise hold its position, leaving new items out of sight above the first row.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+function getItemKey(item: { id: string }): string {
+  return item.id;
+}
+
+/** A server list with pull to refresh, endless paging, and its loading, empty and error states. */
+export function PagedListView<Item extends { id: string }>({
+  list,
+  header,
+  hasNavyHeader = false,
+  skeleton,
+  emptyState,
+  ...flashListProps
+}: PagedListViewProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const contentStyle = useListContentStyle();
+
+  const errorState = <ErrorState title={isOnline ? undefined : t('common.offline')} onRetry={list.refresh} />;
+  const placeholder = {
+    loading: skeleton,
+    error: list.isRefreshing ? skeleton : errorState,
+    ready: emptyState,
+  };
+  // While offline, the screen's banner already says so.
+  const hasStaleNotice = list.hasRefreshFailed && list.status === 'ready' && isOnline;
+
+  return (
+    <FlashList
+      {...flashListProps}
+      data={list.items}
+      keyExtractor={getItemKey}
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={list.refresh}
+          tintColor={hasNavyHeader ? FIXED_COLORS.onNavy : colors.textSecondary}
+          style={styles.refreshControl}
+        />
+      }
+      ListHeaderComponent={
+        <View>
+          {header}
+          {hasStaleNotice && (
+            <View style={styles.notice}>
+              <Notice
+                icon="cloud-offline-outline"
+                message={t('community.list.refreshFailed')}
+                action={{ label: t('common.retry'), onPress: list.refresh }}
+              />
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={placeholder[list.status]}
+      ListFooterComponent={<PagedListFooter list={list} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ refreshControl: { zIndex: 1 }, notice: { paddingBottom: SPACING.md } });

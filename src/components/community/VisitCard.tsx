@@ -1,0 +1,80 @@
+import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useFormat } from '../../hooks/useFormat';
+import { useOpenCommunityScreen } from '../../hooks/useOpenCommunityScreen';
+import { joinDetails } from '../../i18n/createFormatter';
+import { CategoryIcon } from '../art/CategoryIcon';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VisitTags } from '../visits/VisitTags';
+import { LikeToggle } from './LikeToggle';
+import { UserLink } from './UserLink';
+import { GOSHUIN_MAX_WIDTH, VisitCardPicture } from './VisitCardPicture';
+
+/** The author and the heart are siblings of the main button, because a screen reader skips nested buttons. */
+export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { openVisit } = useOpenCommunityScreen();
+  const spot = useCatalog().getSpot(visit.spotId) ?? visit.spot;
+  const { syncState = 'synced' } = visit;
+
+  return (
+    <Card isFlush testID={`visit-card-${visit.id}`}>
+      <Touchable onPress={() => openVisit(visit)}>
+        <VisitCardPicture visit={visit} />
+        <View style={styles.text}>
+          <View style={[styles.nameRow, visit.goshuin.length > 0 && styles.besideGoshuin]}>
+            <CategoryIcon category={visit.category} size={20} />
+            <Text variant="subheading" numberOfLines={2} style={styles.name}>
+              {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+            </Text>
+          </View>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              spot && format.getSecondaryName(spot),
+              format.getPrefectureName(visit.prefectureCode),
+              format.formatShortDate(visit.visitDate),
+            )}
+          </Text>
+          {visit.note.trim() !== '' && (
+            <Text numberOfLines={3} style={styles.note}>
+              {visit.note.trim()}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <View style={styles.footer}>
+        <UserLink user={visit.author} isCompact />
+        {syncState === 'synced' ? (
+          <LikeToggle visit={visit} />
+        ) : (
+          <VisitTags isPrivate={false} syncState={syncState} />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  text: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  besideGoshuin: { paddingRight: GOSHUIN_MAX_WIDTH + SPACING.sm },
+  name: { flex: 1 },
+  note: { marginTop: SPACING.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 2,
+    paddingBottom: 6,
+  },
+});

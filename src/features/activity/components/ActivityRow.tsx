@@ -1,0 +1,63 @@
+import type { ListedActivity } from '@meguricho/domain/community/listedActivity';
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { VisitThumbnail } from '../../../components/visits/VisitThumbnail';
+import { SPACING } from '../../../constants/theme';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useFormat } from '../../../hooks/useFormat';
+import { useVisit } from '../../../hooks/useJournal';
+import { useOpenActivity } from '../../../hooks/useOpenActivity';
+import { ActivityIcon } from './ActivityIcon';
+
+export const ActivityRow = memo(function ActivityRow({ activity }: { activity: ListedActivity }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const catalog = useCatalog();
+  const openActivity = useOpenActivity();
+  const visit = useVisit(activity.visitId ?? '');
+  const spot = visit && catalog.getSpot(visit.spotId);
+
+  const place = spot ? format.getName(spot) : activity.spotName;
+  const messageKey = activity.kind === 'like' && place === null ? 'likeWithoutPlace' : activity.kind;
+  const message = t(`activity.message.${messageKey}`, { name: activity.actor?.displayName, place });
+
+  const date = toCalendarDate(new Date(activity.createdAt));
+  const isToday = date === toCalendarDate(new Date());
+
+  return (
+    <Touchable onPress={() => openActivity(activity)} style={styles.row}>
+      <ActivityIcon activity={activity} />
+      <View style={styles.text}>
+        <Text variant={activity.isRead ? 'body' : 'bodyStrong'}>{message}</Text>
+        <View style={styles.details}>
+          {!activity.isRead && (
+            <Text variant="captionStrong" color="seal">
+              {t('activity.unread')}
+            </Text>
+          )}
+          <Text variant="caption" color="textSecondary">
+            {isToday ? t('common.today') : format.formatShortDate(date)}
+          </Text>
+        </View>
+      </View>
+      {visit && <VisitThumbnail visit={visit} size={48} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BadgeStrip } from '../../../components/badges/BadgeStrip';
+import { IconButton } from '../../../components/ui/IconButton';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { SPACING } from '../../../constants/theme';
+import { useSession } from '../../../contexts/SessionContext';
+import { useJournalStatus } from '../../../hooks/useJournal';
+import { useEarnedBadgeCodes, useProgress } from '../../../hooks/useProgress';
+import { ProfileLinks } from './ProfileLinks';
+import { ProfileSummary } from './ProfileSummary';
+
+export function OwnProfileHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useSession();
+  const { visitCount, spotCount } = useProgress();
+  const badgeCodes = useEarnedBadgeCodes();
+  // The device's counts include pending visits. A new phone shows the server's until its journal has downloaded.
+  const user = useJournalStatus() === 'ready' ? { ...profile, visitCount, spotCount } : profile;
+  const openSearch = () => navigation.navigate('JournalSearch');
+
+  return (
+    <View style={styles.header}>
+      <ProfileSummary
+        user={user}
+        hasRankProgress
+        actions={
+          <>
+            <IconButton isPlain icon="search" label={t('profile.searchVisits')} onPress={openSearch} />
+            <IconButton
+              isPlain
+              icon="settings-outline"
+              label={t('profile.link.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        }
+      />
+      <BadgeStrip badgeCodes={badgeCodes} isOwner />
+      <ProfileLinks />
+      <SectionHeader
+        title={t('profile.visits')}
+        action={visitCount > 0 ? { label: t('profile.searchAndFilter'), onPress: openSearch } : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

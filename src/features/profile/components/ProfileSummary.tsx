@@ -1,0 +1,115 @@
+import { getNextRank, getRank } from '@meguricho/domain/progress/rank';
+import type { User } from '@meguricho/domain/users/user';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../../components/ui/Avatar';
+import { NavySurface } from '../../../components/ui/NavySurface';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { StatCard } from '../../../components/ui/StatCard';
+import { Text } from '../../../components/ui/Text';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+
+const STAT_CARD_OVERLAP = 40;
+
+function RankProgress({ spotCount }: { spotCount: number }) {
+  const { t } = useTranslation();
+  const { minSpotCount } = getRank(spotCount);
+  const nextRank = getNextRank(spotCount);
+
+  return (
+    <View style={styles.progress}>
+      {nextRank && (
+        <ProgressBar value={spotCount - minSpotCount} max={nextRank.minSpotCount - minSpotCount} />
+      )}
+      <Text variant="caption" color="textSecondary">
+        {nextRank
+          ? t('profile.toNextRank', {
+              count: nextRank.minSpotCount - spotCount,
+              rank: t(`common.rank.${nextRank.code}`),
+            })
+          : t('profile.highestRank')}
+      </Text>
+    </View>
+  );
+}
+
+interface ProfileSummaryProps {
+  user: User;
+  hasRankProgress?: boolean;
+  /** Buttons above the name, at the trailing edge. */
+  actions?: ReactNode;
+}
+
+/** The navy top of a profile and its counts. It reaches into the padding of the list that it heads. */
+export function ProfileSummary({ user, hasRankProgress = false, actions }: ProfileSummaryProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const navigation = useNavigation();
+  const rank = getRank(user.spotCount);
+
+  return (
+    <View>
+      <View style={styles.overscrollBackground} />
+      <NavySurface style={styles.navy}>
+        <View style={styles.actions}>{actions}</View>
+        <View style={styles.identity}>
+          <View style={styles.avatarRing}>
+            <Avatar displayName={user.displayName} avatarUrl={user.avatarUrl} size={76} />
+          </View>
+          <View style={styles.text}>
+            <Text role="heading" variant={user.displayName.length > 12 ? 'heading' : 'title'}>
+              {user.displayName}
+            </Text>
+            <Text variant="captionStrong" color="accentText">
+              {t('profile.rank', { rank: t(`common.rank.${rank.code}`), level: rank.level })}
+            </Text>
+            {hasRankProgress && <RankProgress spotCount={user.spotCount} />}
+          </View>
+        </View>
+      </NavySurface>
+      <StatCard
+        style={styles.counts}
+        stats={[
+          { label: t('profile.count.visits'), value: formatNumber(user.visitCount) },
+          { label: t('profile.count.places'), value: formatNumber(user.spotCount) },
+          {
+            label: t('profile.relation.followers'),
+            value: formatNumber(user.followerCount),
+            onPress: () => navigation.navigate('FollowList', { userId: user.id, relation: 'followers' }),
+          },
+          {
+            label: t('profile.relation.following'),
+            value: formatNumber(user.followingCount),
+            onPress: () => navigation.navigate('FollowList', { userId: user.id, relation: 'following' }),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overscrollBackground: {
+    position: 'absolute',
+    top: -1000,
+    height: 1000,
+    left: -SPACING.lg,
+    right: -SPACING.lg,
+    backgroundColor: FIXED_COLORS.navyGradient[0],
+  },
+  navy: {
+    marginHorizontal: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: STAT_CARD_OVERLAP + SPACING.xl,
+  },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  avatarRing: { padding: 3, borderRadius: RADIUS.full, borderWidth: 2, borderColor: FIXED_COLORS.gold },
+  text: { flex: 1, gap: 2 },
+  progress: { gap: 6, paddingTop: 6 },
+  counts: { marginTop: -STAT_CARD_OVERLAP },
+});

@@ -1,0 +1,58 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardListItem } from '../../../components/ui/CardListItem';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { Screen } from '../../../components/ui/Screen';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { VisitRow } from '../../../components/visits/VisitRow';
+import { type JournalVisit, useJournal, useJournalStatus, useVisits } from '../../../hooks/useJournal';
+import { useListContentStyle } from '../../../hooks/useListContentStyle';
+import { OwnProfileHeader } from '../components/OwnProfileHeader';
+
+function NoVisits() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useJournalStatus();
+  const { reload } = useJournal();
+
+  if (status === 'loading') return <SkeletonRows rowCount={3} />;
+  if (status === 'error') return <ErrorState onRetry={reload} />;
+  return (
+    <EmptyState
+      picture="gate"
+      title={t('profile.empty.title')}
+      message={t('profile.empty.own')}
+      action={{ label: t('profile.empty.record'), onPress: () => navigation.navigate('Record') }}
+    />
+  );
+}
+
+export function ProfileScreen() {
+  const visits = useVisits();
+  const contentStyle = useListContentStyle();
+  const listRef = useRef<FlashListRef<JournalVisit>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen hasNavyTop>
+      <FlashList
+        ref={listRef}
+        data={visits}
+        keyExtractor={(visit) => visit.id}
+        contentContainerStyle={contentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={OwnProfileHeader}
+        ListEmptyComponent={NoVisits}
+        renderItem={({ item, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === visits.length - 1}>
+            <VisitRow visit={item} />
+          </CardListItem>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SafetyMenu } from '../../../components/community/SafetyMenu';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { Header } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
+import { NotAvailableState } from '../../../components/ui/NotAvailableState';
+import { Screen } from '../../../components/ui/Screen';
+import { useSession } from '../../../contexts/SessionContext';
+import { useBlocks } from '../../../hooks/useBlocks';
+import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { ProfileSkeleton } from '../components/ProfileSkeleton';
+import { BlockedProfile, PublicProfile } from '../components/UserProfileContent';
+import { useLiveUser } from '../hooks/useLiveUser';
+
+export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
+  const { userId } = route.params;
+  const { t } = useTranslation();
+  const { uid } = useSession();
+  const { user, status, retry } = useLiveUser(userId);
+  const isBlocked = useBlocks().blockedUserIds.has(userId);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  if (!user) {
+    return (
+      <Screen isScrollable header={<Header />}>
+        {status === 'loading' && <ProfileSkeleton />}
+        {status === 'error' && <ErrorState onRetry={retry} />}
+        {status === 'ready' && <NotAvailableState message={t('profile.notAvailable')} />}
+      </Screen>
+    );
+  }
+
+  // The bar is navy in both themes.
+  const header = (
+    <ThemeContext value={DARK_THEME}>
+      <Header>
+        {userId !== uid && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('community.safetyMenu')}
+            onPress={() => setIsMenuVisible(true)}
+          />
+        )}
+      </Header>
+    </ThemeContext>
+  );
+
+  return (
+    <Screen hasNavyTop header={header}>
+      {isBlocked ? <BlockedProfile user={user} /> : <PublicProfile user={user} />}
+      <SafetyMenu userId={userId} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
+    </Screen>
+  );
+}

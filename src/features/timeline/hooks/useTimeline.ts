@@ -1,0 +1,40 @@
+import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
+import { publicVisitSchema } from '@meguricho/domain/community/publicVisit';
+import type { VisitScope } from '@meguricho/domain/community/visitScope';
+import { isVisitFilterActive } from '@meguricho/domain/visits/visitFilter';
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import type { PagedList } from '../../../hooks/usePages';
+import { useStoredCopy } from '../../../hooks/useStoredCopy';
+import { useVisitCards, useVisitPages } from '../../../hooks/useVisitPages';
+import { PAGE_SIZE } from '../../../services/community/paging';
+import { useLiveFirstPage } from './useLiveFirstPage';
+
+export type TimelineTab = 'all' | 'following';
+
+const storedVisitsSchema = z.array(publicVisitSchema);
+
+/** Shows the tab's stored cards until the server answers. A null scope delays the first request. */
+export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedList<CardVisit> {
+  const { pages, controls } = useVisitPages(scope);
+  const { firstVisits, hasListenerFailed } = useLiveFirstPage(tab === 'following' ? scope : null, pages?.[0]);
+
+  // Only the unfiltered page is stored; a filter is applied to it on the device.
+  const isFiltered = !!scope?.filter && isVisitFilterActive(scope.filter);
+  const visitsToStore = useMemo(
+    () => (isFiltered ? undefined : firstVisits?.slice(0, PAGE_SIZE)),
+    [isFiltered, firstVisits],
+  );
+  const storedVisits = useStoredCopy(`timeline/${tab}`, storedVisitsSchema, visitsToStore);
+
+  const visits = useMemo(() => {
+    if (!pages || !firstVisits) return storedVisits ?? [];
+    return [...firstVisits, ...pages.slice(1).flatMap((page) => page.items)];
+  }, [pages, firstVisits, storedVisits]);
+
+  return useVisitCards(scope, visits, {
+    ...controls,
+    hasRefreshFailed: controls.hasRefreshFailed || hasListenerFailed,
+  });
+}

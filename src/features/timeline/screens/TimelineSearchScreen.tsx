@@ -1,0 +1,59 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SpotSearchList } from '../../../components/spots/SpotSearchList';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SPACING } from '../../../constants/theme';
+import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { SpotVisitList } from '../components/SpotVisitList';
+
+export function TimelineSearchScreen() {
+  const { t } = useTranslation();
+  const { coordinates } = useCurrentLocation({ shouldRequest: false });
+  const [query, setQuery] = useState('');
+  const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    setSelectedSpot(null);
+  }
+
+  function selectSpot(spot: Spot) {
+    Keyboard.dismiss();
+    setSelectedSpot(spot);
+  }
+
+  function renderResults() {
+    if (selectedSpot) return <SpotVisitList spot={selectedSpot} />;
+    if (query.trim() !== '')
+      return <SpotSearchList query={query} origin={coordinates} onSelect={selectSpot} />;
+    return (
+      <ScrollView keyboardDismissMode="on-drag">
+        <EmptyState
+          picture="search"
+          title={t('timeline.search.promptTitle')}
+          message={t('timeline.search.prompt')}
+        />
+      </ScrollView>
+    );
+  }
+
+  // Back leaves a spot's visits for the search results before it leaves the screen.
+  const onBack = selectedSpot ? () => setSelectedSpot(null) : undefined;
+
+  return (
+    <Screen header={<Header title={t('timeline.search.title')} onBack={onBack} />}>
+      <View style={styles.field}>
+        <SearchField autoFocus label={t('timeline.search.field')} value={query} onChangeText={changeQuery} />
+      </View>
+      {renderResults()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } });

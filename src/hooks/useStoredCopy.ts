@@ -1,0 +1,39 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { z } from 'zod';
+
+import { queryKeys } from '../constants/queryKeys';
+import { useServices } from '../contexts/ServicesContext';
+import { useSession } from '../contexts/SessionContext';
+import { getUserKey, readStoredValue, writeStoredValue } from '../services/storage/storedValues';
+
+/**
+ * Stores each `fetchedValue` on the device and returns the last one stored, for a launch without a connection.
+ * Returns undefined while reading, and null when nothing is stored.
+ */
+export function useStoredCopy<Value>(
+  storageName: string,
+  schema: z.ZodType<Value>,
+  fetchedValue: Value | undefined,
+): Value | null | undefined {
+  const { keyValueStore } = useServices();
+  const storageKey = getUserKey(useSession().uid, storageName);
+  const queryClient = useQueryClient();
+
+  // The copy is only a cache, so a storage failure is treated as having none.
+  const { data: storedValue } = useQuery({
+    queryKey: queryKeys.storedCopy(storageKey),
+    queryFn: () => readStoredValue(keyValueStore, storageKey, schema).catch(() => null),
+    staleTime: 'static',
+    structuralSharing: false,
+  });
+
+  useEffect(() => {
+    const queryKey = queryKeys.storedCopy(storageKey);
+    if (fetchedValue === undefined || fetchedValue === queryClient.getQueryData(queryKey)) return;
+    queryClient.setQueryData(queryKey, fetchedValue);
+    writeStoredValue(keyValueStore, storageKey, fetchedValue).catch(() => undefined);
+  }, [fetchedValue, keyValueStore, queryClient, storageKey]);
+
+  return storedValue;
+}

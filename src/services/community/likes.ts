@@ -1,0 +1,15 @@
+import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
+
+import { fetchDocumentsIn } from './inQueries';
+import { getStringFields } from './getStringFields';
+import { setDocumentPresence } from './setDocumentPresence';
+
+export function setLike(firestore: Firestore, uid: string, visitId: string, isLiked: boolean) {
+  return setDocumentPresence(doc(firestore, 'likes', `${uid}_${visitId}`), isLiked, { userId: uid, visitId });
+}
+
+/** Resolves to those of `visitIds` that the user likes. */
+export async function fetchLikedVisitIds(firestore: Firestore, uid: string, visitIds: readonly string[]) {
+  const ownLikes = query(collection(firestore, 'likes'), where('userId', '==', uid));
+  return new Set(getStringFields(await fetchDocumentsIn(ownLikes, 'visitId', visitIds), 'visitId'));
+}
