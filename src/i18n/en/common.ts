@@ -4,6 +4,7 @@ export const common = {
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
+  chooseDate: 'Choose a date',
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',

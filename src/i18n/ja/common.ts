@@ -7,6 +7,7 @@ export const common: JapaneseMessages<typeof english> = {
   all: 'すべて',
   back: '戻る',
   cancel: 'キャンセル',
+  chooseDate: '日付を選択',
   clear: 'クリア',
   close: '閉じる',
   delete: '削除',

@@ -22,4 +22,6 @@ export interface FileStore {
   removeDirectory: (directoryPath: string) => Promise<void>;
   /** Creates or replaces a file in the cache directory. */
   createTemporaryFile: (fileName: string) => Promise<FileWriter>;
+  /** Removes every file that `createTemporaryFile` made. */
+  removeTemporaryFiles: () => Promise<void>;
 }

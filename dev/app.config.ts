@@ -1,0 +1,10 @@
+// Expo compiles only the config file itself; tsx lets it import the root one.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createAppConfig } from '../app.config';
+
+const config: ExpoConfig = { ...createAppConfig('../assets'), platforms: ['ios', 'android', 'web'] };
+
+export default config;

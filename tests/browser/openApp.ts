@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import type { Browser, Page } from 'playwright-core';
+
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/demoLogins';
+import { LOOPBACK_HOST, METRO_PORT, WEB_EXPORT_PORT } from '../../dev/emulators/emulatorSuites';
+import type { AutomationOptions } from '../../dev/entry/automation';
+import type { FakeSettings } from '../../dev/fakes/fakeSettings';
+import type { Language } from '../../src/i18n/createI18n';
+import { TARGET_SUITE, USES_DEV_STACK } from '../support/targetSuite';
+import { type AppDriver, createAppDriver } from './appDriver';
+
+const APP_URL = USES_DEV_STACK
+  ? `http://localhost:${METRO_PORT}`
+  : `http://${LOOPBACK_HOST}:${WEB_EXPORT_PORT}`;
+const ACTION_TIMEOUT_MS = 30_000;
+/** Covers Metro's first bundle. */
+const LOAD_TIMEOUT_MS = 180_000;
+const MAX_ERROR_LENGTH = 600;
+
+export const PHONE_SCREENS = {
+  390: { height: 844, insets: { top: 47, bottom: 34 } },
+  320: { height: 568, insets: { top: 20, bottom: 0 } },
+};
+
+export type PhoneWidth = keyof typeof PHONE_SCREENS;
+export type DemoLoginName = keyof typeof DEMO_LOGINS;
+
+export interface Login {
+  email: string;
+  password: string;
+}
+
+export interface OpenAppOptions {
+  language?: Language;
+  width?: PhoneWidth;
+  fontScale?: number;
+  fakes?: Partial<FakeSettings>;
+}
+
+export interface OpenedApp extends AppDriver {
+  pageErrors: Error[];
+  /** Signs in without the form, and does not wait for the next screen. */
+  signIn: (user: DemoLoginName | Login) => Promise<void>;
+}
+
+async function loadApp(page: Page): Promise<void> {
+  const [bundle] = await Promise.all([
+    page.waitForResponse((response) => response.request().resourceType() === 'script', {
+      timeout: LOAD_TIMEOUT_MS,
+    }),
+    page.goto(APP_URL, { timeout: LOAD_TIMEOUT_MS }),
+  ]);
+  if (!bundle.ok()) {
+    const details = await (await fetch(bundle.url())).text();
+    throw new Error(`The app did not bundle: ${details.slice(0, MAX_ERROR_LENGTH)}`);
+  }
+  await page.waitForFunction(() => globalThis.devEnvironment !== undefined);
+}
+
+/** Opens the dev entry, signed out, in a browser context of its own. */
+export async function openApp(
+  browser: Browser,
+  { language = 'en', width = 390, fontScale = 1, fakes }: OpenAppOptions = {},
+): Promise<OpenedApp> {
+  const { height, insets } = PHONE_SCREENS[width];
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    locale: language === 'ja' ? 'ja-JP' : 'en-GB',
+    timezoneId: 'Asia/Tokyo',
+    reducedMotion: 'reduce',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An unconnected socket keeps Fast Refresh from changing the page when a file is saved.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  const automationOptions: AutomationOptions = {
+    suiteName: TARGET_SUITE.name,
+    deviceId: randomUUID(),
+    fontScale,
+    fakes,
+  };
+  await page.addInitScript(`globalThis.automationOptions = ${JSON.stringify(automationOptions)};`);
+  await page.addInitScript({ path: path.join(__dirname, 'pageTools.js') });
+
+  await loadApp(page).catch(async (error: unknown) => {
+    await page.close();
+    throw pageErrors[0] ?? error;
+  });
+
+  return {
+    ...createAppDriver(page, language),
+    pageErrors,
+    signIn: (user) =>
+      page.evaluate(
+        (login) => globalThis.devEnvironment.signIn(login.email, login.password),
+        typeof user === 'string' ? { email: DEMO_LOGINS[user].email, password: DEMO_PASSWORD } : user,
+      ),
+  };
+}

@@ -1,0 +1,35 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { registerCleanup } from './cleanup';
+import { setNetInfoConnected } from './jest/netInfo';
+import { TestDatePicker } from './TestDatePicker';
+import { TestMapView } from './TestMapView';
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from './testPhone';
+
+/** NetInfo notices airplane mode, but reports a connection that hangs as online. */
+function connectNetInfo({ network }: TestPhone): void {
+  const updateNetInfo = () => setNetInfoConnected(network.store.getState().mode !== 'offline');
+  updateNetInfo();
+  registerCleanup(network.store.subscribe(() => act(updateNetInfo)));
+}
+
+async function renderApp(phone: TestPhone): Promise<void> {
+  connectNetInfo(phone);
+  render(<App services={{ ...phone.services, MapView: TestMapView, DatePicker: TestDatePicker }} />);
+  await act(() => phone.services.auth.authStateReady());
+}
+
+/** Renders the whole app on `phone`, or on a new phone built from the other options. */
+export async function launchApp(options: TestPhoneOptions | { phone: TestPhone } = {}): Promise<TestPhone> {
+  const phone = 'phone' in options ? options.phone : await createTestPhone(options);
+  await renderApp(phone);
+  return phone;
+}
+
+/** A cold start: only what the app stored survives. */
+export async function relaunchApp(phone: TestPhone): Promise<void> {
+  screen.unmount();
+  await phone.restart();
+  await renderApp(phone);
+}
