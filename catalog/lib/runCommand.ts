@@ -4,6 +4,7 @@ export async function runCommand(command: () => void | Promise<void>): Promise<v
     await command();
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    // A Firestore call that is still retrying would keep the process alive.
+    process.exit(1);
   }
 }

@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type PropsWithChildren } from 'react';
 
 import { queryKeys } from '../constants/queryKeys';
+import { useSpotRequestSender } from '../hooks/useSpotRequests';
 import { createCatalogStore } from '../services/catalog/catalogStore';
 import { CatalogContext } from './CatalogContext';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
 
-const SYNC_INTERVAL_MS = 60 * 60 * 1000;
+const CHANGES_STALE_TIME_MS = 60 * 60 * 1000;
 
 export function CatalogProvider({ children }: PropsWithChildren) {
   const services = useServices();
@@ -17,10 +18,10 @@ export function CatalogProvider({ children }: PropsWithChildren) {
   useQuery({
     queryKey: queryKeys.catalogChanges(),
     queryFn: () => store.syncChanges().then(() => null),
-    staleTime: SYNC_INTERVAL_MS,
-    refetchOnReconnect: true,
+    staleTime: CHANGES_STALE_TIME_MS,
     refetchOnWindowFocus: true,
   });
+  useSpotRequestSender();
 
   return <CatalogContext value={store}>{children}</CatalogContext>;
 }

@@ -24,7 +24,6 @@ export function useNearbySpots(origin: Coordinates | null): NearbySpots {
     queryFn: queryOrigin ? () => fetchNearbySpots(firestore, queryOrigin) : skipToken,
     staleTime: NEARBY_STALE_TIME_MS,
     placeholderData: keepPreviousData,
-    refetchOnReconnect: true,
   });
 
   return useMemo(

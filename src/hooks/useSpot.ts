@@ -26,7 +26,6 @@ export function useSpot(spotId: string): SpotState {
     queryFn: () => store.refreshSpot(spotId),
     enabled: isRestored && !loadBundledCatalog().getSpot(spotId),
     staleTime: (query) => (query.state.data ? SPOT_STALE_TIME_MS : 0),
-    refetchOnReconnect: true,
   });
 
   const spot = deviceSpot ?? data ?? undefined;
@@ -54,7 +53,5 @@ export function useLoadSpots(spotIds: readonly string[]): void {
     queryKey: queryKeys.missingSpots(missingIds),
     queryFn: () => store.loadSpots(missingIds).then(() => null),
     enabled: missingIds.length > 0,
-    refetchOnReconnect: true,
-    refetchOnWindowFocus: true,
   });
 }

@@ -41,7 +41,6 @@ export function useSpotSearch(query: string, origin: Coordinates | null): SpotSe
     queryFn: () => fetchSpotsByTokens(firestore, tokens, queryOrigin),
     enabled: tokens.length > 0,
     staleTime: SERVER_RESULT_STALE_TIME_MS,
-    retry: false,
     // An earlier query's spots are matched against the current text below, so none of them is shown stale.
     placeholderData: keepPreviousData,
   });

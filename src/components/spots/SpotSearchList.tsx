@@ -9,14 +9,13 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useProgress } from '../../hooks/useProgress';
-import { useKeepSpot } from '../../hooks/useSpot';
+import { useSelectSpot } from '../../hooks/useSelectSpot';
 import { useSpotSearch } from '../../hooks/useSpotSearch';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { CardListItem } from '../ui/CardListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
-import { showToast } from '../ui/Toast';
 import { SpotRow } from './SpotRow';
 
 /** FlashList would otherwise keep an old row in view when better matches arrive above it. */
@@ -36,20 +35,13 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
   const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const { visitedSpots } = useProgress();
-  const keepSpot = useKeepSpot();
+  const selectSpot = useSelectSpot(onSelect);
   const { results, isSearchingServer, hasServerFailed, retry } = useSpotSearch(query, origin);
   const listRef = useRef<FlashListRef<SpotWithDistance>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
-
-  function selectSpot(spot: Spot) {
-    keepSpot(spot).then(
-      () => onSelect(spot),
-      () => showToast('error', t('common.saveFailed')),
-    );
-  }
 
   const serverStatus = (
     <View style={styles.serverStatus}>

@@ -1,1 +1,52 @@
-export const spotRequests = {};
+export const spotRequests = {
+  form: {
+    title: 'Request a place',
+    introduction: 'We check each request. Your visit waits as a draft until the place is added.',
+    name: 'Name',
+    namePlaceholder: 'As on its sign or stamp',
+    nameInvalid: 'Enter a name of up to {{limit}} characters.',
+    category: 'Category',
+    location: 'Location',
+    similarSpots: 'Is it one of these?',
+    send: 'Send request',
+  },
+  pin: {
+    choose: 'Choose on the map',
+    move: 'Move the pin',
+    useLocation: 'Use my location',
+    status: {
+      located: 'If you are there now',
+      locating: 'Finding your location…',
+      undetermined: 'Tap to allow location access',
+      timedOut: 'No location found. Tap to try again',
+    },
+    required: 'Mark where the place is.',
+    label: 'Pin',
+    pickerTitle: 'Where is it?',
+    pickerHint: 'Zoom in, then tap the map to place the pin.',
+    confirm: 'Use this location',
+  },
+  prefecture: {
+    title: 'Prefecture',
+    choose: 'Choose a prefecture',
+    hint: 'Suggested from the pin. Check it if the place is near a border.',
+    notFound: 'The pin doesn’t seem to be in Japan. Move it, or choose the prefecture.',
+  },
+  list: {
+    title: 'Spot requests',
+    emptyTitle: 'No requests yet',
+    emptyMessage: 'If a search doesn’t find a shrine, temple or castle, you can ask us to add it.',
+    emptyAction: 'Find a place',
+    record: 'Record your visit',
+    openDraft: 'Open draft',
+    viewSpot: 'View place',
+  },
+  status: { unsent: 'Not sent yet', pending: 'In review', approved: 'Approved', rejected: 'Not added' },
+  explanation: {
+    unsent: 'It is saved on this phone and will be sent when you have signal.',
+    pending: 'We’ll tell you in Activity once it has been checked.',
+    approved: 'The place has been added, so you can save your visit.',
+    rejected: 'It may be listed under another name. You can choose another place for your draft.',
+    visited: 'The place has been added, and your visit is in your journal.',
+  },
+};

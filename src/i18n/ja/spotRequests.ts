@@ -1,4 +1,55 @@
 import type { spotRequests as english } from '../en/spotRequests';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const spotRequests: JapaneseMessages<typeof english> = {};
+export const spotRequests: JapaneseMessages<typeof english> = {
+  form: {
+    title: 'スポットの追加リクエスト',
+    introduction: '運営が内容を確認します。スポットが追加されるまで、記録は下書きとして保存されます。',
+    name: '名称',
+    namePlaceholder: '案内板や御朱印にある名前',
+    nameInvalid: '名称を{{limit}}文字以内で入力してください。',
+    category: '種類',
+    location: '場所',
+    similarSpots: 'こちらのスポットではありませんか？',
+    send: 'リクエストを送信',
+  },
+  pin: {
+    choose: '地図で選ぶ',
+    move: 'ピンを動かす',
+    useLocation: '現在地を使う',
+    status: {
+      located: 'いま現地にいる場合',
+      locating: '現在地を取得中…',
+      undetermined: 'タップして位置情報を許可',
+      timedOut: '現在地を取得できません。タップして再試行',
+    },
+    required: '場所を指定してください。',
+    label: 'ピン',
+    pickerTitle: '場所を選ぶ',
+    pickerHint: '地図を拡大し、タップしてピンを置いてください。',
+    confirm: 'この場所にする',
+  },
+  prefecture: {
+    title: '都道府県',
+    choose: '都道府県を選ぶ',
+    hint: 'ピンの位置から自動で選びます。県境に近い場合はご確認ください。',
+    notFound: 'ピンが日本国外にあるようです。ピンを動かすか、都道府県を選んでください。',
+  },
+  list: {
+    title: 'スポットのリクエスト',
+    emptyTitle: 'リクエストはまだありません',
+    emptyMessage: '検索で見つからない神社・お寺・お城は、追加をリクエストできます。',
+    emptyAction: 'スポットを探す',
+    record: '記録をつける',
+    openDraft: '下書きを開く',
+    viewSpot: 'スポットを見る',
+  },
+  status: { unsent: '未送信', pending: '確認中', approved: '承認済み', rejected: '見送り' },
+  explanation: {
+    unsent: 'この端末に保存されています。通信できるようになると送信します。',
+    pending: '確認が終わると、お知らせでご連絡します。',
+    approved: 'スポットが追加されました。記録を保存できます。',
+    rejected: '別の名前で登録されている場合があります。下書きのスポットは選び直せます。',
+    visited: 'スポットが追加され、記録も保存されています。',
+  },
+};

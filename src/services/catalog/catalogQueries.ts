@@ -16,10 +16,9 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 
+import { fetchDocumentsById } from '../community/inQueries';
 import { runWithTimeout } from '../runWithTimeout';
 
-/** Firestore's limit for an `in` filter. */
-export const MAX_SPOT_IDS_PER_QUERY = 30;
 const CHANGE_PAGE_SIZE = 200;
 
 export type CatalogCollection = 'spots' | 'routes';
@@ -46,9 +45,12 @@ export async function fetchSpots(firestore: Firestore, ...constraints: QueryCons
   return parseSnapshots(spotSchema, snapshot.docs);
 }
 
-/** Omits the spots that do not exist. Takes at most `MAX_SPOT_IDS_PER_QUERY` ids. */
-export function fetchSpotsByIds(firestore: Firestore, spotIds: readonly string[]): Promise<Spot[]> {
-  return fetchSpots(firestore, where(documentId(), 'in', spotIds));
+/** The result has no entry for a spot that does not exist. */
+export function fetchSpotsByIds(
+  firestore: Firestore,
+  spotIds: readonly string[],
+): Promise<Map<string, Spot>> {
+  return fetchDocumentsById(firestore, 'spots', spotSchema, spotIds);
 }
 
 /** Reads the routes or bundled spots that changed after `cursor`. The first publication is dated 1970 and never read. */

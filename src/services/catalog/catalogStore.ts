@@ -3,16 +3,12 @@ import { routeSchema } from '@meguricho/domain/catalog/route';
 import type { CatalogContent } from '@meguricho/domain/catalog/snapshot';
 import { spotSchema, type Spot } from '@meguricho/domain/catalog/spot';
 import { parseSnapshots } from '@meguricho/domain/firestore/parseSnapshot';
+import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { AppServices } from '../AppServices';
 import { loadBundledCatalog } from './bundledCatalog';
-import {
-  fetchChangePage,
-  fetchSpotsByIds,
-  MAX_SPOT_IDS_PER_QUERY,
-  type CatalogCollection,
-} from './catalogQueries';
+import { fetchChangePage, fetchSpotsByIds, type CatalogCollection } from './catalogQueries';
 import { createCatalogStorage } from './catalogStorage';
 
 export interface CatalogState {
@@ -87,27 +83,20 @@ export function createCatalogStore(
   /** Downloads and keeps those of `spotIds` that are not on the device. */
   async function loadSpots(spotIds: readonly string[]): Promise<void> {
     await restore();
-    const missingIds = [...new Set(spotIds)].filter((spotId) => !spotsById.has(spotId));
-    const spots: Spot[] = [];
-    try {
-      for (let offset = 0; offset < missingIds.length; offset += MAX_SPOT_IDS_PER_QUERY) {
-        spots.push(
-          ...(await fetchSpotsByIds(firestore, missingIds.slice(offset, offset + MAX_SPOT_IDS_PER_QUERY))),
-        );
-      }
-    } finally {
-      await saveContent({ spots, routes: [] });
-    }
+    const spots = await fetchSpotsByIds(
+      firestore,
+      spotIds.filter((spotId) => !spotsById.has(spotId)),
+    );
+    await saveContent({ spots: [...spots.values()], routes: [] });
   }
 
   /** Reads a spot from the server, and updates the device's copy if it has one. Null when the spot does not exist. */
   async function refreshSpot(spotId: string): Promise<Spot | null> {
-    const [spot] = await fetchSpotsByIds(firestore, [spotId]);
+    const spot = (await fetchSpotsByIds(firestore, [spotId])).get(spotId);
     if (!spot) return null;
 
     const keptSpot = spotsById.get(spotId);
-    if (keptSpot && JSON.stringify(keptSpot) !== JSON.stringify(spot))
-      await saveContent({ spots: [spot], routes: [] });
+    if (keptSpot && !isEqual(keptSpot, spot)) await saveContent({ spots: [spot], routes: [] });
     return spot;
   }
 

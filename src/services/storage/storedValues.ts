@@ -38,3 +38,14 @@ export async function readStoredValue<Output>(
 export function writeStoredValue(store: KeyValueStore, key: string, value: unknown): Promise<void> {
   return store.setItem(key, JSON.stringify(value));
 }
+
+/** Reads every value whose key starts with `keyPrefix`, omitting malformed ones. */
+export async function readStoredValuesByPrefix<Output>(
+  store: KeyValueStore,
+  keyPrefix: string,
+  schema: z.ZodType<Output>,
+): Promise<Output[]> {
+  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const entries = keys.length > 0 ? await store.multiGet(keys) : [];
+  return entries.map(([, json]) => parseStoredValue(schema, json)).filter((value) => value !== null);
+}

@@ -9,3 +9,9 @@ export function deriveSpotIndexFields(spot: Spot): { geohash: string; searchToke
     searchTokens: spot.isArchived ? [] : getSpotSearchTokens(spot),
   };
 }
+
+/** Returns the document of a new spot that phones find through the server, without its `updatedAt`. */
+export function deriveUnbundledSpotFields(spot: Spot) {
+  const { id, ...fields } = spot;
+  return { ...fields, ...deriveSpotIndexFields(spot), routeIds: [], isBundled: false };
+}

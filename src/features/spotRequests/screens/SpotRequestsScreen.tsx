@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollableBody } from '../../../components/ui/ScrollableBody';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useListContentStyle } from '../../../hooks/useListContentStyle';
+import { useProgress } from '../../../hooks/useProgress';
+import { useSpotRequests } from '../../../hooks/useSpotRequests';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { SpotRequestCard } from '../components/SpotRequestCard';
+
+export function SpotRequestsScreen({ navigation }: RootScreenProps<'SpotRequests'>) {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const { visitedSpots } = useProgress();
+  const { requests, status, retry } = useSpotRequests();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRequests() {
+    setIsRefreshing(true);
+    await retry();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen header={<Header title={t('spotRequests.list.title')} />}>
+      {requests.length > 0 ? (
+        <FlashList
+          data={requests}
+          extraData={visitedSpots}
+          keyExtractor={(request) => request.id}
+          renderItem={({ item }) => <SpotRequestCard request={item} isVisited={visitedSpots.has(item.id)} />}
+          refreshing={isRefreshing}
+          onRefresh={refreshRequests}
+          contentContainerStyle={contentStyle}
+        />
+      ) : (
+        <ScrollableBody>
+          {status === 'loading' && <SkeletonRows rowCount={3} />}
+          {status === 'error' && <ErrorState onRetry={retry} />}
+          {status === 'ready' && (
+            <EmptyState
+              picture="pin"
+              title={t('spotRequests.list.emptyTitle')}
+              message={t('spotRequests.list.emptyMessage')}
+              action={{
+                label: t('spotRequests.list.emptyAction'),
+                onPress: () => navigation.navigate('Record'),
+              }}
+            />
+          )}
+        </ScrollableBody>
+      )}
+    </Screen>
+  );
+}
