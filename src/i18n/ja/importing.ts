@@ -1,4 +1,90 @@
 import type { importing as english } from '../en/importing';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const importing: JapaneseMessages<typeof english> = {};
+export const importing: JapaneseMessages<typeof english> = {
+  title: '表から取り込む',
+  reviewTitle: '取り込み内容の確認',
+  intro: {
+    title: 'これまでの参拝をまとめて',
+    message: '1行に1件ずつ書いたCSVまたはTSVファイルを選んでください。保存する前に内容を確認できます。',
+    example: '記入例',
+    columns: { place: '寺社名', date: '参拝日', prefecture: '都道府県' },
+    examplePlaces: { first: '霊山寺', second: '伏見稲荷大社' },
+    examplePrefectures: { first: '徳島', second: '京都府' },
+    columnsTitle: '寺社名と参拝日があればOK',
+    columnsHint: '都道府県とメモは任意です。見出しは日本語でも英語でも、列の順番も自由です。',
+    sourcesTitle: 'ExcelやNumbersから',
+    sourcesHint: '先にCSV形式で保存してください。めぐり帖から書き出したCSVも使えます。',
+    repeatTitle: '二度取り込んでも安心',
+    repeatHint: '記録済みの参拝は追加されません。',
+    choose: 'ファイルを選ぶ',
+  },
+  reading: 'スポットを照合しています…',
+  errors: {
+    title: '{{fileName}} を取り込めませんでした',
+    tooLarge: 'ファイルが{{megabytes}}MBを超えています。分割して取り込んでください。',
+    tooManyRows: '{{rowLimit, number}}行を超えています。分割して取り込んでください。',
+    noHeader:
+      '「寺社名」と「参拝日」を含む見出しの行が必要です。ExcelやNumbersのファイルは、CSV形式で保存してください。',
+    noRows: '見出しの下に記録がありません。',
+    unclosedQuote: '{{rowNumber}}行目の引用符（"）が閉じられていません。修正してからお試しください。',
+    unreadable: 'ファイルを開けませんでした。端末にダウンロードされているか確認してください。',
+  },
+  rowCount_other: '{{count, number}}行',
+  changeFile: '変更',
+  group: {
+    undecided: '要確認',
+    ready: '一致',
+    heldBack: '保留',
+    invalid: 'エラー',
+    recorded: '記録済み',
+    excluded: '除外',
+  },
+  groupHint: {
+    undecided: '行をタップして場所を選んでください。選ばなかった行は取り込まれません。',
+    ready: 'この内容で保存されます。行をタップすると、場所の変更や除外ができます。',
+    heldBack:
+      '非公開の記録の保存にはプレミアムが必要です。公開されることはありません。プレミアム登録後にもう一度取り込んでください。',
+    invalid: 'ファイルを修正して、もう一度取り込んでください。重複して追加されることはありません。',
+    recorded: 'すでに記録があるため、取り込みません。',
+    excluded: '行をタップして場所を選ぶと、取り込み対象に戻ります。',
+  },
+  dateOrder: {
+    question: '「{{text}}」はどの日付ですか？',
+    hint: '同じ書き方の日付すべてに適用されます。',
+  },
+  row: {
+    number: '{{rowNumber}}行目',
+    noPlace: '場所なし',
+    ambiguousPlace_other: '同じ名前が{{count}}か所',
+    ambiguousDate: '日付の確認が必要',
+    unmatched: '見つかりません',
+    sameDay: '同じ日に2回目',
+    private: '非公開',
+  },
+  cause: {
+    extraCells: '見出しより列が多くなっています。カンマを含む文章は引用符で囲んでください。',
+    missingPlace: '場所が空欄です。',
+    missingDate: '日付が空欄です。',
+    invalidDate: '「{{date}}」を日付として読み取れません。',
+    futureDate: '未来の日付です。',
+    unknownPrefecture: '「{{prefecture}}」は都道府県名ではありません。',
+    noteTooLong: 'メモが{{noteLimit, number}}文字を超えています。',
+  },
+  chooser: {
+    search: 'ほかの場所を検索',
+    namesakes: '同じ名前の場所',
+    suggestions: 'もしかして',
+    none: '別の名前や表記で検索してみてください。',
+    applyToAll: '同じ名前の{{count, number}}行すべてに適用',
+    exclude: '取り込まない',
+  },
+  mixedVisibility_other: '非公開の{{count, number}}件は非公開のまま、ほかはすべてのユーザーに公開されます。',
+  save_other: '{{count, number}}件を取り込む',
+  nothingToSave: '取り込む記録がありません',
+  leave: {
+    title: '取り込まずに戻りますか？',
+    message: '選んだ場所は保存されません。',
+    confirm: '戻る',
+  },
+};

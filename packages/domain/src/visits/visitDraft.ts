@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import type { Catalog } from '../catalog/catalog';
 import type { CalendarDate } from '../dates/calendarDate';
 import { getFormImages, visitFormSchema, type VisitFormValues } from './visitForm';
 
 export const visitDraftSchema = z.object({
   /** Becomes the visit's id, so saving a draft twice makes one visit. */
   id: z.uuid(),
-  /** Set when `values.spotId` is a requested spot: an approved spot takes the id of its request. */
-  requestedSpotName: z.string().nullable(),
+  /** `values.spotId` can be the id of a spot request, which the spot takes when it is approved. */
   values: visitFormSchema,
 });
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
@@ -15,7 +15,6 @@ export type VisitDraft = z.infer<typeof visitDraftSchema>;
 export function createDraft(id: string, spotId: string | null, today: CalendarDate): VisitDraft {
   return {
     id,
-    requestedSpotName: null,
     values: { spotId, visitDate: today, note: '', isPrivate: false, photos: [], goshuin: [] },
   };
 }
@@ -25,19 +24,17 @@ export function hasEnteredContent(values: VisitFormValues): boolean {
   return values.note.trim() !== '' || getFormImages(values).length > 0;
 }
 
-export function isDraftBlank({ values }: VisitDraft): boolean {
-  return values.spotId === null && !hasEnteredContent(values);
-}
-
 /**
- * Returns the draft to open for `spotId`, from `drafts` ordered newest first.
- * Without a spot, a draft for a requested spot is skipped so that it does not block other visits.
+ * Returns the draft to open for `spotId`, from `drafts` ordered newest first. When `spotId` is null,
+ * a draft that waits for a requested spot is skipped, so that it does not block other visits.
  */
 export function findDraftToResume(
   drafts: readonly VisitDraft[],
   spotId: string | null,
+  catalog: Pick<Catalog, 'getSpot'>,
 ): VisitDraft | undefined {
-  return drafts.find((draft) =>
-    spotId === null ? draft.requestedSpotName === null : draft.values.spotId === spotId,
+  if (spotId !== null) return drafts.find(({ values }) => values.spotId === spotId);
+  return drafts.find(({ values }) =>
+    values.spotId === null ? hasEnteredContent(values) : catalog.getSpot(values.spotId) !== undefined,
   );
 }

@@ -1,18 +1,26 @@
 import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '../dates/calendarDate';
-import { MAX_NOTE_LENGTH, MIN_VISIT_DATE, visitContentSchema, type VisitContent } from './visit';
+import { goshuinSchema, MIN_VISIT_DATE, visitContentSchema, type VisitContent } from './visit';
 import { exceedsPhotoLimit, needsPremiumForPrivacy } from './visitLimits';
 
 /** What the form can hold while it is being filled in: the spot can be missing and the note too long. */
 export const visitFormSchema = visitContentSchema
-  .pick({ visitDate: true, isPrivate: true, photos: true, goshuin: true })
-  .extend({ spotId: z.string().nullable(), note: z.string() });
+  .pick({ visitDate: true, isPrivate: true, photos: true })
+  .extend({
+    spotId: z.string().nullable(),
+    note: z.string(),
+    goshuin: z.array(goshuinSchema.extend({ stampBookId: z.string().nullable() })),
+  });
 export type VisitFormValues = z.infer<typeof visitFormSchema>;
 
 export function findVisitDateError(visitDate: string, today: CalendarDate) {
   if (!calendarDateSchema.safeParse(visitDate).success || visitDate < MIN_VISIT_DATE) return 'invalidDate';
   return visitDate > today ? 'futureDate' : null;
+}
+
+export function isNoteValid(note: string): boolean {
+  return visitContentSchema.shape.note.safeParse(note).success;
 }
 
 export interface VisitFormContext {
@@ -31,7 +39,7 @@ export function createVisitSubmissionSchema({ today, hasPremium, original }: Vis
         path: ['visitDate'],
         message: 'futureDate',
       })
-      .refine(({ note }) => note.length <= MAX_NOTE_LENGTH, { path: ['note'], message: 'noteTooLong' })
+      .refine(({ note }) => isNoteValid(note), { path: ['note'], message: 'noteTooLong' })
       .refine(({ photos }) => !exceedsPhotoLimit(photos, original?.photos ?? [], hasPremium), {
         path: ['photos'],
         message: 'tooManyPhotos',

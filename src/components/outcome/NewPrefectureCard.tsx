@@ -1,0 +1,54 @@
+import { getPrefecture, PREFECTURE_COUNT } from '@meguricho/domain/geography/prefectures';
+import type { SaveOutcome } from '@meguricho/domain/progress/saveOutcome';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useProgress } from '../../hooks/useProgress';
+import { PrefectureMap } from '../map/PrefectureMap';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+const MAX_NAMED_PREFECTURES = 3;
+
+export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { spotCountByPrefecture } = useProgress();
+  const { newPrefectureCodes, prefectureCount } = outcome;
+
+  const onlyCode = newPrefectureCodes.length === 1 ? newPrefectureCodes[0] : undefined;
+  const names = newPrefectureCodes.slice(0, MAX_NAMED_PREFECTURES).map(format.getPrefectureName);
+  const unnamedCount = newPrefectureCodes.length - names.length;
+
+  return (
+    <Card isFlush style={styles.card}>
+      <View style={styles.map}>
+        <PrefectureMap
+          spotCountByPrefecture={spotCountByPrefecture}
+          focusRegion={onlyCode ? getPrefecture(onlyCode).region : undefined}
+          highlightedPrefectureCode={onlyCode}
+        />
+      </View>
+      <View accessible style={styles.text}>
+        <Text variant="overline" color="seal">
+          {t('record.result.newPrefecture', { count: newPrefectureCodes.length })}
+        </Text>
+        <Text variant={onlyCode ? 'heading' : 'name'}>{names.join(t('map.nameSeparator'))}</Text>
+        {unnamedCount > 0 && (
+          <Text variant="name">{t('record.result.andMore', { count: unnamedCount })}</Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {t('record.result.colouredIn', { count: prefectureCount, total: PREFECTURE_COUNT })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  map: { width: '40%' },
+  text: { flex: 1, gap: 2, padding: SPACING.lg },
+});

@@ -1,0 +1,34 @@
+import type { ReviewItem } from '@meguricho/domain/importing/importReview';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { VisibilityNote } from '../../../components/VisibilityNote';
+
+interface ImportFooterProps {
+  readyItems: readonly ReviewItem[];
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+/** Says who will see the visits, above the button that saves them. */
+export function ImportFooter({ readyItems, isSaving, onSave }: ImportFooterProps) {
+  const { t } = useTranslation();
+  const count = readyItems.length;
+  const privateCount = readyItems.filter(({ row }) => row.isPrivate).length;
+
+  if (count === 0) return <Button isDisabled label={t('importing.nothingToSave')} onPress={onSave} />;
+
+  return (
+    <>
+      {privateCount > 0 && privateCount < count ? (
+        <Text variant="caption" color="textSecondary">
+          {t('importing.mixedVisibility', { count: privateCount })}
+        </Text>
+      ) : (
+        <VisibilityNote isPrivate={privateCount > 0} visitCount={count} />
+      )}
+      <Button label={t('importing.save', { count })} isLoading={isSaving} onPress={onSave} />
+    </>
+  );
+}

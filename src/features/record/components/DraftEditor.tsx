@@ -1,0 +1,142 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
+import { hasEnteredContent, type VisitDraft } from '@meguricho/domain/visits/visitDraft';
+import type { VisitFormValues } from '@meguricho/domain/visits/visitForm';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { Header } from '../../../components/ui/Header';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useSaveVisits } from '../../../hooks/useSaveVisits';
+import { useLoadSpots } from '../../../hooks/useSpot';
+import { useSpotRequests } from '../../../hooks/useSpotRequests';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { useDraftAutosave } from '../hooks/useDraftAutosave';
+import { useSubmitVisit } from '../hooks/useSubmitVisit';
+import { useVisitEditor } from '../hooks/useVisitEditor';
+import { DraftSpotStep } from './DraftSpotStep';
+import { RequestedSpot } from './RequestedSpot';
+import type { VisitResult } from './ResultSheet';
+import { VisitFields } from './VisitFields';
+
+interface DraftEditorProps {
+  /** Only the first value counts: give each draft its own `key`. */
+  draft: VisitDraft;
+  onOpenDraft: (draft: VisitDraft) => void;
+  onStartNewDraft: () => void;
+  onSaved: (result: VisitResult) => void;
+}
+
+export function DraftEditor({ draft, onOpenDraft, onStartNewDraft, onSaved }: DraftEditorProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootScreenProps<'Record'>['navigation']>();
+  const confirm = useConfirm();
+  const saveVisits = useSaveVisits();
+  const editor = useVisitEditor(draft.values, null);
+  const { form, images, spot, spotId } = editor;
+  const hasContent = useWatch({ control: form.control, compute: hasEnteredContent });
+
+  const request = useSpotRequests().requests.find(({ id }) => id === spotId);
+  useLoadSpots(request?.status === 'approved' ? [request.id] : []);
+
+  const { isResumed, hasAutosaveFailed, forgetDraft, leaveDraft } = useDraftAutosave({
+    draft,
+    form,
+    isWaitingForSpot: request !== undefined,
+    onDraftGone: onStartNewDraft,
+  });
+
+  // The request screen returns with a `spotId` when the user finds the spot there after all.
+  const paramSpotId = useRoute<RootScreenProps<'Record'>['route']>().params?.spotId;
+  const consumeSpotParam = useEffectEvent((nextSpotId: Spot['id']) => {
+    editor.setSpotId(nextSpotId);
+    navigation.setParams({ spotId: undefined });
+  });
+  useEffect(() => {
+    if (paramSpotId) consumeSpotParam(paramSpotId);
+  }, [paramSpotId]);
+
+  const { submit, isSubmitting } = useSubmitVisit(form, async (values: VisitFormValues) => {
+    if (!spot) return;
+    const content = { ...values, ...getVisitSpotFields(spot), note: values.note.trim() };
+    const outcome = await saveVisits([{ id: draft.id, content }]);
+    forgetDraft();
+    onSaved({ spot, visitDate: values.visitDate, outcome });
+  });
+
+  async function discardDraft() {
+    const isConfirmed = await confirm({
+      title: t('record.draft.discardTitle'),
+      message: t('record.draft.discardMessage'),
+      confirmLabel: t('record.draft.discard'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    forgetDraft();
+    images.discardAddedImages();
+    onStartNewDraft();
+  }
+
+  function openDraft(otherDraft: VisitDraft) {
+    leaveDraft();
+    onOpenDraft(otherDraft);
+  }
+
+  function startAnotherDraft() {
+    leaveDraft();
+    onStartNewDraft();
+  }
+
+  if (editor.isChangingSpot || !(spot ?? request)) {
+    return (
+      <DraftSpotStep draftId={draft.id} editor={editor} onOpenDraft={openDraft} onDiscard={discardDraft} />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header kind="modal" title={t('record.title')}>
+          {(hasContent || request) && (
+            <IconButton icon="trash-outline" label={t('record.draft.discard')} onPress={discardDraft} />
+          )}
+        </Header>
+      }
+      footer={
+        spot ? (
+          <Button label={t('record.save')} isLoading={isSubmitting || images.isPreparing} onPress={submit} />
+        ) : (
+          <Button
+            variant="primary"
+            label={t('record.request.keep')}
+            isLoading={images.isPreparing}
+            onPress={navigation.goBack}
+          />
+        )
+      }
+    >
+      {hasAutosaveFailed && <Notice tone="danger" message={t('record.draft.autosaveFailed')} />}
+      {isResumed && spot && (
+        <Notice
+          icon="create-outline"
+          message={t('record.draft.restored')}
+          action={{ label: t('record.draft.startNew'), onPress: startAnotherDraft }}
+        />
+      )}
+      <VisitFields
+        editor={editor}
+        visitId={draft.id}
+        missingSpot={
+          request && <RequestedSpot request={request} onChange={() => editor.setIsChangingSpot(true)} />
+        }
+      />
+    </Screen>
+  );
+}

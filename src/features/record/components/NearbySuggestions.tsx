@@ -1,0 +1,56 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import type { Coordinates } from '@meguricho/domain/geography/coordinates';
+import { useTranslation } from 'react-i18next';
+
+import { SpotRow } from '../../../components/spots/SpotRow';
+import type { Action } from '../../../components/ui/Notice';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { showToast } from '../../../components/ui/Toast';
+import { useNearbySpots } from '../../../hooks/useNearbySpots';
+import { useProgress } from '../../../hooks/useProgress';
+import { useKeepSpot } from '../../../hooks/useSpot';
+
+const MAX_SUGGESTION_COUNT = 6;
+
+interface NearbySuggestionsProps {
+  origin: Coordinates;
+  /** Defaults to a title for the user's own position. */
+  title?: string;
+  action?: Action;
+  onSelect: (spot: Spot) => void;
+}
+
+export function NearbySuggestions({ origin, title, action, onSelect }: NearbySuggestionsProps) {
+  const { t } = useTranslation();
+  const { visitedSpots } = useProgress();
+  const keepSpot = useKeepSpot();
+  const { spots, nearestSpots } = useNearbySpots(origin);
+  const isAnyInRange = spots.length > 0;
+
+  function selectSpot(spot: Spot) {
+    keepSpot(spot).then(
+      () => onSelect(spot),
+      () => showToast('error', t('common.saveFailed')),
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={title ?? t(isAnyInRange ? 'record.chooser.nearby' : 'record.chooser.nearest')}
+        action={action}
+      />
+      <RowGroup>
+        {(isAnyInRange ? spots : nearestSpots).slice(0, MAX_SUGGESTION_COUNT).map((row) => (
+          <SpotRow
+            key={row.spot.id}
+            {...row}
+            isVisited={visitedSpots.has(row.spot.id)}
+            onPress={() => selectSpot(row.spot)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
+import { createDraft, findDraftToResume, type VisitDraft } from '@meguricho/domain/visits/visitDraft';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useState } from 'react';
+
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useDraftCommands } from '../hooks/useDrafts';
+import { DraftEditor } from './DraftEditor';
+import { ResultSheet, type VisitResult } from './ResultSheet';
+
+function createTodayDraft(spotId: string | null): VisitDraft {
+  return createDraft(randomUUID(), spotId, toCalendarDate(new Date()));
+}
+
+/** Opens the draft for `initialSpotId`, leaving any other draft as it is, and shows the result of saving it. */
+export function RecordFlow({ initialSpotId }: { initialSpotId: string | null }) {
+  const catalog = useCatalog();
+  const { getDrafts } = useDraftCommands();
+  const [draft, setDraft] = useState(
+    () => findDraftToResume(getDrafts(), initialSpotId, catalog) ?? createTodayDraft(initialSpotId),
+  );
+  const [result, setResult] = useState<VisitResult | null>(null);
+
+  const startNewDraft = useCallback(() => {
+    setDraft(createTodayDraft(null));
+    setResult(null);
+  }, []);
+
+  if (result) return <ResultSheet result={result} onRecordAnother={startNewDraft} />;
+  return (
+    <DraftEditor
+      key={draft.id}
+      draft={draft}
+      onOpenDraft={setDraft}
+      onStartNewDraft={startNewDraft}
+      onSaved={setResult}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import type { CalendarDate } from '@meguricho/domain/dates/calendarDate';
+import type { SaveOutcome } from '@meguricho/domain/progress/saveOutcome';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
+
+import { VISIT_INSCRIPTIONS } from '../../../components/art/sealInscriptions';
+import { OutcomeCards } from '../../../components/outcome/OutcomeCards';
+import { OutcomeHeading } from '../../../components/outcome/OutcomeHeading';
+import { Button } from '../../../components/ui/Button';
+import { Screen } from '../../../components/ui/Screen';
+import { FIXED_COLORS, SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useProgress } from '../../../hooks/useProgress';
+import { useTheme } from '../../../hooks/useTheme';
+import { joinDetails } from '../../../i18n/createFormatter';
+
+const SLIDE_IN = SlideInDown.duration(260).easing(Easing.out(Easing.cubic));
+
+export interface VisitResult {
+  spot: Spot;
+  visitDate: CalendarDate;
+  outcome: SaveOutcome;
+}
+
+interface ResultSheetProps {
+  result: VisitResult;
+  onRecordAnother: () => void;
+}
+
+/** Part of the screen rather than a modal, so that a route opens above it and Back returns to it. */
+export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnother }: ResultSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const visitCount = useProgress().visitedSpots.get(spot.id)?.visitCount ?? 1;
+
+  const tally =
+    outcome.newSpotCount > 0
+      ? t('record.result.place', { count: outcome.spotCount, ordinal: true })
+      : t('record.result.repeat', { count: visitCount, ordinal: true });
+
+  return (
+    <Screen
+      hasNavyTop
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="outline"
+            label={t('record.result.recordAnother')}
+            onPress={onRecordAnother}
+            style={styles.button}
+          />
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} style={styles.button} />
+        </View>
+      }
+    >
+      <View style={styles.backdrop}>
+        <Animated.View entering={SLIDE_IN} style={[styles.panel, { backgroundColor: colors.background }]}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <OutcomeHeading
+              inscription={VISIT_INSCRIPTIONS[spot.category]}
+              title={format.getName(spot)}
+              subtitle={joinDetails(tally, format.formatDate(visitDate))}
+            />
+            <OutcomeCards
+              outcome={outcome}
+              spotId={spot.id}
+              onSelectRoute={(routeId) => navigation.navigate('RouteDetail', { routeId })}
+            />
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, paddingTop: SPACING.md, backgroundColor: FIXED_COLORS.navyGradient[0] },
+  panel: { flex: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
+});

@@ -1,0 +1,87 @@
+import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
+import type { Visit } from '@meguricho/domain/visits/visit';
+import { toVisitFormValues } from '@meguricho/domain/visits/visitForm';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { showToast } from '../../../components/ui/Toast';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useFormat } from '../../../hooks/useFormat';
+import { useJournal } from '../../../hooks/useJournal';
+import { useSubmitVisit } from '../hooks/useSubmitVisit';
+import { useVisitEditor } from '../hooks/useVisitEditor';
+import { SpotCard } from './SpotCard';
+import { SpotChooser } from './SpotChooser';
+import { VisitFields } from './VisitFields';
+
+export function SavedVisitEditor({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const journal = useJournal();
+  // A sync can change `visit` meanwhile. Only what differs from the opening state is saved.
+  const [original] = useState(visit);
+  const [isSaved, setIsSaved] = useState(false);
+  const editor = useVisitEditor(toVisitFormValues(original), original);
+  const { form, images, spot } = editor;
+  const { isDirty } = useFormState({ control: form.control });
+
+  usePreventRemove((isDirty || images.isPreparing) && !isSaved, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('record.leave.title'),
+      confirmLabel: t('record.leave.confirm'),
+      cancelLabel: t('record.leave.cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    images.discardAddedImages();
+    navigation.dispatch(data.action);
+  });
+
+  // Leaving waits for the render in which `usePreventRemove` is off.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  const { submit, isSubmitting } = useSubmitVisit(form, async ({ spotId, ...values }) => {
+    const spotFields = spot && spotId !== original.spotId ? getVisitSpotFields(spot) : {};
+    await journal.editVisit(original.id, { ...values, ...spotFields }, original);
+    showToast('success', t('record.changesSaved'));
+    setIsSaved(true);
+  });
+
+  if (editor.isChangingSpot) return <SpotChooser editor={editor} />;
+
+  return (
+    <Screen
+      isScrollable
+      header={<Header kind="modal" title={t('record.editTitle')} />}
+      footer={
+        <Button
+          label={t('record.saveChanges')}
+          isLoading={isSubmitting || images.isPreparing}
+          onPress={submit}
+        />
+      }
+    >
+      <VisitFields
+        editor={editor}
+        visitId={original.id}
+        missingSpot={
+          <SpotCard
+            category={original.category}
+            name={t(`common.category.${original.category}`)}
+            detail={format.getPrefectureName(original.prefectureCode)}
+            onChange={() => editor.setIsChangingSpot(true)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { getFormImages, type VisitFormValues } from '@meguricho/domain/visits/visitForm';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Text } from '../../../components/ui/Text';
+import { VisitImageView } from '../../../components/visits/VisitImageView';
+import { RADIUS, SPACING } from '../../../constants/theme';
+import { useSession } from '../../../contexts/SessionContext';
+import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../i18n/createFormatter';
+import { PendingImageTiles } from './ImageTiles';
+
+interface UnplacedDraftCardProps {
+  values: VisitFormValues;
+  isPreparingImage: boolean;
+  onDiscard: () => void;
+}
+
+/** Shows what a draft already holds while its spot is still to be chosen. */
+export function UnplacedDraftCard({ values, isPreparingImage, onDiscard }: UnplacedDraftCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { uid } = useSession();
+  const [image] = getFormImages(values);
+
+  return (
+    <Card isFlush style={styles.card}>
+      {image ? (
+        <VisitImageView image={image} ownerId={uid} size="thumbnail" style={styles.image} />
+      ) : (
+        <PendingImageTiles count={isPreparingImage ? 1 : 0} style={styles.image} />
+      )}
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{t('record.chooser.whereWasThis')}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {joinDetails(format.formatDate(values.visitDate), values.note)}
+        </Text>
+      </View>
+      <IconButton
+        isPlain
+        icon="trash-outline"
+        color="textSecondary"
+        label={t('record.draft.discard')}
+        onPress={onDiscard}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  image: { width: 56, height: 56, borderRadius: RADIUS.tile },
+  text: { flex: 1 },
+});
