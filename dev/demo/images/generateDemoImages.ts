@@ -3,6 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { renderAsync } from '@resvg/resvg-js';
+import { chunk, uniqBy } from 'es-toolkit/array';
 import { encode } from 'jpeg-js';
 
 import type { ImageSize } from '../../../src/services/files/filePaths';
@@ -19,6 +20,7 @@ export const DEMO_IMAGE_DIRECTORY = path.join(
 const FONT_FILE = require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf');
 const THUMBNAIL_LONG_EDGE = 800;
 const JPEG_QUALITY = 80;
+const IMAGES_PER_BATCH = 8;
 
 async function renderImage(image: DemoImage, size: ImageSize): Promise<void> {
   const filePath = path.join(DEMO_IMAGE_DIRECTORY, getDemoImageFileName(image, size));
@@ -41,7 +43,11 @@ export async function generateDemoImages(): Promise<void> {
   const images = readVisitRows()
     .map(drawVisitImages)
     .flatMap(({ photos, goshuin }) => [...photos, ...goshuin]);
-  for (const image of images) {
-    await Promise.all([renderImage(image, 'full'), renderImage(image, 'thumbnail')]);
+  const distinctImages = uniqBy(images, ({ hash }) => hash);
+  // resvg renders on other threads while this one encodes.
+  for (const batch of chunk(distinctImages, IMAGES_PER_BATCH)) {
+    await Promise.all(
+      batch.flatMap((image) => [renderImage(image, 'full'), renderImage(image, 'thumbnail')]),
+    );
   }
 }

@@ -22,15 +22,10 @@ export const badges = {
   seePremium: 'See Premium',
   openRoute: 'Open route',
   openVisits: 'See my visits there',
-  datesFailed: 'Couldn’t load the dates you earned these.',
   rank: {
     level: 'Level {{level}}',
-    next_one: '{{count, number}} more place to {{rank}}',
-    next_other: '{{count, number}} more places to {{rank}}',
-    highest: 'You’ve reached the highest rank.',
     ladder: 'Ranks',
-    start: 'Where everyone starts',
-    current: 'Your rank',
+    start: 'Start',
     reached: 'Reached',
   },
 };

@@ -6,7 +6,6 @@ export const goshuin = {
     kindTitle: 'Show',
     allKinds: 'All stamps',
     kind: { goshuin: 'Goshuin', castleStamp: 'Castle stamps' },
-    unknownPlace: 'Unknown place',
     emptyTitle: 'No goshuin yet',
     emptyMessage: 'Photograph a goshuin when you record a visit, and it will be kept here.',
     noMatchTitle: 'Nothing matches',
@@ -16,7 +15,6 @@ export const goshuin = {
   castleStamp: 'Castle stamp',
   selection: {
     start: 'Select goshuin',
-    prompt: 'Select goshuin',
     count: '{{count, number}} selected',
     selectMonth: 'Select all',
     deselectMonth: 'Deselect all',

@@ -1,1 +1,27 @@
-export const statistics = {};
+export const statistics = {
+  title: 'Statistics',
+  total: { visits: 'Visits', places: 'Places', prefectures: 'Prefectures', goshuin: 'Goshuin' },
+  byMonth: 'Visits by month',
+  byYear: 'Visits by year',
+  byCategory: 'Visits by category',
+  lastTwelveMonths: '{{visits}} in the last 12 months',
+  busiest: 'Busiest: {{period}}',
+  since: '{{visits}} since {{year}}',
+  monthLabelFormat: 'MMM',
+  year: '{{year}}',
+  chartEntry: '{{period}}: {{visits}}',
+  routes: 'Route progress',
+  routeStatus: { completed: 'Completed', started: 'Under way', notStarted: 'Not started' },
+  allRoutes: 'Progress on all {{count, number}} routes',
+  browseRoutes: 'Browse routes',
+  emptyTitle: 'Nothing to count yet',
+  emptyMessage: 'Record a visit and your charts will start to grow.',
+  premium: {
+    label: 'Premium',
+    title: 'See the shape of your journey',
+    charts: 'Charts of your visits by month, year and category',
+    routes: 'Your progress on every route, in one list',
+    routeDetails: 'First visit, last visit and days taken for each route',
+    action: 'See Premium',
+  },
+};

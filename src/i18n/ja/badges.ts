@@ -24,14 +24,10 @@ export const badges: JapaneseMessages<typeof english> = {
   seePremium: 'プレミアムを見る',
   openRoute: '巡礼を開く',
   openVisits: 'この都道府県の記録を見る',
-  datesFailed: '獲得日を読み込めませんでした。',
   rank: {
     level: 'レベル{{level}}',
-    next_other: '「{{rank}}」まであと{{count, number}}か所',
-    highest: '最高ランクに到達しました。',
     ladder: 'ランク一覧',
-    start: 'はじめのランク',
-    current: '現在のランク',
+    start: 'スタート',
     reached: '到達済み',
   },
 };

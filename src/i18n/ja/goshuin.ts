@@ -9,7 +9,6 @@ export const goshuin: JapaneseMessages<typeof english> = {
     kindTitle: '表示する種類',
     allKinds: '御朱印と御城印',
     kind: { goshuin: '御朱印', castleStamp: '御城印' },
-    unknownPlace: '不明な場所',
     emptyTitle: '御朱印はまだありません',
     emptyMessage: '記録するときに御朱印を撮影すると、ここに並びます。',
     noMatchTitle: '見つかりませんでした',
@@ -19,7 +18,6 @@ export const goshuin: JapaneseMessages<typeof english> = {
   castleStamp: '御城印',
   selection: {
     start: '御朱印を選択',
-    prompt: '御朱印を選択',
     count: '{{count, number}}件を選択中',
     selectMonth: 'すべて選択',
     deselectMonth: '選択を解除',

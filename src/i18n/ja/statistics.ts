@@ -1,4 +1,30 @@
 import type { statistics as english } from '../en/statistics';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const statistics: JapaneseMessages<typeof english> = {};
+export const statistics: JapaneseMessages<typeof english> = {
+  title: '統計',
+  total: { visits: '記録', places: '訪れた場所', prefectures: '都道府県', goshuin: '御朱印' },
+  byMonth: '月別の記録',
+  byYear: '年別の記録',
+  byCategory: '種類別の記録',
+  lastTwelveMonths: '直近12か月で{{visits}}',
+  busiest: '最多：{{period}}',
+  since: '{{year}}年から{{visits}}',
+  monthLabelFormat: 'M月',
+  year: '{{year}}年',
+  chartEntry: '{{period}}：{{visits}}',
+  routes: '巡礼の進捗',
+  routeStatus: { completed: '達成', started: '巡礼中', notStarted: '未着手' },
+  allRoutes: '全{{count, number}}件の巡礼の進捗',
+  browseRoutes: '巡礼を探す',
+  emptyTitle: 'まだ記録がありません',
+  emptyMessage: '記録をつけると、ここにグラフが育っていきます。',
+  premium: {
+    label: 'プレミアム',
+    title: '歩みをグラフで振り返る',
+    charts: '月別・年別・種類別のグラフ',
+    routes: 'すべての巡礼の進捗を一覧で確認',
+    routeDetails: '巡礼ごとの初回・最終参拝日とかかった日数',
+    action: 'プレミアムを見る',
+  },
+};

@@ -1,18 +1,19 @@
-import { chunkItems, groupItems } from '../collections';
+import { chunk, groupBy } from 'es-toolkit/array';
+
 import type { StampBook } from '../visits/ownedDocuments';
 import type { Goshuin, GoshuinType, Visit } from '../visits/visit';
 
 export interface AlbumEntry {
   goshuin: Goshuin;
   visit: Visit;
-  /** Null when the goshuin is in no book, or in one that has been deleted. */
-  stampBookId: string | null;
+  /** `NO_STAMP_BOOK` when the goshuin is in no book, or in one that has been deleted. */
+  stampBookId: string;
 }
 
 export const STAMP_KINDS = ['goshuin', 'castleStamp'] as const;
 export type StampKind = (typeof STAMP_KINDS)[number];
 
-/** The `stampBookId` of a filter that selects the goshuin in no book. Book ids are UUIDs. */
+/** Stands in for a book id, which is a UUID, where there is no book. */
 export const NO_STAMP_BOOK = 'none';
 
 /** A null field selects everything. */
@@ -34,12 +35,13 @@ export function getStampKind({ category }: Pick<Visit, 'category'>): StampKind {
 
 /** Keeps the order of `visits`, and of the goshuin within each. */
 export function listAlbumEntries(visits: readonly Visit[], stampBooks: readonly StampBook[]): AlbumEntry[] {
-  const stampBookIds = new Set<string | null>(stampBooks.map(({ id }) => id));
+  const stampBookIds = new Set(stampBooks.map(({ id }) => id));
   return visits.flatMap((visit) =>
     visit.goshuin.map((goshuin) => ({
       goshuin,
       visit,
-      stampBookId: stampBookIds.has(goshuin.stampBookId) ? goshuin.stampBookId : null,
+      stampBookId:
+        goshuin.stampBookId && stampBookIds.has(goshuin.stampBookId) ? goshuin.stampBookId : NO_STAMP_BOOK,
     })),
   );
 }
@@ -52,16 +54,16 @@ export function filterAlbumEntries(
     (entry) =>
       (type === null || entry.goshuin.type === type) &&
       (kind === null || getStampKind(entry.visit) === kind) &&
-      (stampBookId === null || (entry.stampBookId ?? NO_STAMP_BOOK) === stampBookId),
+      (stampBookId === null || entry.stampBookId === stampBookId),
   );
 }
 
 /** Returns a heading row for each month, followed by that month's entries in rows of `columnCount`. */
 export function layOutAlbum(entries: readonly AlbumEntry[], columnCount: number): AlbumRow[] {
-  const entriesByMonth = groupItems(entries, ({ visit }) => visit.visitDate.slice(0, 'YYYY-MM'.length));
-  return [...entriesByMonth].flatMap(([month, monthEntries]): AlbumRow[] => [
+  const entriesByMonth = groupBy(entries, ({ visit }) => visit.visitDate.slice(0, 'YYYY-MM'.length));
+  return Object.entries(entriesByMonth).flatMap(([month, monthEntries]): AlbumRow[] => [
     { kind: 'month', key: month, month, entries: monthEntries },
-    ...chunkItems(monthEntries, columnCount).map((rowEntries, rowIndex): AlbumRow => ({
+    ...chunk(monthEntries, columnCount).map((rowEntries, rowIndex): AlbumRow => ({
       kind: 'tiles',
       key: `${month}/${rowIndex}`,
       entries: rowEntries,

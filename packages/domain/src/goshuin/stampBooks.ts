@@ -1,17 +1,18 @@
-import { groupItems } from '../collections';
+import { groupBy } from 'es-toolkit/array';
+
 import type { StampBook } from '../visits/ownedDocuments';
 import type { Goshuin, Visit } from '../visits/visit';
-import { listAlbumEntries, type AlbumEntry } from './album';
+import { listAlbumEntries, NO_STAMP_BOOK, type AlbumEntry } from './album';
 
 /**
- * Returns each book's pages by book id, and those in no book under null. `visits` are newest first; pages are
+ * Returns each book's pages by book id, and those in no book under `NO_STAMP_BOOK`. `visits` are newest first; pages are
  * oldest first, with a visit's goshuin in the user's order.
  */
 export function getPagesByStampBook(
   visits: readonly Visit[],
   stampBooks: readonly StampBook[],
-): Map<string | null, AlbumEntry[]> {
-  return groupItems(listAlbumEntries([...visits].reverse(), stampBooks), (entry) => entry.stampBookId);
+): Record<string, AlbumEntry[]> {
+  return groupBy(listAlbumEntries([...visits].reverse(), stampBooks), (entry) => entry.stampBookId);
 }
 
 export function sortStampBooks(stampBooks: readonly StampBook[]): StampBook[] {
@@ -26,7 +27,8 @@ export function getDefaultStampBookId(
 ): string | null {
   if (stampBooks.some(({ id }) => id === lastUsedId)) return lastUsedId;
   return (
-    listAlbumEntries(visits, stampBooks).find((entry) => entry.stampBookId !== null)?.stampBookId ?? null
+    listAlbumEntries(visits, stampBooks).find((entry) => entry.stampBookId !== NO_STAMP_BOOK)?.stampBookId ??
+    null
   );
 }
 

@@ -1,5 +1,6 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { Route } from '../catalog/route';
-import { groupItems } from '../collections';
 import { PREFECTURE_COUNT, PREFECTURES } from '../geography/prefectures';
 import { COUNT_BADGE_THRESHOLDS, getBadgeCode, parseBadgeCode, type Badge } from './badges';
 import { countVisitedSites, type Progress } from './progress';
@@ -89,8 +90,8 @@ const KINDS_BY_PRIORITY: readonly Badge['kind'][] = ['allPrefectures', 'prefectu
 export function orderFeaturedBadges(badgeCodes: readonly string[]): Badge[] {
   const getSpotCount = (badge: Badge) => (badge.kind === 'count' ? badge.spotCount : 0);
   const badges = parseBadgeCodes(badgeCodes).sort((a, b) => getSpotCount(b) - getSpotCount(a));
-  const badgesByKind = groupItems(badges, ({ kind }) => kind);
-  const bestBadges = KINDS_BY_PRIORITY.flatMap((kind) => badgesByKind.get(kind)?.slice(0, 1) ?? []);
-  const otherBadges = KINDS_BY_PRIORITY.flatMap((kind) => badgesByKind.get(kind)?.slice(1) ?? []);
+  const badgesByKind: Partial<Record<Badge['kind'], Badge[]>> = groupBy(badges, ({ kind }) => kind);
+  const bestBadges = KINDS_BY_PRIORITY.flatMap((kind) => badgesByKind[kind]?.slice(0, 1) ?? []);
+  const otherBadges = KINDS_BY_PRIORITY.flatMap((kind) => badgesByKind[kind]?.slice(1) ?? []);
   return [...bestBadges, ...otherBadges];
 }

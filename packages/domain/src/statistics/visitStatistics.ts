@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
+import { countBy } from 'es-toolkit/array';
 
 import { SPOT_CATEGORIES, type SpotCategory } from '../catalog/spot';
-import { groupItems } from '../collections';
 import { toLocalNoon, type CalendarDate } from '../dates/calendarDate';
 import type { VisitContent } from '../visits/visit';
 
@@ -39,8 +39,8 @@ export function computeVisitStatistics(
   today: CalendarDate,
 ): VisitStatistics {
   function countVisits<Key extends string>(keys: readonly Key[], getKey: (visit: StatisticsVisit) => Key) {
-    const visitsByKey = groupItems(visits, getKey);
-    return keys.map((key) => ({ key, visitCount: visitsByKey.get(key)?.length ?? 0 }));
+    const counts: Partial<Record<string, number>> = countBy(visits, getKey);
+    return keys.map((key) => ({ key, visitCount: counts[key] ?? 0 }));
   }
 
   // After a flight west, a visit can be dated later than the device's today.

@@ -1,0 +1,49 @@
+import { formatEraDate } from '@meguricho/domain/dates/japaneseEra';
+import type { AlbumEntry } from '@meguricho/domain/goshuin/album';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../i18n/createFormatter';
+import { useEntryLabels } from '../hooks/useEntryLabels';
+
+/** Names a page of the reader, and opens its visit. */
+export function PageCaption({ entry }: { entry: AlbumEntry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { placeName, typeLabel } = useEntryLabels(entry);
+  const { id: visitId, visitDate, prefectureCode } = entry.visit;
+
+  return (
+    <Touchable
+      accessibilityHint={t('goshuin.reader.openVisit')}
+      onPress={() => navigation.navigate('VisitDetail', { visitId })}
+      style={styles.caption}
+    >
+      <View style={styles.nameRow}>
+        <Text variant="heading" numberOfLines={1} style={styles.name}>
+          {placeName}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="accentText" />
+      </View>
+      <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {joinDetails(format.getPrefectureName(prefectureCode), typeLabel)}
+      </Text>
+      <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {joinDetails(format.formatDate(visitDate), formatEraDate(visitDate))}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { alignItems: 'center', gap: 2, paddingHorizontal: SPACING.lg },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,18 @@
+import { getStampKind, type AlbumEntry } from '@meguricho/domain/goshuin/album';
+import { useTranslation } from 'react-i18next';
+
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useFormat } from '../../../hooks/useFormat';
+
+export function useEntryLabels({ goshuin, visit }: AlbumEntry): { placeName: string; typeLabel: string } {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spot = useCatalog().getSpot(visit.spotId);
+  return {
+    placeName: spot ? format.getName(spot) : t(`common.category.${visit.category}`),
+    typeLabel:
+      getStampKind(visit) === 'castleStamp'
+        ? t('goshuin.castleStamp')
+        : t(`common.goshuinType.${goshuin.type}`),
+  };
+}

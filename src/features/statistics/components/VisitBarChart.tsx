@@ -1,0 +1,99 @@
+import { findBusiestBucket, type VisitBucket } from '@meguricho/domain/statistics/visitStatistics';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/useTheme';
+
+const CHART_HEIGHT = 140;
+const MAX_BAR_WIDTH = 44;
+/** The screen's and the card's padding on both sides. */
+const HORIZONTAL_INSET = 4 * SPACING.lg;
+/** Leaves room for the figure above the tallest bar. */
+const HEADROOM_FACTOR = 1.12;
+
+interface VisitBarChartProps {
+  testID: string;
+  buckets: readonly VisitBucket[];
+  /** The chart scrolls, starting from its end, when the bars do not fit at this width each. */
+  minSlotWidth: number;
+  formatAxisLabel: (key: string) => string;
+  formatPeriod: (key: string) => string;
+}
+
+export function VisitBarChart({
+  testID,
+  buckets,
+  minSlotWidth,
+  formatAxisLabel,
+  formatPeriod,
+}: VisitBarChartProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const chartWidth = useWindowDimensions().width - HORIZONTAL_INSET;
+  const isScrollable = buckets.length * minSlotWidth > chartWidth;
+  const slotWidth = isScrollable ? minSlotWidth : chartWidth / buckets.length;
+  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.68);
+  const spacing = slotWidth - barWidth;
+  const maxVisitCount = findBusiestBucket(buckets)?.visitCount ?? 1;
+
+  const textEquivalent = buckets
+    .map(({ key, visitCount }) =>
+      t('statistics.chartEntry', {
+        period: formatPeriod(key),
+        visits: t('common.visitCount', { count: visitCount }),
+      }),
+    )
+    .join(', ');
+
+  const bars = buckets.map(({ key, visitCount }) => ({
+    value: visitCount,
+    frontColor: visitCount === maxVisitCount ? colors.seal : colors.accent,
+    labelComponent: () => (
+      <Text color="textSecondary" isCentered allowFontScaling={false} numberOfLines={1} style={styles.label}>
+        {formatAxisLabel(key)}
+      </Text>
+    ),
+    topLabelComponent: () => (
+      <Text
+        variant="captionStrong"
+        isCentered
+        allowFontScaling={false}
+        style={[styles.label, { width: slotWidth }]}
+      >
+        {visitCount > 0 && visitCount}
+      </Text>
+    ),
+  }));
+
+  return (
+    <View testID={testID} accessible role="img" aria-label={textEquivalent}>
+      <BarChart
+        data={bars}
+        width={chartWidth}
+        height={CHART_HEIGHT}
+        maxValue={maxVisitCount * HEADROOM_FACTOR}
+        noOfSections={1}
+        barWidth={barWidth}
+        spacing={spacing}
+        initialSpacing={spacing / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={5}
+        barBorderTopRightRadius={5}
+        hideRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisColor={colors.border}
+        disablePress
+        disableScroll={!isScrollable}
+        scrollToEnd={isScrollable}
+        scrollAnimation={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 18 } });

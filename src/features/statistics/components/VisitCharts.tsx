@@ -1,0 +1,67 @@
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
+import {
+  computeVisitStatistics,
+  findBusiestBucket,
+  sumVisitCounts,
+  type VisitBucket,
+} from '@meguricho/domain/statistics/visitStatistics';
+import dayjs from 'dayjs';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../hooks/useFormat';
+import { useVisits } from '../../../hooks/useJournal';
+import { joinDetails } from '../../../i18n/createFormatter';
+import { CategoryChart } from './CategoryChart';
+import { ChartCard } from './ChartCard';
+import { VisitBarChart } from './VisitBarChart';
+
+const MIN_MONTH_SLOT_WIDTH = 26;
+const MIN_YEAR_SLOT_WIDTH = 40;
+
+export function VisitCharts() {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormat();
+  const visits = useVisits();
+  const today = toCalendarDate(new Date());
+  const { months, years, categories } = useMemo(() => computeVisitStatistics(visits, today), [visits, today]);
+
+  const busiestMonth = findBusiestBucket(months);
+  const formatTotal = (buckets: readonly VisitBucket[]) =>
+    t('common.visitCount', { count: sumVisitCounts(buckets) });
+
+  return (
+    <>
+      <ChartCard
+        title={t('statistics.byMonth')}
+        summary={joinDetails(
+          t('statistics.lastTwelveMonths', { visits: formatTotal(months) }),
+          busiestMonth && t('statistics.busiest', { period: formatMonth(busiestMonth.key) }),
+        )}
+      >
+        <VisitBarChart
+          testID="month-chart"
+          buckets={months}
+          minSlotWidth={MIN_MONTH_SLOT_WIDTH}
+          formatAxisLabel={(month) => dayjs(month).format(t('statistics.monthLabelFormat'))}
+          formatPeriod={formatMonth}
+        />
+      </ChartCard>
+      <ChartCard
+        title={t('statistics.byYear')}
+        summary={t('statistics.since', { visits: formatTotal(years), year: years[0]?.key })}
+      >
+        <VisitBarChart
+          testID="year-chart"
+          buckets={years}
+          minSlotWidth={MIN_YEAR_SLOT_WIDTH}
+          formatAxisLabel={(year) => year}
+          formatPeriod={(year) => t('statistics.year', { year })}
+        />
+      </ChartCard>
+      <ChartCard title={t('statistics.byCategory')}>
+        <CategoryChart buckets={categories} />
+      </ChartCard>
+    </>
+  );
+}
