@@ -60,7 +60,7 @@ export function ProfileFields({
         control={form.control}
         name="displayName"
         label={t('auth.profile.name')}
-        counter={`${displayName.length}/${MAX_DISPLAY_NAME_LENGTH}`}
+        counter={`${[...displayName].length}/${MAX_DISPLAY_NAME_LENGTH}`}
         hint={t('auth.profile.nameHint')}
         invalidMessage={t('auth.profile.nameInvalid', { maxLength: MAX_DISPLAY_NAME_LENGTH })}
         autoComplete="nickname"

@@ -38,6 +38,7 @@ export function ConfirmHost() {
 
   return (
     <View
+      testID="confirm-dialog"
       role="alertdialog"
       aria-modal
       onAccessibilityEscape={() => request.settle(false)}

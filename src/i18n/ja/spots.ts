@@ -1,4 +1,50 @@
 import type { spots as english } from '../en/spots';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
-export const spots: JapaneseMessages<typeof english> = {};
+export const spots: JapaneseMessages<typeof english> = {
+  recordVisit: '記録する',
+  navigate: '道案内',
+  bookmark: '行きたい',
+  removeBookmark: '「行きたい」から外す',
+  bookmarked: '「行きたい」に追加しました',
+  visited: '訪問済み',
+  approximatePin: 'このピンはおおよその位置です。町の中心または本寺の場所を示しています。',
+  archived: 'このスポットは掲載を終了しました。',
+  notFound: 'このスポットは登録されていません。',
+  routes: '巡礼',
+  ownVisits: '自分の記録',
+  showMore: 'もっと見る',
+  publicVisits: 'みんなの記録',
+  noPublicVisits: '公開されている記録はまだありません。',
+  history: {
+    title: '由緒・歴史',
+    noArticle: '記事が見つかりません',
+    noArticleMessage: 'このスポットのウィキペディアの記事は見つかりませんでした。',
+    failedMessage: 'ウィキペディアに接続できませんでした。通信状況を確認して、もう一度お試しください。',
+    source: 'ウィキペディアより',
+    readMore: '記事の全文を読む',
+    credit: 'ウィキペディアの記事「{{title}}」の文章を、CC BY-SA 4.0 のもとで掲載しています。',
+    licence: 'ライセンスを見る',
+  },
+  view: { list: 'リスト', map: '地図' },
+  nearby: {
+    title: '近くを探す',
+    search: '名前で検索',
+    notVisited: '未訪問',
+    inRange: '{{radius}} km以内',
+    noneInRange: '{{radius}} km以内にはありません。最寄りのスポットを表示しています。',
+    noMatch: '条件に合うスポットがありません',
+    noMatchMessage: '絞り込みを外してお試しください。',
+    clearFilters: '絞り込みを解除',
+    denied: '近くのスポットを探すには位置情報をオンにしてください',
+    deniedMessage: '名前での検索はそのまま使えます。',
+    allow: '現在地を使う',
+    timedOut: '現在地を取得できませんでした',
+    timedOutMessage: '空の開けた場所に移動するか、名前で検索してください。',
+  },
+  bookmarks: {
+    empty: '行きたい場所はまだありません',
+    emptyMessage: 'スポットのしおりをタップすると、ここと地図に表示されます。',
+    findPlaces: 'スポットを探す',
+  },
+};

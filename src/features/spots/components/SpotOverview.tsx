@@ -1,0 +1,89 @@
+import type { Spot } from '@meguricho/domain/catalog/spot';
+import { getPrefecture } from '@meguricho/domain/geography/prefectures';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SpotMiniMap } from '../../../components/map/SpotMiniMap';
+import { RouteProgressRow } from '../../../components/routes/RouteProgressRow';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
+import { RowGroup } from '../../../components/ui/RowGroup';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { VisitRow } from '../../../components/visits/VisitRow';
+import { SPACING } from '../../../constants/theme';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useVisits } from '../../../hooks/useJournal';
+import { SpotSummaryCard } from './SpotSummaryCard';
+
+const FIRST_VISIT_COUNT = 3;
+const MORE_VISIT_COUNT = 20;
+
+/** Everything on a spot's page that works offline. */
+export function SpotOverview({ spot }: { spot: Spot }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routes = useCatalog().getRoutesForSpot(spot.id);
+  const ownVisits = useVisits().filter((visit) => visit.spotId === spot.id);
+  const [shownVisitCount, setShownVisitCount] = useState(FIRST_VISIT_COUNT);
+  const address = spot.address ?? `${getPrefecture(spot.prefectureCode).name}${spot.municipality ?? ''}`;
+
+  return (
+    <View style={styles.overview}>
+      <SpotSummaryCard
+        spot={spot}
+        isVisited={ownVisits.length > 0}
+        ownPhoto={ownVisits.flatMap((visit) => visit.photos)[0]}
+      />
+      {spot.isArchived && <Notice message={t('spots.archived')} />}
+      <Card isFlush>
+        <SpotMiniMap spot={spot} />
+        <ListRow icon="location-outline" title={address} subtitle={spot.municipalityEn ?? undefined} />
+      </Card>
+      {spot.coordinatePrecision === 'area' && <Notice message={t('spots.approximatePin')} />}
+
+      {routes.length > 0 && (
+        <>
+          <SectionHeader title={t('spots.routes')} />
+          <RowGroup>
+            {routes.map((route) => (
+              <RouteProgressRow
+                key={route.id}
+                route={route}
+                spotId={spot.id}
+                onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+
+      {ownVisits.length > 0 && (
+        <>
+          <SectionHeader title={t('spots.ownVisits')} detail={String(ownVisits.length)} />
+          <RowGroup>
+            {ownVisits.slice(0, shownVisitCount).map((visit) => (
+              <VisitRow key={visit.id} visit={visit} />
+            ))}
+            {ownVisits.length > shownVisitCount && (
+              <Button
+                variant="link"
+                label={t('spots.showMore')}
+                onPress={() => setShownVisitCount(shownVisitCount + MORE_VISIT_COUNT)}
+              />
+            )}
+          </RowGroup>
+        </>
+      )}
+
+      <SectionHeader title={t('spots.publicVisits')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

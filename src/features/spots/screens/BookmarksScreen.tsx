@@ -1,0 +1,63 @@
+import { getDistanceMeters } from '@meguricho/domain/geography/coordinates';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JournalGate } from '../../../components/JournalGate';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { type CollectionView, SpotCollection, ViewToggle } from '../components/SpotCollection';
+import { useBookmarkedSpotIds } from '../hooks/useBookmarks';
+
+export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const bookmarkedIds = useBookmarkedSpotIds();
+  const { coordinates } = useCurrentLocation({ shouldRequest: false });
+  const [view, setView] = useState<CollectionView>('list');
+
+  const rows = useMemo(
+    () =>
+      [...bookmarkedIds]
+        .flatMap((spotId) => catalog.getSpot(spotId) ?? [])
+        .map((spot) => ({ spot, distanceMeters: coordinates && getDistanceMeters(coordinates, spot) })),
+    [bookmarkedIds, catalog, coordinates],
+  );
+
+  if (rows.length === 0) {
+    return (
+      <Screen isScrollable header={<Header title={t('spots.bookmark')} />}>
+        <JournalGate skeleton={<SkeletonRows />}>
+          <EmptyState
+            picture="pin"
+            title={t('spots.bookmarks.empty')}
+            message={t('spots.bookmarks.emptyMessage')}
+            action={{ label: t('spots.bookmarks.findPlaces'), onPress: () => navigation.navigate('Nearby') }}
+          />
+        </JournalGate>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={t('spots.bookmark')}>
+          <ViewToggle view={view} onChange={setView} />
+        </Header>
+      }
+    >
+      <SpotCollection
+        view={view}
+        rows={rows}
+        origin={null}
+        listHeader={<SectionHeader title={t('common.placeCount', { count: rows.length })} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { VisitCardList } from '../../../components/community/VisitCardList';
+import { Button } from '../../../components/ui/Button';
+import { Header } from '../../../components/ui/Header';
+import { Notice } from '../../../components/ui/Notice';
+import { Screen } from '../../../components/ui/Screen';
+import { usePublicVisits } from '../../../hooks/usePublicVisits';
+import { useSpot } from '../../../hooks/useSpot';
+import type { RootScreenProps } from '../../../navigation/routeParams';
+import { BookmarkButton } from '../components/BookmarkButton';
+import { SpotOverview } from '../components/SpotOverview';
+import { SpotPlaceholder } from '../components/SpotPlaceholder';
+
+export function SpotDetailScreen({ navigation, route }: RootScreenProps<'SpotDetail'>) {
+  const { t } = useTranslation();
+  const { spotId } = route.params;
+  const { spot, ...spotState } = useSpot(spotId);
+  const publicVisits = usePublicVisits({ spotId });
+
+  if (!spot) {
+    return (
+      <Screen isScrollable header={<Header />}>
+        <SpotPlaceholder {...spotState} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header>
+          <BookmarkButton spot={spot} />
+        </Header>
+      }
+      footer={
+        <Button
+          icon="add"
+          label={t('spots.recordVisit')}
+          onPress={() => navigation.navigate('Record', { spotId }, { pop: true })}
+        />
+      }
+    >
+      <VisitCardList
+        list={publicVisits}
+        header={<SpotOverview spot={spot} />}
+        emptyState={<Notice icon="people-outline" message={t('spots.noPublicVisits')} />}
+      />
+    </Screen>
+  );
+}

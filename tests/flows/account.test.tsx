@@ -1,0 +1,184 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { deleteAccount } from '../../src/services/auth/accountDeletion';
+import { readDocument } from '../support/admin';
+import { getSpot } from '../support/catalogSpots';
+import { openDeepLink } from '../support/deepLinks';
+import { fillField, pressButton, pressDialogButton, pressTab } from '../support/interactions';
+import { launchApp, relaunchApp } from '../support/launchApp';
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../support/testPhone';
+import { createTestUser, type Plan } from '../support/testUsers';
+
+async function openFromProfile(
+  linkName: string | RegExp,
+  { plan, ...options }: TestPhoneOptions & { plan?: Plan } = {},
+) {
+  const user = await createTestUser({ plan });
+  const phone = await launchApp({ user, ...options });
+  await pressTab('Profile');
+  await pressButton(linkName);
+  return { user, phone };
+}
+
+function getStoredKeysOf(phone: TestPhone, uid: string) {
+  return [...phone.keyValueStore.values]
+    .filter(([key, value]) => key.includes(uid) || value.includes(uid))
+    .map(([key]) => key);
+}
+
+describe('Premium', () => {
+  async function subscribe() {
+    await screen.findByText('¥2,400 a year');
+    await pressButton('Subscribe');
+  }
+
+  it('makes the user a member after a purchase', async () => {
+    await openFromProfile(/^Premium/);
+
+    await subscribe();
+
+    expect(await screen.findByText('You’re a Premium member')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancel', /You haven’t been charged/],
+    ['failure', /The store couldn’t complete this/],
+  ] as const)('explains the store outcome %s', async (billingOutcome, message) => {
+    await openFromProfile(/^Premium/, { fakes: { billingOutcome } });
+
+    await subscribe();
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('says that it is not on sale when the build has no billing', async () => {
+    await openFromProfile(/^Premium/, { services: { billing: null } });
+
+    expect(await screen.findByText(/isn’t on sale yet/)).toBeOnTheScreen();
+  });
+
+  it('picks up a renewal from the store when the paid period has ended', async () => {
+    const user = await createTestUser({ plan: 'lapsed' });
+    const phone = await createTestPhone({ user });
+    await phone.billing.purchase();
+
+    await launchApp({ phone });
+
+    await waitFor(async () =>
+      expect((await readDocument(`users/${user.uid}`))?.premiumUntil.toMillis()).toBeGreaterThan(Date.now()),
+    );
+  });
+});
+
+describe('Settings', () => {
+  it('keeps the chosen language after a restart', async () => {
+    const { phone } = await openFromProfile('Settings');
+    await pressButton(/^Language/);
+    fireEvent.press(await screen.findByRole('radio', { name: '日本語' }));
+
+    await relaunchApp(phone);
+
+    expect(await screen.findByRole('tab', { name: 'タイムライン' })).toBeOnTheScreen();
+  });
+
+  it('saves a new display name', async () => {
+    const { user } = await openFromProfile('Settings');
+    await pressButton(/Edit$/);
+
+    await fillField('Display name', 'Ren');
+    await pressButton('Save');
+
+    await screen.findByRole('heading', { name: 'Settings' });
+    expect(await readDocument(`users/${user.uid}`)).toMatchObject({ displayName: 'Ren' });
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await openFromProfile('Settings');
+    await pressButton(/Edit$/);
+    await fillField('Display name', 'Ren');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out with a pending visit', () => {
+  async function requestSignOutWithPendingVisit() {
+    const user = await createTestUser();
+    const phone = await launchApp({ user });
+    await openDeepLink(`meguricho://spots/${getSpot('kagawa-zentsu-ji').id}`);
+    phone.setNetwork('offline');
+    await pressButton('Record a visit');
+    await pressButton('Save visit');
+    await screen.findByRole('button', { name: 'Record another' });
+    await relaunchApp(phone);
+    await pressTab('Profile');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    return phone;
+  }
+
+  it('known fault 23: warns about the visit', async () => {
+    await requestSignOutWithPendingVisit();
+
+    expect(await screen.findByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
+  });
+
+  it('known fault 23: shows the next account none of it', async () => {
+    const phone = await requestSignOutWithPendingVisit();
+    await pressDialogButton('Sign out');
+    const nextUser = await createTestUser();
+
+    await fillField('E-mail', nextUser.email);
+    await fillField('Password', nextUser.password);
+    phone.setNetwork('online');
+    await pressButton('Sign in');
+    await pressTab('Profile');
+
+    expect(await screen.findByLabelText('Visits 0')).toBeOnTheScreen();
+  });
+});
+
+describe('Delete account', () => {
+  async function confirmDeletion() {
+    await pressButton('Delete account');
+    await pressDialogButton('Delete for good');
+  }
+
+  it('known fault 21: writes the request and signs out', async () => {
+    const { user } = await openFromProfile('Delete account');
+
+    await confirmDeletion();
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(await readDocument(`deletionRequests/${user.uid}`)).toMatchObject({ userId: user.uid });
+  });
+
+  it('clears the phone', async () => {
+    const { user, phone } = await openFromProfile('Delete account');
+
+    await confirmDeletion();
+
+    await screen.findByText('Your account is being deleted.');
+    expect(getStoredKeysOf(phone, user.uid)).toEqual([]);
+  });
+
+  it('says that it needs a connection when there is none', async () => {
+    const { phone } = await openFromProfile('Delete account');
+
+    phone.setNetwork('offline');
+
+    expect(await screen.findByText(/Deleting your account needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('signs out and clears another phone of the same account', async () => {
+    const { user, phone } = await openFromProfile('Settings');
+    const otherPhone = await createTestPhone({ user });
+
+    await deleteAccount(otherPhone.services, user.uid);
+
+    await screen.findByText('Your account is being deleted.');
+    expect(getStoredKeysOf(phone, user.uid)).toEqual([]);
+  });
+});
