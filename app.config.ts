@@ -123,7 +123,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       [
         'expo-splash-screen',
-        { image: `${assetDirectory}/splash.png`, imageWidth: 200, backgroundColor: NAVY },
+        { image: `${assetDirectory}/splash.png`, imageWidth: 160, backgroundColor: NAVY },
       ],
       [
         'react-native-maps',

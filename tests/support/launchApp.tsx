@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { registerCleanup } from './cleanup';
@@ -14,9 +14,17 @@ function connectNetInfo({ network }: TestPhone): void {
   registerCleanup(network.store.subscribe(() => act(updateNetInfo)));
 }
 
+/** Responses from the emulators arrive at any moment, so React must not expect every update inside `act`. */
+function allowUpdatesOutsideAct(): void {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  registerCleanup(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true }));
+}
+
 async function renderApp(phone: TestPhone): Promise<void> {
+  allowUpdatesOutsideAct();
   connectNetInfo(phone);
   render(<App services={{ ...phone.services, MapView: TestMapView, DatePicker: TestDatePicker }} />);
+  registerCleanup(cleanup);
   await act(() => phone.services.auth.authStateReady());
 }
 

@@ -28,7 +28,7 @@ function changeFaults(phone: SimulatedPhone, random: ScheduleRandom) {
   phone.faults.getRequestFault = () => random.pickItem(requestFaults);
   phone.faults.getUploadFault = () =>
     random.isChosen(uploadFault === 'fail' ? 0.6 : 0.2) ? uploadFault : 'none';
-  phone.faults.lateDeliveryDelayMs = random.pickItem([100, 5000, 60_000]);
+  phone.faults.lateDeliveryDelayMs = random.pickItem([100, 20_000, 120_000]);
   setStorageFull(phone, random.isChosen(0.1));
 }
 
@@ -69,7 +69,7 @@ export async function runSchedule(
       [0.4, actions.saveBulk],
       [10, actions.editVisit],
       [1, actions.openForm],
-      [1.5, actions.deleteVisit],
+      [2, actions.deleteVisit],
       [2, actions.resolveRefusals],
       [2, actions.putDocument],
       [1.5, actions.removeDocument],

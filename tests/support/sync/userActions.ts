@@ -34,8 +34,15 @@ export function createUserActions(
     Array.from({ length: count }, () => phone.addImageFiles(buildImage()));
   const createGoshuin = (count: number) =>
     Array.from({ length: count }, () => phone.addImageFiles(buildGoshuin()));
-  const findVisit = () => random.findItem(phone.journal.getVisits());
   const keepSome = <Item>(items: Item[]) => items.filter(() => random.isChosen(0.6));
+
+  /** Prefers the latest visits, so that both phones change the same ones while requests are still in flight. */
+  function findVisit() {
+    const visits = phone.journal.getVisits();
+    const latestIds = [...history.visits.keys()].slice(-2);
+    const latestVisit = random.findItem(visits.filter(({ id }) => latestIds.includes(id)));
+    return latestVisit && random.isChosen(0.7) ? latestVisit : random.findItem(visits);
+  }
 
   async function saveContents(contents: VisitContent[]) {
     const visits = contents.map((content) => ({ id: randomUUID(), content }));
