@@ -1,7 +1,7 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import { areOnSameGrounds, clusterPins, type PinCluster, type SpotPin } from '@meguricho/domain/map/clusters';
-import { fitViewport, type Viewport } from '@meguricho/domain/map/viewport';
+import { fitViewport } from '@meguricho/domain/map/viewport';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { PinChooserSheet } from './PinChooserSheet';
 import { ClusterMarker, SpotMarker } from './SpotMarker';
 import { ThemedMapView } from './ThemedMapView';
-
-/** About 2 km, so that a single pin is shown with its surroundings. */
-const MIN_OVERVIEW_DELTA = 0.02;
+import { useMapCamera } from './useMapCamera';
 
 interface ClusteredSpotMapProps {
   /** One for each spot. Memoise it: the pins are clustered again whenever the array changes. */
@@ -26,27 +24,19 @@ interface ClusteredSpotMapProps {
   onPressMap?: () => void;
 }
 
-/** Keeps its identity while the frame is unchanged, so that a sync does not move the map under the user. */
-function useOverviewViewport(pins: readonly SpotPin[], origin: Coordinates | null): Viewport {
-  const points = [...pins.map(({ spot }) => spot), ...(origin ? [origin] : [])];
-  const { lat, lng, latDelta, lngDelta } = fitViewport(points, MIN_OVERVIEW_DELTA);
-  return useMemo(() => ({ lat, lng, latDelta, lngDelta }), [lat, lng, latDelta, lngDelta]);
-}
-
 /** Fills its parent, and frames all the pins whenever their extent changes. */
 export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap }: ClusteredSpotMapProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const overview = useOverviewViewport(pins, origin);
-  const [zoom, setZoom] = useState({ overview, viewport: overview });
-  const [visibleViewport, setVisibleViewport] = useState(overview);
+  const points: Coordinates[] = pins.map(({ spot }) => spot);
+  const camera = useMapCamera(origin ? [origin, ...points] : points);
   const [chooserPins, setChooserPins] = useState<readonly SpotPin[]>([]);
-  const clusters = useMemo(() => clusterPins(pins, visibleViewport), [pins, visibleViewport]);
+  const clusters = useMemo(() => clusterPins(pins, camera.visibleViewport), [pins, camera.visibleViewport]);
 
   function openCluster(cluster: PinCluster) {
     const spots = cluster.pins.map(({ spot }) => spot);
     if (areOnSameGrounds(spots)) setChooserPins(cluster.pins);
-    else setZoom({ overview, viewport: fitViewport(spots, 0) });
+    else camera.moveTo(fitViewport(spots, 0));
   }
 
   function createMarker(cluster: PinCluster): MapMarker {
@@ -76,19 +66,15 @@ export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap
   return (
     <View style={styles.container}>
       <ThemedMapView
-        viewport={zoom.overview === overview ? zoom.viewport : overview}
+        viewport={camera.targetViewport}
         markers={clusters.map(createMarker)}
         showsUserLocation={origin !== null}
-        onViewportChange={setVisibleViewport}
+        onViewportChange={camera.reportViewport}
         onPress={onPressMap}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.control}>
-        <IconButton
-          icon="scan-outline"
-          label={t('map.showAllPins')}
-          onPress={() => setZoom({ overview, viewport: { ...overview } })}
-        />
+        <IconButton icon="scan-outline" label={t('map.showAllPins')} onPress={camera.showOverview} />
       </View>
       <PinChooserSheet pins={chooserPins} onSelectSpot={onSelectSpot} onClose={() => setChooserPins([])} />
     </View>

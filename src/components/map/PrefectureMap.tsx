@@ -19,7 +19,7 @@ import { getShadeColor } from './prefectureShades';
 const INSET_CORNER = 110;
 const INSET_RIGHT = INSET.x + INSET.width;
 const INSET_BOTTOM = INSET.y + INSET.height;
-const INSET_BORDER_PATH = `M${INSET.x + 30},${INSET_BOTTOM}H${INSET_RIGHT - INSET_CORNER}L${INSET_RIGHT},${INSET_BOTTOM - INSET_CORNER}V${INSET.y + 30}`;
+const INSET_BORDER_PATH = `M${INSET.x},${INSET_BOTTOM}H${INSET_RIGHT - INSET_CORNER}L${INSET_RIGHT},${INSET_BOTTOM - INSET_CORNER}V${INSET.y}`;
 
 interface ShapesProps {
   spotCountByPrefecture: ReadonlyMap<number, number>;

@@ -15,13 +15,20 @@ const NAVY_THEME: Theme = {
   },
 };
 
+interface NavySurfaceProps {
+  /** Gives the top edge one colour, so that it joins the navy bar of a `Screen` without a seam. */
+  isVertical?: boolean;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A navy gradient in both themes. Components inside it take light-on-navy colours from `useTheme()`. */
-export function NavySurface({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+export function NavySurface({ isVertical = false, children, style }: NavySurfaceProps) {
   return (
     <LinearGradient
       colors={FIXED_COLORS.navyGradient}
-      start={{ x: 0.3, y: 0 }}
-      end={{ x: 0.7, y: 1 }}
+      start={{ x: isVertical ? 0.5 : 0.3, y: 0 }}
+      end={{ x: isVertical ? 0.5 : 0.7, y: 1 }}
       style={style}
     >
       <ThemeContext value={NAVY_THEME}>{children}</ThemeContext>

@@ -10,6 +10,7 @@ export const MAX_MARKER_COUNT = 100;
 const MARKERS_PER_ROW = 7;
 /** Markers are also mounted this far outside the viewport, as a fraction of its span, ready for a pan. */
 const OVERSCAN = 0.25;
+const MAX_HEIGHT_RATIO = 1.5;
 const MAX_ZOOM = 22;
 /** About 100 m. */
 const SAME_GROUNDS_DELTA = 0.001;
@@ -33,7 +34,9 @@ export function clusterPins(pins: readonly SpotPin[], viewport: Viewport): PinCl
       Math.abs(spot.lat - viewport.lat) <= latReach && Math.abs(spot.lng - viewport.lng) <= lngReach,
   );
 
-  let zoom = Math.min(Math.max(Math.round(Math.log2(360 / viewport.lngDelta)), 0), MAX_ZOOM);
+  // A tall, narrow viewport is widened to fit the screen.
+  const widthDegrees = Math.max(viewport.lngDelta, viewport.latDelta / MAX_HEIGHT_RATIO);
+  let zoom = Math.min(Math.max(Math.round(Math.log2(360 / widthDegrees)), 0), MAX_ZOOM);
   let clusters = clusterAtZoom(visiblePins, zoom);
   while (clusters.length > MAX_MARKER_COUNT) {
     zoom -= 1;

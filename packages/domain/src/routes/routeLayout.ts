@@ -13,6 +13,8 @@ export const DRAWING_SIZE = 200;
 const MIN_SPAN_DEGREES = 0.005;
 /** In a smaller drawing the outlines are too coarse, and would put coastal sites in the sea. */
 const MIN_LAND_WIDTH_METERS = 20_000;
+/** Lets part of the viewport's margin fall outside the square, which needs less of one than a map does. */
+const OVERFLOW = 12;
 const MAX_SCALE_BAR_LENGTH = DRAWING_SIZE / 4;
 
 export interface LandShape {
@@ -56,7 +58,13 @@ export function layOutRoute(spots: readonly Spot[]): RouteLayout {
   ]);
   const projection = geoMercator()
     .precision(0)
-    .fitSize([DRAWING_SIZE, DRAWING_SIZE], { type: 'MultiPoint', coordinates: corners })
+    .fitExtent(
+      [
+        [-OVERFLOW, -OVERFLOW],
+        [DRAWING_SIZE + OVERFLOW, DRAWING_SIZE + OVERFLOW],
+      ],
+      { type: 'MultiPoint', coordinates: corners },
+    )
     .clipExtent([
       [0, 0],
       [DRAWING_SIZE, DRAWING_SIZE],

@@ -4,9 +4,14 @@ import { View } from 'react-native';
 import { PrefectureMap } from '../../../components/map/PrefectureMap';
 import { ShareCardFrame } from '../../../components/sharing/ShareCardFrame';
 import { Text } from '../../../components/ui/Text';
+import { DARK_COLORS, FIXED_COLORS } from '../../../constants/theme';
 import { useProgress } from '../../../hooks/useProgress';
+import { type Theme, ThemeContext } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { PrefectureCounter } from './PrefectureCounter';
+
+/** The dark theme's unvisited shade would disappear against the lighter end of the card's gradient. */
+const MAP_THEME: Theme = { isDark: true, colors: { ...DARK_COLORS, mapShade0: FIXED_COLORS.onNavyTrack } };
 
 export function MapShareCard() {
   const { t } = useTranslation();
@@ -21,7 +26,9 @@ export function MapShareCard() {
         </Text>
       </View>
       <View>
-        <PrefectureMap spotCountByPrefecture={spotCountByPrefecture} />
+        <ThemeContext value={MAP_THEME}>
+          <PrefectureMap spotCountByPrefecture={spotCountByPrefecture} />
+        </ThemeContext>
         <PrefectureCounter color="accent" />
       </View>
     </ShareCardFrame>

@@ -3,12 +3,13 @@ import { createJournalPins } from '@meguricho/domain/map/journalPins';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ClusteredSpotMap } from '../../../components/map/ClusteredSpotMap';
 import { Card } from '../../../components/ui/Card';
 import { Chip, ChipScroller } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useOwnedDocuments } from '../../../hooks/useJournal';
@@ -40,14 +41,14 @@ export function PinsView() {
 
   if (visitedSpots.size === 0 && bookmarks.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
+      <ScrollableBody>
         <EmptyState
           picture="pin"
           title={t('map.noPins.title')}
           message={t('map.noPins.message')}
           action={{ label: t('map.recordVisit'), onPress: () => navigation.navigate('Record') }}
         />
-      </ScrollView>
+      </ScrollableBody>
     );
   }
 
@@ -84,6 +85,5 @@ export function PinsView() {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1, paddingBottom: TAB_CONTENT_INSET },
   map: { flex: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: TAB_CONTENT_INSET },
 });

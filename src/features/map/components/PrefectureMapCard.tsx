@@ -39,7 +39,7 @@ export function PrefectureMapCard({ selectedPrefectureCode, ...gestureOptions }:
     <Card isFlush>
       <View>
         <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View testID="prefecture-map" collapsable={false} onLayout={onLayout}>
+          <View collapsable={false} onLayout={onLayout}>
             <PrefectureMap
               spotCountByPrefecture={spotCountByPrefecture}
               highlightedPrefectureCode={selectedPrefectureCode}

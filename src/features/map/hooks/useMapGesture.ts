@@ -1,5 +1,4 @@
-import { findPrefectureAt } from '@meguricho/domain/geography/prefectureOutlines';
-import { unprojectPoint } from '@meguricho/domain/map/japanLayout';
+import { findPrefectureAtPoint } from '@meguricho/domain/map/japanLayout';
 import {
   getPointAtAnchor,
   isZoomedIn,
@@ -43,11 +42,10 @@ export function useMapGesture({ viewBox, setViewBox, onSelectPrefecture }: MapGe
 
   // Resolving the position, unlike a press on a path, also accepts a tap just off a small island.
   const tap = Gesture.Tap()
-    .withTestId('prefecture-map-tap')
     .runOnJS(true)
     .maxDistance(10)
     .onStart(({ x, y }) => {
-      const prefectureCode = findPrefectureAt(unprojectPoint(getPointAtAnchor(viewBox, toFraction(x, y))));
+      const prefectureCode = findPrefectureAtPoint(getPointAtAnchor(viewBox, toFraction(x, y)));
       if (prefectureCode !== null) onSelectPrefecture(prefectureCode);
     });
 

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { JournalGate } from '../../../components/JournalGate';
 import { ShareCardSheet } from '../../../components/sharing/ShareCardSheet';
 import { Button } from '../../../components/ui/Button';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { Header } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
+import { useJournalStatus } from '../../../hooks/useJournal';
 import { MapShareCard } from '../components/MapShareCard';
 import { PinsView } from '../components/PinsView';
 import { PrefecturesView } from '../components/PrefecturesView';
@@ -22,7 +22,6 @@ const MAP_MODES = ['pins', 'prefectures'] as const;
 export function MapScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const journal = useJournal();
   const journalStatus = useJournalStatus();
   // The prefecture map needs no tiles, so it is the one that always works offline.
   const [mode, setMode] = useState<(typeof MAP_MODES)[number]>('prefectures');
@@ -56,14 +55,9 @@ export function MapScreen() {
           onChange={setMode}
         />
       </View>
-      {journalStatus === 'loading' && (
-        <Skeleton style={styles.skeleton}>
-          <SkeletonBlock height={420} radius={RADIUS.card} />
-          <SkeletonBlock height={200} radius={RADIUS.card} />
-        </Skeleton>
-      )}
-      {journalStatus === 'error' && <ErrorState onRetry={journal.reload} />}
-      {journalStatus === 'ready' && (mode === 'pins' ? <PinsView /> : <PrefecturesView />)}
+      <JournalGate skeleton={<MapSkeleton />}>
+        {mode === 'pins' ? <PinsView /> : <PrefecturesView />}
+      </JournalGate>
       <ShareCardSheet isVisible={isSharing} onClose={() => setIsSharing(false)}>
         <MapShareCard />
       </ShareCardSheet>
@@ -71,8 +65,16 @@ export function MapScreen() {
   );
 }
 
+function MapSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={440} radius={RADIUS.card} />
+      <SkeletonBlock height={200} radius={RADIUS.card} />
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   nearbyButton: { maxWidth: '55%' },
   modes: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  skeleton: { flex: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, overflow: 'hidden' },
 });

@@ -51,7 +51,7 @@ export function RouteOverview({ route }: { route: Route }) {
         ListHeaderComponent={
           <View>
             <View style={styles.overscroll} />
-            <NavySurface style={styles.hero}>
+            <NavySurface isVertical style={styles.hero}>
               <RouteHero
                 route={route}
                 visitedSpotIds={view.visitedSpots}

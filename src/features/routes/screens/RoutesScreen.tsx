@@ -4,8 +4,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { JournalGate } from '../../../components/JournalGate';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
@@ -13,7 +13,6 @@ import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
-import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
 import { RouteFilterChips } from '../components/RouteFilterChips';
 import { RouteHighlights } from '../components/RouteHighlights';
 import { RouteList } from '../components/RouteList';
@@ -23,8 +22,6 @@ const NO_FILTER: RouteFilter = { region: null, kind: null };
 export function RoutesScreen() {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const journal = useJournal();
-  const journalStatus = useJournalStatus();
   const location = useCurrentLocation({ shouldRequest: false });
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
@@ -49,13 +46,7 @@ export function RoutesScreen() {
         <SearchField label={t('routes.search')} value={query} onChangeText={setQuery} />
       </View>
       <RouteFilterChips filter={filter} onChange={setFilter} />
-      {journalStatus === 'loading' && (
-        <View style={styles.skeleton}>
-          <SkeletonRows rowCount={8} />
-        </View>
-      )}
-      {journalStatus === 'error' && <ErrorState onRetry={journal.reload} />}
-      {journalStatus === 'ready' && (
+      <JournalGate skeleton={<SkeletonRows rowCount={8} />}>
         <RouteList
           routes={routes}
           ListHeaderComponent={isNarrowed ? null : <RouteHighlights location={location} />}
@@ -68,12 +59,11 @@ export function RoutesScreen() {
             />
           }
         />
-      )}
+      </JournalGate>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  skeleton: { flex: 1, padding: SPACING.lg, overflow: 'hidden' },
 });
