@@ -27,6 +27,7 @@ export interface JournalDatabase {
   /** Resolves once the write in progress has ended. Later writes reject. */
   close: () => Promise<void>;
   isOpen: () => boolean;
+  assertOpen: () => void;
 }
 
 interface JournalDatabaseOptions {
@@ -104,8 +105,12 @@ export function createJournalDatabase({
     publishChanges();
   }
 
-  async function runUpdate(write: () => Promise<void>) {
+  function assertOpen() {
     if (!isOpen) throw new Error(`Journal of user ${uid} is disposed`);
+  }
+
+  async function runUpdate(write: () => Promise<void>) {
+    assertOpen();
     if (store.getState().storageStatus !== 'ready') await loadTables();
     try {
       await write();
@@ -127,6 +132,7 @@ export function createJournalDatabase({
     store,
     update,
     isOpen: () => isOpen,
+    assertOpen,
     ensureLoaded: () => update(async () => {}),
     open: () => {
       isOpen = true;

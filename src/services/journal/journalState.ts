@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '@meguricho/domain/visits/compareNewestFirst';
 import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
 import type { Visit } from '@meguricho/domain/visits/visit';
 
@@ -63,11 +64,6 @@ export function getJournalVisit(tables: JournalTables, visitId: string): Journal
   const entry = tables.visitOutbox.rows.get(visitId);
   if (!isSaveEntry(entry)) return cachedVisit && { ...cachedVisit, syncState: 'synced' };
   return { ...applyEntry(entry, cachedVisit), syncState: entry.refusal ? 'refused' : 'pending' };
-}
-
-function compareNewestFirst(a: Visit, b: Visit): number {
-  if (a.visitDate !== b.visitDate) return a.visitDate < b.visitDate ? 1 : -1;
-  return b.createdAt - a.createdAt || (a.id < b.id ? 1 : -1);
 }
 
 /** Unchanged visits keep their identity, so that memoised rows do not render again. */

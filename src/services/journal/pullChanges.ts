@@ -23,6 +23,7 @@ async function pullFeed<Value>({ database }: JournalEnvironment, feed: ChangeFee
   const { cursors } = database.tables;
   let changes: Change<Value>[];
   do {
+    database.assertOpen();
     const storedCursor = cursors.rows.get(collection)?.cursor;
     changes = await fetchPage(storedCursor ?? null);
     const values = changes.map(({ value }) => value).filter((value) => value !== null);

@@ -27,6 +27,7 @@ function selectBatch(tables: JournalTables, entries: OutboxEntry[]): OutboxEntry
 /** Resolves to whether the server answered for every key. */
 async function sendBatch(environment: JournalEnvironment, keys: readonly string[]): Promise<boolean> {
   const results = await Promise.allSettled(keys.map((key) => sendEntry(environment, key)));
+  environment.database.store.setState({ upload: null });
   await environment.database.update(async () => {
     for (const result of results) {
       if (result.status === 'fulfilled') await result.value();

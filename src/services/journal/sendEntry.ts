@@ -15,17 +15,13 @@ import {
   type VisitEntry,
 } from './outboxEntries';
 import { listImages } from './pendingVisits';
-import { uploadImages } from './uploadImages';
+import { getUploadPlan, uploadAndRecordFile } from './uploadImages';
 
 /**
  * Stores the server's answer, inside a database update. It writes the cache before it removes the entry: an app
  * that is killed in between only sends the entry again.
  */
 export type RecordOutcome = () => Promise<void>;
-
-function assertOpen({ database, uid }: JournalEnvironment) {
-  if (!database.isOpen()) throw new Error(`Journal of user ${uid} is disposed`);
-}
 
 /** The server deletes the media that a visit stops referring to, but knows nothing of uploads that never reached it. */
 async function removeUnusedUploads(environment: JournalEnvironment, entry: VisitEntry, visit?: SyncedVisit) {
@@ -34,7 +30,7 @@ async function removeUnusedUploads(environment: JournalEnvironment, entry: Visit
     image.thumbnailMediaId,
   ]);
   for (const { mediaId } of Object.values(entry.uploads)) {
-    assertOpen(environment);
+    environment.database.assertOpen();
     if (!usedMediaIds.includes(mediaId)) await runWithTimeout(environment.mediaStore.remove(mediaId));
   }
 }
@@ -95,21 +91,39 @@ async function recordRefusal(tables: JournalTables, entry: OutboxEntry, refusal:
   ]);
 }
 
-/** Sends the latest state of the entry at `key`. Rejects on a transient error; a refusal is an outcome. */
+/** Makes the entry's next request. Resolves to null after an upload, which is never the last one. */
+async function sendNextRequest(
+  environment: JournalEnvironment,
+  entry: OutboxEntry,
+): Promise<RecordOutcome | null> {
+  if (entry.kind === 'document') return sendDocument(environment, entry);
+  if (entry.kind === 'delete') return sendDelete(environment, entry);
+
+  const { tables, store } = environment.database;
+  const { nextUpload, progress } = getUploadPlan(tables, entry);
+  if (!nextUpload) return sendSave(environment, entry);
+
+  store.setState({ upload: progress });
+  await uploadAndRecordFile(environment, entry.visitId, nextUpload);
+  return null;
+}
+
+/**
+ * Sends the entry at `key`, reading it again after each upload because the user can change it meanwhile.
+ * Rejects on a transient error; a refusal is an outcome.
+ */
 export async function sendEntry(environment: JournalEnvironment, key: string): Promise<RecordOutcome> {
-  const { tables } = environment.database;
-  let entry: OutboxEntry | undefined;
-  try {
-    await uploadImages(environment, key);
-    assertOpen(environment);
-    entry = getCurrentEntry(tables, key);
+  const { tables, assertOpen } = environment.database;
+  for (;;) {
+    assertOpen();
+    const entry = getCurrentEntry(tables, key);
     if (!entry) return async () => {};
-    if (entry.kind === 'document') return await sendDocument(environment, entry);
-    if (entry.kind === 'delete') return await sendDelete(environment, entry);
-    return await sendSave(environment, entry);
-  } catch (error) {
-    const refusedEntry = entry ?? getCurrentEntry(tables, key);
-    if (!(error instanceof RefusalError) || !refusedEntry) throw error;
-    return () => recordRefusal(tables, refusedEntry, error.refusal);
+    try {
+      const recordOutcome = await sendNextRequest(environment, entry);
+      if (recordOutcome) return recordOutcome;
+    } catch (error) {
+      if (error instanceof RefusalError) return () => recordRefusal(tables, entry, error.refusal);
+      throw error;
+    }
   }
 }

@@ -7,7 +7,7 @@ import { runWithTimeout } from '../runWithTimeout';
 import type { JournalEnvironment } from './JournalEnvironment';
 import { RefusalError } from './JournalRemote';
 import type { JournalTables } from './journalTables';
-import { isSaveEntry, type SaveEntry } from './outboxEntries';
+import type { SaveEntry } from './outboxEntries';
 import { applyEntry, listUploads, type ImageUpload } from './pendingVisits';
 
 const UPLOAD_RETRY_COUNT = 3;
@@ -55,8 +55,12 @@ async function uploadFile(
   return pRetry(attemptUpload, { retries: UPLOAD_RETRY_COUNT, minTimeout: UPLOAD_RETRY_DELAY_MS });
 }
 
-/** Uploads one file and records it in the outbox, so that the next attempt resumes after it. */
-async function uploadAndRecord(environment: JournalEnvironment, visitId: string, upload: ImageUpload) {
+/** Uploads one file and records it in the outbox, so that a later attempt resumes after it. */
+export async function uploadAndRecordFile(
+  environment: JournalEnvironment,
+  visitId: string,
+  upload: ImageUpload,
+) {
   const { tables, update } = environment.database;
   const media = await uploadFile(environment, upload);
   await update(async () => {
@@ -64,22 +68,4 @@ async function uploadAndRecord(environment: JournalEnvironment, visitId: string,
     if (!entry) return;
     await tables.visitOutbox.put([{ ...entry, uploads: { ...entry.uploads, [upload.mediaPath]: media } }]);
   });
-}
-
-/** The user can edit or delete the visit meanwhile, so its entry is read again after each file. */
-export async function uploadImages(environment: JournalEnvironment, visitId: string): Promise<void> {
-  const { tables, store } = environment.database;
-  try {
-    for (;;) {
-      const entry = tables.visitOutbox.rows.get(visitId);
-      if (!isSaveEntry(entry)) return;
-      const { nextUpload, progress } = getUploadPlan(tables, entry);
-      if (!nextUpload) return;
-
-      store.setState({ upload: progress });
-      await uploadAndRecord(environment, visitId, nextUpload);
-    }
-  } finally {
-    if (store.getState().upload?.visitId === visitId) store.setState({ upload: null });
-  }
 }

@@ -1,11 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { parseSnapshots } from '@meguricho/domain/firestore/parseSnapshot';
-import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 
 import { createFirestoreJournalRemote } from '../../../src/services/journal/firestoreJournalRemote';
 import { documentRecordSchema, syncedVisitSchema } from '../../../src/services/journal/outboxEntries';
-import { adminFirestore, readDocument, readUserDocuments } from '../admin';
+import { readDocument, readUserDocuments } from '../admin';
 import { getSpot } from '../catalogSpots';
 import { createTestPhone } from '../testPhone';
 import { createTestUser, setPlan } from '../testUsers';
@@ -54,10 +53,11 @@ export async function createEmulatorServer(): Promise<SyncServer> {
       return new Uint8Array(await response.arrayBuffer());
     },
     async readVisits() {
-      const { docs } = await getDocsFromServer(
-        query(collection(adminFirestore, 'visits'), where('userId', '==', uid)),
-      );
-      return parseSnapshots(syncedVisitSchema, docs);
+      const snapshots = (await readUserDocuments('visits', uid)).map((visit) => ({
+        id: visit.id,
+        data: () => visit,
+      }));
+      return parseSnapshots(syncedVisitSchema, snapshots);
     },
     async readDocuments() {
       const readRecords = async (name: string) =>

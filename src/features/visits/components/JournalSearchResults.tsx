@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { VisitRow } from '../../../components/visits/VisitRow';
-import { useJournal, useJournalStatus, type JournalVisit } from '../../../hooks/useJournal';
+import type { JournalVisit } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 
 interface JournalSearchResultsProps {
@@ -20,11 +18,7 @@ interface JournalSearchResultsProps {
 function NoResults({ hasVisits, onShowAll }: Omit<JournalSearchResultsProps, 'results'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useJournalStatus();
-  const { reload } = useJournal();
 
-  if (status === 'loading') return <SkeletonRows />;
-  if (status === 'error') return <ErrorState onRetry={reload} />;
   if (hasVisits) {
     return (
       <EmptyState

@@ -8,10 +8,12 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { JournalGate } from '../../../components/JournalGate';
 import { Header } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
+import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { ActiveFilterChips } from '../../../components/visits/ActiveFilterChips';
 import { VisitFilterSheet } from '../../../components/visits/VisitFilterSheet';
 import { SPACING } from '../../../constants/theme';
@@ -61,7 +63,9 @@ export function JournalSearchScreen({ route }: RootScreenProps<'JournalSearch'>)
         <SearchField label={t('visits.search.field')} value={query} onChangeText={setQuery} />
       </View>
       <ActiveFilterChips filter={filter} onChange={setFilter} />
-      <JournalSearchResults results={results} hasVisits={visits.length > 0} onShowAll={showAllVisits} />
+      <JournalGate skeleton={<SkeletonRows />}>
+        <JournalSearchResults results={results} hasVisits={visits.length > 0} onShowAll={showAllVisits} />
+      </JournalGate>
       <VisitFilterSheet
         isVisible={isFilterVisible}
         filter={filter}
