@@ -122,7 +122,6 @@ export const record = {
     note: 'Check the note before saving.',
     isPrivate: 'Check the Private switch before saving.',
   },
-  leave: { title: 'Discard your changes?', confirm: 'Discard changes', cancel: 'Keep editing' },
   result: {
     place_ordinal_one: 'Your {{count, number}}st place',
     place_ordinal_two: 'Your {{count, number}}nd place',

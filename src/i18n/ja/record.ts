@@ -121,7 +121,6 @@ export const record: JapaneseMessages<typeof english> = {
     note: 'メモを確認してください。',
     isPrivate: '非公開の設定を確認してください。',
   },
-  leave: { title: '変更を破棄しますか？', confirm: '変更を破棄', cancel: '編集を続ける' },
   result: {
     place_ordinal_other: '{{count, number}}か所目',
     repeat_ordinal_other: '{{count, number}}回目の訪問',

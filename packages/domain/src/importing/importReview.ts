@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { Spot } from '../catalog/spot';
 import type { CalendarDate } from '../dates/calendarDate';
 import { getSpotDayKey } from '../visits/sameDayVisits';
@@ -48,11 +50,9 @@ function findRecordedRows(rows: readonly ResolvedRow[], visits: readonly Recorde
     getVisitKey: (visit: RecordedVisit) => string,
     getRowKey: (row: ResolvedRow) => string | null,
   ) {
-    const visitsByKey = new Map<string | null, RecordedVisit[]>();
-    for (const visit of unpairedVisits) {
-      const key = getVisitKey(visit);
-      visitsByKey.set(key, [...(visitsByKey.get(key) ?? []), visit]);
-    }
+    const visitsByKey = new Map<string | null, RecordedVisit[]>(
+      Object.entries(groupBy([...unpairedVisits], getVisitKey)),
+    );
     for (const row of rows) {
       const visit = recordedRows.has(row) ? undefined : visitsByKey.get(getRowKey(row))?.pop();
       if (!visit) continue;

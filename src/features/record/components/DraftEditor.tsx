@@ -1,8 +1,7 @@
-import type { Spot } from '@meguricho/domain/catalog/spot';
 import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
 import { hasEnteredContent, type VisitDraft } from '@meguricho/domain/visits/visitDraft';
 import type { VisitFormValues } from '@meguricho/domain/visits/visitForm';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,12 +27,20 @@ import { VisitFields } from './VisitFields';
 interface DraftEditorProps {
   /** Only the first value counts: give each draft its own `key`. */
   draft: VisitDraft;
+  /** From the screen's parameters. Nearby and the request screen return the chosen spot this way. */
+  incomingSpotId: string | null;
   onOpenDraft: (draft: VisitDraft) => void;
   onStartNewDraft: () => void;
   onSaved: (result: VisitResult) => void;
 }
 
-export function DraftEditor({ draft, onOpenDraft, onStartNewDraft, onSaved }: DraftEditorProps) {
+export function DraftEditor({
+  draft,
+  incomingSpotId,
+  onOpenDraft,
+  onStartNewDraft,
+  onSaved,
+}: DraftEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Record'>['navigation']>();
   const confirm = useConfirm();
@@ -52,15 +59,13 @@ export function DraftEditor({ draft, onOpenDraft, onStartNewDraft, onSaved }: Dr
     onDraftGone: onStartNewDraft,
   });
 
-  // The request screen returns with a `spotId` when the user finds the spot there after all.
-  const paramSpotId = useRoute<RootScreenProps<'Record'>['route']>().params?.spotId;
-  const consumeSpotParam = useEffectEvent((nextSpotId: Spot['id']) => {
+  const takeIncomingSpot = useEffectEvent((nextSpotId: string) => {
     editor.setSpotId(nextSpotId);
-    navigation.setParams({ spotId: undefined });
+    navigation.setParams({ spotId: undefined, spotRequestId: undefined });
   });
   useEffect(() => {
-    if (paramSpotId) consumeSpotParam(paramSpotId);
-  }, [paramSpotId]);
+    if (incomingSpotId) takeIncomingSpot(incomingSpotId);
+  }, [incomingSpotId]);
 
   const { submit, isSubmitting } = useSubmitVisit(form, async (values: VisitFormValues) => {
     if (!spot) return;

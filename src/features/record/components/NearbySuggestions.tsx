@@ -6,10 +6,9 @@ import { SpotRow } from '../../../components/spots/SpotRow';
 import type { Action } from '../../../components/ui/Notice';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { showToast } from '../../../components/ui/Toast';
 import { useNearbySpots } from '../../../hooks/useNearbySpots';
 import { useProgress } from '../../../hooks/useProgress';
-import { useKeepSpot } from '../../../hooks/useSpot';
+import { useSelectSpot } from '../../../hooks/useSelectSpot';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -24,16 +23,9 @@ interface NearbySuggestionsProps {
 export function NearbySuggestions({ origin, title, action, onSelect }: NearbySuggestionsProps) {
   const { t } = useTranslation();
   const { visitedSpots } = useProgress();
-  const keepSpot = useKeepSpot();
+  const selectSpot = useSelectSpot(onSelect);
   const { spots, nearestSpots } = useNearbySpots(origin);
   const isAnyInRange = spots.length > 0;
-
-  function selectSpot(spot: Spot) {
-    keepSpot(spot).then(
-      () => onSelect(spot),
-      () => showToast('error', t('common.saveFailed')),
-    );
-  }
 
   return (
     <>

@@ -12,13 +12,13 @@ function createTodayDraft(spotId: string | null): VisitDraft {
   return createDraft(randomUUID(), spotId, toCalendarDate(new Date()));
 }
 
-/** Opens the draft for `initialSpotId`, leaving any other draft as it is, and shows the result of saving it. */
-export function RecordFlow({ initialSpotId }: { initialSpotId: string | null }) {
+/** Opens the draft for `incomingSpotId`, leaving any other draft as it is, and shows the result of saving it. */
+export function RecordFlow({ incomingSpotId }: { incomingSpotId: string | null }) {
   const catalog = useCatalog();
   const { getDrafts } = useDraftCommands();
-  const [draft, setDraft] = useState(
-    () => findDraftToResume(getDrafts(), initialSpotId, catalog) ?? createTodayDraft(initialSpotId),
-  );
+  const findOrCreateDraft = () =>
+    findDraftToResume(getDrafts(), incomingSpotId, catalog) ?? createTodayDraft(incomingSpotId);
+  const [draft, setDraft] = useState(findOrCreateDraft);
   const [result, setResult] = useState<VisitResult | null>(null);
 
   const startNewDraft = useCallback(() => {
@@ -26,11 +26,18 @@ export function RecordFlow({ initialSpotId }: { initialSpotId: string | null }) 
     setResult(null);
   }, []);
 
+  // The user went from the result to a route's next site, and came back to record it.
+  if (result && incomingSpotId) {
+    setDraft(findOrCreateDraft());
+    setResult(null);
+  }
+
   if (result) return <ResultSheet result={result} onRecordAnother={startNewDraft} />;
   return (
     <DraftEditor
       key={draft.id}
       draft={draft}
+      incomingSpotId={incomingSpotId}
       onOpenDraft={setDraft}
       onStartNewDraft={startNewDraft}
       onSaved={setResult}

@@ -1,8 +1,8 @@
 import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
 import type { Visit } from '@meguricho/domain/visits/visit';
 import { toVisitFormValues } from '@meguricho/domain/visits/visitForm';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { showToast } from '../../../components/ui/Toast';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
 import { useJournal } from '../../../hooks/useJournal';
 import { useSubmitVisit } from '../hooks/useSubmitVisit';
@@ -23,7 +23,6 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const confirm = useConfirm();
   const journal = useJournal();
   // A sync can change `visit` meanwhile. Only what differs from the opening state is saved.
   const [original] = useState(visit);
@@ -32,19 +31,14 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
   const { form, images, spot } = editor;
   const { isDirty } = useFormState({ control: form.control });
 
-  usePreventRemove((isDirty || images.isPreparing) && !isSaved, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('record.leave.title'),
-      confirmLabel: t('record.leave.confirm'),
-      cancelLabel: t('record.leave.cancel'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    images.discardAddedImages();
-    navigation.dispatch(data.action);
-  });
+  useDiscardGuard((isDirty || images.isPreparing) && !isSaved);
 
-  // Leaving waits for the render in which `usePreventRemove` is off.
+  const discardUnsavedImages = useEffectEvent(() => {
+    if (!isSaved) images.discardAddedImages();
+  });
+  useEffect(() => () => discardUnsavedImages(), []);
+
+  // Leaving waits for the render in which the guard is off.
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

@@ -13,7 +13,7 @@ export function RecordScreen({ route: { params } }: RootScreenProps<'Record'>) {
   const { isSuccess, isError, refetch } = useDraftsQuery();
 
   // An approved spot takes the id of its request, so both parameters name a draft's spot.
-  if (isSuccess) return <RecordFlow initialSpotId={params?.spotId ?? params?.spotRequestId ?? null} />;
+  if (isSuccess) return <RecordFlow incomingSpotId={params?.spotId ?? params?.spotRequestId ?? null} />;
 
   return (
     <Screen isScrollable header={<Header kind="modal" title={t('record.title')} />}>
