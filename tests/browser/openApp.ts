@@ -78,6 +78,9 @@ export async function openApp(
 
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // Android's serif is wider than the browser's default, so it shows where a heading would be clipped.
+  const serif = language === 'ja' ? 'Noto Serif CJK JP' : 'Noto Serif';
+  await devTools.send('Page.setFontFamilies', { fontFamilies: { serif } });
   // An unconnected socket keeps Fast Refresh from changing the page when a file is saved.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
   const automationOptions: AutomationOptions = {

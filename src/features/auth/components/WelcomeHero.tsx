@@ -13,7 +13,7 @@ export function WelcomeHero() {
   const { colors } = useTheme();
 
   return (
-    <NavySurface style={styles.hero}>
+    <NavySurface isVertical style={styles.hero}>
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>
           {t('common.appName')}
@@ -36,13 +36,13 @@ export function WelcomeHero() {
           d={BUILDING_PATHS.temple}
           fill={FIXED_COLORS.onNavySecondary}
           fillRule="evenodd"
-          transform="translate(158 24) scale(1.3)"
+          transform="translate(158 28) scale(1.3)"
         />
         <Path
           d={BUILDING_PATHS.castle}
           fill={FIXED_COLORS.onNavySecondary}
           fillRule="evenodd"
-          transform="translate(384 30) scale(1.2)"
+          transform="translate(384 34) scale(1.2)"
         />
         <Path
           d={BUILDING_PATHS.shrine}
