@@ -71,6 +71,8 @@ export async function openApp(
     locale: language === 'ja' ? 'ja-JP' : 'en-GB',
     timezoneId: 'Asia/Tokyo',
     reducedMotion: 'reduce',
+    // Metro takes longer to compress the bundle than loopback takes to send it.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const pageErrors: Error[] = [];

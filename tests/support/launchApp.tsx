@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { registerCleanup } from './cleanup';
@@ -24,7 +24,7 @@ async function renderApp(phone: TestPhone): Promise<void> {
   allowUpdatesOutsideAct();
   connectNetInfo(phone);
   render(<App services={{ ...phone.services, MapView: TestMapView, DatePicker: TestDatePicker }} />);
-  registerCleanup(cleanup);
+  registerCleanup(cleanupAsync);
   await act(() => phone.services.auth.authStateReady());
 }
 
