@@ -3,13 +3,17 @@ import { normalizeSearchText } from '../search/normalize';
 
 const ROMAJI_SUFFIX = /(?:prefecture|pref|ken|fu|to)$/;
 
+const PREFECTURE_KEYS = PREFECTURES.map((prefecture) => ({
+  code: prefecture.code,
+  reading: normalizeSearchText(prefecture.nameKana),
+  name: normalizeSearchText(getShortPrefectureName(prefecture)),
+}));
+
 /** Reads 香川県, 香川, かがわ, Kagawa-ken, Kagawa Prefecture, the JIS code 37, or an address that starts with the name. */
 export function parsePrefectureText(text: string): number | null {
   const key = normalizeSearchText(text);
-  const prefecture = PREFECTURES.find(
-    (candidate) =>
-      [key, key.replace(ROMAJI_SUFFIX, '')].includes(normalizeSearchText(candidate.nameKana)) ||
-      key.startsWith(normalizeSearchText(getShortPrefectureName(candidate))),
+  const prefecture = PREFECTURE_KEYS.find(
+    ({ reading, name }) => [key, key.replace(ROMAJI_SUFFIX, '')].includes(reading) || key.startsWith(name),
   );
   return prefecture?.code ?? prefectureCodeSchema.safeParse(Number(text.normalize('NFKC'))).data ?? null;
 }

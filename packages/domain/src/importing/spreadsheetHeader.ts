@@ -1,16 +1,25 @@
-/** The accepted headings of each column, best first, without case, spaces or punctuation. */
+/**
+ * The accepted headings of each column, without case, spaces or punctuation. The leftmost heading of the first
+ * list wins; a second list holds vague headings, which can also name an address or a number.
+ */
 const COLUMN_HEADINGS = {
-  place: `place placename spot spotname site sitename temple templename shrine shrinename castle
+  place: [
+    `place placename spot spotname site sitename temple templename shrine shrinename castle
     templeshrine shrinetemple templeorshrine shrineortemple
     寺社名 社寺名 神社仏閣名 神社仏閣 寺社 社寺 寺院名 神社名 寺名 城名 札所名 神社寺院名 神社お寺 寺院 神社 お寺
-    参拝先 訪問先 スポット名 スポット 場所名 施設名 名称 名前 name 場所 location where 札所`,
-  date: `visitdate datevisited dateofvisit visitedon date visited when
+    参拝先 訪問先 スポット名 スポット 場所名 施設名 名称 名前 name`,
+    '場所 location where 札所',
+  ],
+  date: [
+    `date visitdate datevisited dateofvisit visitedon
     参拝日 参拝年月日 訪問日 参詣日 登城日 拝受日 巡拝日 日付 日にち 年月日 参拝日時 日時`,
-  prefecture: 'prefecture pref prefecturename prefecturecode 都道府県 都道府県名 県 県名 府県',
-  note: 'note notes memo comment comments remark remarks メモ 備考 感想 コメント ノート 記録',
-  isPrivate: 'private isprivate visibility 非公開 公開範囲 公開設定',
-  spotId: 'spotid',
-  visitId: 'visitid',
+    'visited when',
+  ],
+  prefecture: ['prefecture pref prefecturename prefecturecode 都道府県 都道府県名 県 県名 府県'],
+  note: ['note notes memo comment comments remark remarks メモ 備考 感想 コメント ノート'],
+  isPrivate: ['private isprivate visibility 非公開 公開範囲 公開設定'],
+  spotId: ['spotid'],
+  visitId: ['visitid'],
 };
 
 export type ColumnName = keyof typeof COLUMN_HEADINGS;
@@ -31,8 +40,11 @@ export function parseHeader(cells: readonly string[]): ColumnIndexes | null {
   const headings = cells.map(normalizeHeading);
 
   function findColumn(columnName: ColumnName): number {
-    const heading = COLUMN_HEADINGS[columnName].split(/\s+/).find((accepted) => headings.includes(accepted));
-    return heading ? headings.indexOf(heading) : -1;
+    const indexes = COLUMN_HEADINGS[columnName].map((list) => {
+      const acceptedHeadings = list.split(/\s+/);
+      return headings.findIndex((heading) => acceptedHeadings.includes(heading));
+    });
+    return indexes.find((index) => index >= 0) ?? -1;
   }
 
   const columns = {
