@@ -1,4 +1,5 @@
 export const spots = {
+  title: 'Place',
   recordVisit: 'Record a visit',
   navigate: 'Navigate',
   bookmark: 'Want to go',

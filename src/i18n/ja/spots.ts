@@ -2,6 +2,7 @@ import type { spots as english } from '../en/spots';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const spots: JapaneseMessages<typeof english> = {
+  title: 'スポット',
   recordVisit: '記録する',
   navigate: '道案内',
   bookmark: '行きたい',

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryPicture } from '../../../components/art/CategoryPicture';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
+import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 import { useArticleSummary } from '../hooks/useArticleSummary';
@@ -18,11 +18,7 @@ const LICENCE_URL = 'https://creativecommons.org/licenses/by-sa/4.0/';
 export function NoArticleState() {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      picture="book"
-      title={t('spots.history.noArticle')}
-      message={t('spots.history.noArticleMessage')}
-    />
+    <NotAvailableState title={t('spots.history.noArticle')} message={t('spots.history.noArticleMessage')} />
   );
 }
 

@@ -20,7 +20,7 @@ export function SpotDetailScreen({ navigation, route }: RootScreenProps<'SpotDet
 
   if (!spot) {
     return (
-      <Screen isScrollable header={<Header />}>
+      <Screen isScrollable header={<Header title={t('spots.title')} />}>
         <SpotPlaceholder {...spotState} />
       </Screen>
     );
@@ -29,7 +29,7 @@ export function SpotDetailScreen({ navigation, route }: RootScreenProps<'SpotDet
   return (
     <Screen
       header={
-        <Header>
+        <Header title={t('spots.title')}>
           <BookmarkButton spot={spot} />
         </Header>
       }
