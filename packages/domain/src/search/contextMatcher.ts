@@ -41,9 +41,14 @@ const FILLER_KEYS: KeyList = createKeyList(
     .map(normalizeSearchText),
 );
 
-const ADMINISTRATIVE_AFFIXES = /^(?:..+?[都府県]|北海道)(?=.)|(?:shi|ken|fu|to|ku|cho|machi|mura)$/;
+const ADDRESS_MUNICIPALITY = /^(?:.{2,3}?[都府県]|北海道)?(?:.+?郡)?(.+?[市区町村])/;
+const ROMAJI_PLACE_SUFFIX = /(?:shi|ken|fu|to|ku|cho|machi|mura)$/;
 
 export type ContextMatcher = (spot: Spot, keys: SpotSearchKeys) => boolean;
+
+export function isPrefectureOrRegion(text: string): boolean {
+  return PREFECTURE_KEYS.some((keys) => keys.includes(toExactPattern(text)));
+}
 
 function collectRouteSpotIds(catalog: Catalog, pattern: string): Set<string> {
   const routes = catalog.routes.filter((route) => getRouteSearchKeys(route).includes(pattern));
@@ -59,7 +64,8 @@ export function createContextMatcher(catalog: Catalog, word: string, hasOtherWor
   if (!hasOtherWords && !isSelectiveText(word)) return () => false;
 
   const pattern = toPrefixPattern(word);
-  const barePattern = toExactPattern(word.replace(ADMINISTRATIVE_AFFIXES, ''));
+  const municipality = hasOtherWords ? ADDRESS_MUNICIPALITY.exec(word)?.[1] : undefined;
+  const barePattern = toExactPattern(municipality ?? word.replace(ROMAJI_PLACE_SUFFIX, ''));
   const matchesPlace = (keys: KeyList) => keys.includes(pattern) || keys.includes(barePattern);
 
   const prefectureMatches = PREFECTURE_KEYS.map(matchesPlace);

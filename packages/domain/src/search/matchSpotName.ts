@@ -3,13 +3,14 @@ import type { Spot } from '../catalog/spot';
 import { splitKeyList } from './keyList';
 import { MATCH_SCORES } from './nameMatcher';
 import { splitSearchWords } from './normalize';
-import { collectPlaceKeys, listRelaxedQueries } from './relaxedQueries';
+import { listRelaxedQueries } from './relaxedQueries';
 import { getSpotSearchKeys } from './searchKeys';
 import { findSitesByNumber } from './siteSearch';
 import { rankSpots } from './spotSearch';
 import { createSpotScorer } from './spotScorer';
 
 const MAX_SUGGESTION_COUNT = 5;
+const MIN_POPULARITY_RATIO = 4;
 
 export type SpotNameMatch =
   | { status: 'exact'; spot: Spot }
@@ -35,10 +36,27 @@ function indexSpotsByNameStart(spots: readonly Spot[]): Map<string, Set<Spot>> {
   return index;
 }
 
+/**
+ * Returns the spots that have the name, best first. A famous spot's own name is not contested by a minor spot's alias:
+ * 松江城 is Matsue Castle, although it is also an old name of Yatsushiro Castle.
+ */
+function findNamesakes(scoredSpots: readonly (readonly [Spot, number])[]): Spot[] {
+  const [best, ...others] = scoredSpots
+    .map(([spot, score]) => ({ spot, score }))
+    .filter(({ score }) => score >= MATCH_SCORES.exactAlias)
+    .sort((a, b) => b.score - a.score || b.spot.popularity - a.spot.popularity);
+  if (!best) return [];
+
+  const isUncontested = others.every(
+    ({ spot, score }) =>
+      score < best.score && (spot.popularity + 1) * MIN_POPULARITY_RATIO <= best.spot.popularity,
+  );
+  return isUncontested ? [best.spot] : [best.spot, ...others.map(({ spot }) => spot)];
+}
+
 /** Indexes `catalog` once and returns a strict matcher for imported rows. It never chooses between namesakes. */
 export function createSpotNameMatcher(catalog: Catalog): SpotNameMatcher {
   const index = indexSpotsByNameStart(catalog.spots);
-  const placeKeys = collectPlaceKeys(catalog.spots);
   const matchCache = new Map<string, SpotNameMatch>();
 
   function scoreCandidates(words: readonly string[]): Map<Spot, number> {
@@ -56,16 +74,13 @@ export function createSpotNameMatcher(catalog: Catalog): SpotNameMatcher {
     const scores = scoreCandidates(words);
     const rankedSpots = rankSpots([...scores.keys()], (spot) => scores.get(spot) ?? 0, null);
 
-    const namesakes = [...scores]
-      .filter(([spot, score]) => score >= MATCH_SCORES.exactAlias && isInPrefecture(spot))
-      .sort(([a, aScore], [b, bScore]) => bScore - aScore || b.popularity - a.popularity)
-      .map(([spot]) => spot);
+    const namesakes = findNamesakes([...scores].filter(([spot]) => isInPrefecture(spot)));
     const matches =
       namesakes.length > 0 ? namesakes : findSitesByNumber(catalog, name).filter(isInPrefecture);
     if (matches.length > 1) return { status: 'ambiguous', candidates: matches };
     if (matches[0]) return { status: 'exact', spot: matches[0] };
 
-    const looseMatches = listRelaxedQueries(placeKeys, words).flatMap((relaxedWords) => {
+    const looseMatches = listRelaxedQueries(catalog, words).flatMap((relaxedWords) => {
       const relaxedScores = scoreCandidates(relaxedWords);
       return rankSpots([...relaxedScores.keys()], (spot) => relaxedScores.get(spot) ?? 0, null);
     });

@@ -5,9 +5,11 @@ import type { SpotSearchKeys } from './searchKeys';
 
 /** How well a spot matches a query. Nearness and popularity order only spots with the same score. */
 export const MATCH_SCORES = {
-  exactName: 7,
-  exactAlias: 6,
-  prefix: 5,
+  exactName: 8,
+  exactAlias: 7,
+  prefix: 6,
+  /** Some of the words start a name, and the others are context. */
+  prefixWithContext: 5,
   /** 住吉神社 for 住吉大社, or Hase-ji for Hase-dera. */
   otherSuffix: 4,
   substring: 3,
@@ -28,6 +30,14 @@ function createSubstringTest(text: string): (names: string) => boolean {
   return (names) => names.includes(text) && pattern.test(names);
 }
 
+/** Returns Infinity when `names` contains none of `patterns`. */
+function findFirstIndex(names: string, patterns: readonly string[]): number {
+  return patterns.reduce((firstIndex, pattern) => {
+    const index = names.indexOf(pattern);
+    return index >= 0 && index < firstIndex ? index : firstIndex;
+  }, Infinity);
+}
+
 /** Returns a function that scores a spot's names against the normalised `name`. */
 export function createNameMatcher(name: string): NameMatcher {
   const exactPattern = toExactPattern(name);
@@ -40,23 +50,26 @@ export function createNameMatcher(name: string): NameMatcher {
     ? CATEGORY_SUFFIXES[suffixedName.category].map((suffix) => toExactPattern(suffixedName.stem + suffix))
     : [];
   // "Shrine" translates jinja, jingū and taisha alike, so "Sumiyoshi Shrine" is an exact name of Sumiyoshi Taisha.
-  const isTranslatedSuffix =
-    suffixedName && suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category];
+  // A castle's suffixes all mean the same.
+  const areSuffixesEquivalent =
+    suffixedName &&
+    (suffixedName.category === 'castle' ||
+      suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category]);
 
   return (spot, { names, aliasOffset }) => {
     if (!names.includes(stemPattern)) return hasSubstring(names) ? MATCH_SCORES.substring : MATCH_SCORES.none;
 
-    const otherSuffixPattern =
-      spot.category === suffixedName?.category
-        ? otherSuffixPatterns.find((pattern) => names.includes(pattern))
-        : undefined;
-    let exactIndex = names.indexOf(exactPattern);
-    if (exactIndex < 0 && isTranslatedSuffix && otherSuffixPattern)
-      exactIndex = names.indexOf(otherSuffixPattern);
+    const otherSuffixIndex =
+      spot.category === suffixedName?.category ? findFirstIndex(names, otherSuffixPatterns) : Infinity;
+    const exactIndex = Math.min(
+      findFirstIndex(names, [exactPattern]),
+      areSuffixesEquivalent ? otherSuffixIndex : Infinity,
+    );
 
-    if (exactIndex >= 0) return exactIndex < aliasOffset ? MATCH_SCORES.exactName : MATCH_SCORES.exactAlias;
+    if (exactIndex < aliasOffset) return MATCH_SCORES.exactName;
+    if (exactIndex < Infinity) return MATCH_SCORES.exactAlias;
     if (names.includes(prefixPattern)) return MATCH_SCORES.prefix;
-    if (otherSuffixPattern) return MATCH_SCORES.otherSuffix;
+    if (otherSuffixIndex < Infinity) return MATCH_SCORES.otherSuffix;
     return hasSubstring(names) ? MATCH_SCORES.substring : MATCH_SCORES.none;
   };
 }

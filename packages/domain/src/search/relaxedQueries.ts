@@ -1,38 +1,53 @@
-import type { Spot } from '../catalog/spot';
+import type { Catalog } from '../catalog/catalog';
 import { splitCategorySuffix } from './categoryWords';
 import { PREFECTURE_KEYS } from './contextMatcher';
-import { toExactPattern, type KeyList } from './keyList';
+import { splitKeyList } from './keyList';
 import { isSelectiveText } from './normalize';
 import { getSpotSearchKeys } from './searchKeys';
 
 /** A temple's mountain name or rank, which signs and stamps put before its name: 金龍山浅草寺, 総本山善通寺. */
-const TEMPLE_TITLE =
-  /^(?:[\u3400-\u9fff]{1,4}?山|.{2,12}?[sz]an)(?=.{2,}(?:[寺院坊]|ji|dera|in)$)|^.+?[山院](?=..+寺$)/;
+const TEMPLE_TITLE = /^(?:.+[山院](?=..+[寺院坊]$)|[a-z]{2,12}?[sz]an(?=.{2,}(?:ji|dera|in)$))/;
+/** Also the polite -san of Konpira-san. */
+const MOUNTAIN_SUFFIX = /(?:山|[sz]an)$/;
 
-export function collectPlaceKeys(spots: readonly Spot[]): KeyList {
-  return [...PREFECTURE_KEYS, ...new Set(spots.map((spot) => getSpotSearchKeys(spot).places))].join('');
-}
+const MAX_SHORTENED_WORD_COUNT = 4;
 
-function isPlaceName(placeKeys: KeyList, text: string): boolean {
-  return ['', '市', '区', '町'].some((suffix) => placeKeys.includes(toExactPattern(text + suffix)));
+const placeNamesCache = new WeakMap<Catalog, ReadonlySet<string>>();
+
+/** Returns the catalogue's normalised place names, with and without 市, 区 or 町. Memoised per catalogue. */
+function getPlaceNames(catalog: Catalog): ReadonlySet<string> {
+  const cachedNames = placeNamesCache.get(catalog);
+  if (cachedNames) return cachedNames;
+
+  const keyLists = [
+    ...PREFECTURE_KEYS,
+    ...new Set(catalog.spots.map((spot) => getSpotSearchKeys(spot).places)),
+  ];
+  const allKeys = keyLists.join('');
+  const placeNames = new Set(splitKeyList(allKeys + allKeys.replace(/[市区町]\|/g, '|')));
+  placeNamesCache.set(catalog, placeNames);
+  return placeNames;
 }
 
 /** Splits a word that joins a place and a name without a space: 京都八坂神社 gives 京都 and 八坂神社. */
-function splitPlaceFromName(placeKeys: KeyList, word: string): string[][] {
+function splitPlaceFromName(catalog: Catalog, word: string): string[][] {
   return Array.from({ length: word.length }, (_, index) => [word.slice(0, index), word.slice(index)]).filter(
     (parts) =>
       parts.every((part) => isSelectiveText(part) && splitCategorySuffix(part)?.stem !== '') &&
-      parts.some((part) => isPlaceName(placeKeys, part)),
+      parts.some((part) => getPlaceNames(catalog).has(part)),
   );
 }
 
 /** Returns looser readings of normalised `words`, most plausible first, for a query that matches nothing as typed. */
-export function listRelaxedQueries(placeKeys: KeyList, words: readonly string[]): string[][] {
+export function listRelaxedQueries(catalog: Catalog, words: readonly string[]): string[][] {
   const [firstWord = '', ...otherWords] = words;
-  const queries = words.length === 1 ? splitPlaceFromName(placeKeys, firstWord) : [];
+  const queries = words.length === 1 ? splitPlaceFromName(catalog, firstWord) : [];
 
   if (TEMPLE_TITLE.test(firstWord)) queries.push([firstWord.replace(TEMPLE_TITLE, ''), ...otherWords]);
-  if (otherWords.length > 0 && /(?:山|[sz]an)$/.test(firstWord)) queries.push(otherWords);
+  const mountainName = firstWord.replace(MOUNTAIN_SUFFIX, '');
+  if (mountainName !== firstWord && isSelectiveText(mountainName)) {
+    queries.push(otherWords.length > 0 ? otherWords : [mountainName]);
+  }
 
   const suffixedName = splitCategorySuffix(firstWord);
   if (suffixedName && isSelectiveText(suffixedName.stem)) {
@@ -41,31 +56,17 @@ export function listRelaxedQueries(placeKeys: KeyList, words: readonly string[])
   return queries;
 }
 
-const MIN_TYPO_LENGTH = 6;
-const MAX_TYPO_LENGTH = 32;
-
 /**
- * Returns a test for a name that starts with the romaji `text` after one insertion, deletion, substitution or swap.
- * This also covers a voicing mark that is wrong or not typed yet, as in きよみす. Null when `text` is too short.
+ * Returns `words` without each one in turn, for a word that the catalogue doesn't know, such as the
+ * district in "tenryuji arashiyama". A known place is never dropped: that would list namesakes from elsewhere.
  */
-export function createTypoTest(text: string): ((spot: Spot) => boolean) | null {
-  if (!/^[a-z]+$/.test(text) || text.length < MIN_TYPO_LENGTH || text.length > MAX_TYPO_LENGTH) return null;
-
-  const variants = Array.from(text).flatMap((character, index) => {
-    const [head, tail] = [text.slice(0, index), text.slice(index + 1)];
-    return [
-      `${head}[a-z]?${tail}`,
-      `${head}[a-z]${character}${tail}`,
-      head + tail.charAt(0) + character + tail.slice(1),
-    ];
-  });
-  const pattern = new RegExp(`\\|(?:${variants.join('|')})`);
-
-  // One edit leaves the start or the end intact, and a substring search is far cheaper than the pattern.
-  const middleIndex = Math.floor(text.length / 2);
-  const [start, end] = [`|${text.slice(0, middleIndex - 1)}`, text.slice(middleIndex)];
-  return (spot) => {
-    const { names } = getSpotSearchKeys(spot);
-    return (names.includes(start) || names.includes(end)) && pattern.test(names);
-  };
+export function listShortenedQueries(catalog: Catalog, words: readonly string[]): string[][] {
+  const isNamePart = (word: string) =>
+    isSelectiveText(word) && !getPlaceNames(catalog).has(word) && splitCategorySuffix(word)?.stem !== '';
+  if (words.length > MAX_SHORTENED_WORD_COUNT) return [];
+  return [...words]
+    .reverse()
+    .filter((word) => !getPlaceNames(catalog).has(word) && splitCategorySuffix(word)?.stem !== '')
+    .map((droppedWord) => words.filter((word) => word !== droppedWord))
+    .filter((keptWords) => keptWords.some(isNamePart));
 }

@@ -1,4 +1,4 @@
-import type { Route } from '../catalog/route';
+import type { Route, RouteSite } from '../catalog/route';
 import type { Spot } from '../catalog/spot';
 import { createKeyList, type KeyList } from './keyList';
 import { normalizeSearchText } from './normalize';
@@ -15,15 +15,16 @@ export interface SpotSearchKeys {
 
 const spotKeysCache = new WeakMap<Spot, SpotSearchKeys>();
 const routeKeysCache = new WeakMap<Route, KeyList>();
+const labelKeysCache = new Map<string, KeyList>();
 
 function normalizeAll(texts: readonly (string | null | undefined)[]): string[] {
   return texts.map((text) => normalizeSearchText(text ?? ''));
 }
 
 function listPlaceNames({ municipality, municipalityEn, address }: Spot): (string | null | undefined)[] {
-  const ward = municipality?.match(/^.+市(.+区)$/)?.[1];
+  const cityAndWard = municipality?.match(/^(.+市)(.+区)$/)?.slice(1) ?? [];
   const district = municipality ? address?.split(municipality)[1]?.replace(/^大?字|\d.*$/g, '') : address;
-  return [municipality, ward, district, ...(municipalityEn?.split(',') ?? [])];
+  return [municipality, ...cityAndWard, district, ...(municipalityEn?.split(',') ?? [])];
 }
 
 function computeSpotSearchKeys(spot: Spot): SpotSearchKeys {
@@ -55,6 +56,14 @@ export function getRouteSearchKeys(route: Route): KeyList {
   const nameKeys = normalizeAll([route.name, route.nameKana, route.nameEn, ...route.aliases]);
   const keys = createKeyList([...nameKeys, ...nameKeys.map(convertKanjiNumbers)]);
   routeKeysCache.set(route, keys);
+  return keys;
+}
+
+/** Memoised per label, which many routes share. Empty for a numeric label. */
+export function getLabelSearchKeys({ label, labelEn }: RouteSite): KeyList {
+  if (Number.isInteger(Number(label))) return '';
+  const keys = labelKeysCache.get(label) ?? createKeyList(normalizeAll([label, labelEn]));
+  labelKeysCache.set(label, keys);
   return keys;
 }
 

@@ -1,9 +1,11 @@
 import type { Catalog } from '../catalog/catalog';
-import type { Route } from '../catalog/route';
+import type { Route, RouteKind } from '../catalog/route';
 import type { Spot } from '../catalog/spot';
-import { joinSearchWords, splitSearchWords } from './normalize';
+import { toPrefixPattern } from './keyList';
+import { isSelectiveText, joinSearchWords, splitSearchWords } from './normalize';
 import { convertKanjiNumbers } from './numerals';
 import { createRouteScorer } from './routeSearch';
+import { getLabelSearchKeys } from './searchKeys';
 import { createSpotScorer } from './spotScorer';
 
 const KANJI_SITE_NUMBER = /[一二三四五六七八九十百]+(?=番)|(?:第|\s)[一二三四五六七八九十百]+\s*$/g;
@@ -35,15 +37,21 @@ function listSpots(catalog: Catalog, spotIds: readonly string[]): Spot[] {
   return spotIds.flatMap((spotId) => catalog.getSpot(spotId) ?? []).filter((spot) => !spot.isArchived);
 }
 
-/** Of routes that match equally, the best-known comes first: "Saigoku" is the 33 Kannon, not the longer 49 Yakushi. */
+/** The kinds whose sites people call by number: "Saigoku 1" is of the 33 Kannon, not of the longer 49 Yakushi. */
+const KIND_PRIORITIES: Partial<Record<RouteKind, number>> = { henro: 2, kannon: 1 };
+
+/** Returns the routes that match the normalised `words`, by match, then kind, then the popularity of their spots. */
 function rankRoutes(catalog: Catalog, routes: readonly Route[], words: readonly string[]): Route[] {
   const scoreRoute = createRouteScorer(words);
-  const sumPopularity = (route: Route) =>
-    route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0);
   return routes
     .filter((route) => scoreRoute(route) > 0)
-    .map((route) => ({ route, score: scoreRoute(route), popularity: sumPopularity(route) }))
-    .sort((a, b) => b.score - a.score || b.popularity - a.popularity)
+    .map((route) => ({
+      route,
+      score: scoreRoute(route),
+      priority: KIND_PRIORITIES[route.kind] ?? 0,
+      popularity: route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0),
+    }))
+    .sort((a, b) => b.score - a.score || b.priority - a.priority || b.popularity - a.popularity)
     .map(({ route }) => route);
 }
 
@@ -65,7 +73,12 @@ export function findSitesByNumber(catalog: Catalog, query: string): Spot[] {
   ];
   for (const { routeWords, spotWords } of readings) {
     const spots = listSpots(catalog, rankRoutes(catalog, routes, routeWords).flatMap(getSiteId));
-    const matches = spotWords.length > 0 ? spots.filter(createSpotScorer(catalog, spotWords)) : spots;
+    // A sign adds titles that the catalogue lacks, as in 秩父15番 母巣山 少林寺, so one word of the name is enough.
+    const nameWords = routeWords.length > 0 ? spotWords.map((word) => [word]) : [spotWords];
+    const scorers = nameWords.map((words) => createSpotScorer(catalog, words));
+    const matches = spots.filter(
+      (spot) => spotWords.length === 0 || scorers.some((scoreSpot) => scoreSpot(spot) > 0),
+    );
     if (matches.length > 0) return [...new Set(matches)];
   }
   return [];
@@ -76,4 +89,18 @@ export function findSitesByRouteName(catalog: Catalog, words: readonly string[])
   if (joinSearchWords(words).length < 3) return [];
   const [route] = rankRoutes(catalog, catalog.routes, words);
   return listSpots(catalog, route?.spotIds ?? []);
+}
+
+/** Finds the sites that a query gives by route and label: 深川 大黒天, "musashi ichinomiya" or 武蔵国一宮. */
+export function findSitesByLabel(catalog: Catalog, words: readonly string[]): Spot[] {
+  const parts = words.flatMap((word) => word.split(/(?=一宮$|ichinomiya$)/));
+  if (parts.length !== 2 || !parts.every(isSelectiveText)) return [];
+
+  const spotIds = [parts, [...parts].reverse()].flatMap(([routeWord = '', labelWord = '']) =>
+    rankRoutes(catalog, catalog.routes, [routeWord])
+      .flatMap((route) => route.sites)
+      .filter((site) => getLabelSearchKeys(site).includes(toPrefixPattern(labelWord)))
+      .map((site) => site.spotId),
+  );
+  return listSpots(catalog, [...new Set(spotIds)]);
 }

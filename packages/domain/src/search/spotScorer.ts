@@ -1,7 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Spot } from '../catalog/spot';
 import { splitCategorySuffix } from './categoryWords';
-import { createContextMatcher } from './contextMatcher';
+import { createContextMatcher, isPrefectureOrRegion } from './contextMatcher';
 import { createNameMatcher, MATCH_SCORES } from './nameMatcher';
 import { joinSearchWords } from './normalize';
 import { getSpotSearchKeys } from './searchKeys';
@@ -43,7 +43,11 @@ function createMultiWordScorer(catalog: Catalog, words: readonly string[]): Spot
   // A category word is in hundreds of names, so it is never the name by itself.
   const spans = listNameSpans(words)
     .filter(({ name }) => splitCategorySuffix(name)?.stem !== '')
-    .map((span) => ({ ...span, scoreName: createNameMatcher(span.name) }));
+    .map((span) => ({
+      ...span,
+      isPlace: isPrefectureOrRegion(span.name),
+      scoreName: createNameMatcher(span.name),
+    }));
 
   return (spot) => {
     const keys = getSpotSearchKeys(spot);
@@ -59,11 +63,17 @@ function createMultiWordScorer(catalog: Catalog, words: readonly string[]): Spot
 
     let score: number = isContextOnly ? MATCH_SCORES.context : MATCH_SCORES.none;
     for (const span of spans) {
-      if (isContextOnly || (span.startIndex <= firstNameIndex && span.endIndex > lastNameIndex)) {
-        score = Math.max(score, span.scoreName(spot, keys));
+      if (!isContextOnly && (span.startIndex > firstNameIndex || span.endIndex <= lastNameIndex)) continue;
+
+      const nameScore = span.scoreName(spot, keys);
+      if (span.name === wholeName || nameScore > MATCH_SCORES.prefix) {
+        score = Math.max(score, nameScore);
+      } else if (!isContextOnly && !span.isPlace) {
+        // Not for a place: "Kyoto temple" asks for Kyoto's temples, not for Kyōtoku-ji.
+        score = Math.max(score, Math.min(nameScore, MATCH_SCORES.prefixWithContext));
       }
     }
-    if (score !== MATCH_SCORES.none) return score;
+    if (score !== MATCH_SCORES.none || firstNameIndex === lastNameIndex) return score;
 
     const hasEveryWord = terms.every(
       (term, index) => contextMatches[index] || keys.names.includes(term.word),

@@ -3,9 +3,10 @@ import { mergeServerSpots } from '../catalog/mergeSpots';
 import type { SpotWithDistance } from '../catalog/nearbySpots';
 import type { Spot } from '../catalog/spot';
 import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
+import { createApproximateScorer } from './approximateScorer';
 import { joinSearchWords, splitSearchWords } from './normalize';
-import { collectPlaceKeys, createTypoTest, listRelaxedQueries } from './relaxedQueries';
-import { findSitesByNumber, findSitesByRouteName } from './siteSearch';
+import { listRelaxedQueries, listShortenedQueries } from './relaxedQueries';
+import { findSitesByLabel, findSitesByNumber, findSitesByRouteName } from './siteSearch';
 import { createSpotScorer, type SpotScorer } from './spotScorer';
 
 export const MAX_RESULT_COUNT = 50;
@@ -50,16 +51,23 @@ function findLooseMatches(
   words: string[],
   origin: Coordinates | null,
 ): Spot[] {
-  const routeSites = findSitesByRouteName(catalog, words);
-  if (routeSites.length > 0) return routeSites;
+  const routeSites = [...findSitesByRouteName(catalog, words), ...findSitesByLabel(catalog, words)];
+  if (routeSites.length > 0) return [...new Set(routeSites)];
 
-  for (const relaxedWords of listRelaxedQueries(collectPlaceKeys(spots), words)) {
-    const matches = rankSpots(spots, createSpotScorer(catalog, relaxedWords), origin);
-    if (matches.length > 0) return matches;
+  function rankFirstMatching(queries: readonly string[][]): Spot[] {
+    for (const queryWords of queries) {
+      const matches = rankSpots(spots, createSpotScorer(catalog, queryWords), origin);
+      if (matches.length > 0) return matches;
+    }
+    return [];
   }
 
-  const isTypo = createTypoTest(joinSearchWords(words));
-  return isTypo ? rankSpots(spots, (spot) => Number(isTypo(spot)), origin) : [];
+  const relaxedMatches = rankFirstMatching(listRelaxedQueries(catalog, words));
+  if (relaxedMatches.length > 0) return relaxedMatches;
+
+  const shortenedMatches = rankFirstMatching(listShortenedQueries(catalog, words));
+  const approximateMatches = rankSpots(spots, createApproximateScorer(words), origin);
+  return [...new Set([...approximateMatches, ...shortenedMatches])];
 }
 
 /** Finds spots by name in any script, by name and place, or by route and number. Best match first. */
