@@ -2,11 +2,11 @@ import { auth, firestore } from '../firebase';
 import { deleteMatchingDocuments } from '../firestore/deleteMatchingDocuments';
 import { hasErrorCode } from '../hasErrorCode';
 
-/** Collections whose document id is a uid. */
+/** Collections whose document id is a uid. They go first: no badge is awarded once they are deleted. */
 const COLLECTIONS_KEYED_BY_UID = ['users', 'progress', 'mediaQuotas'];
 
 /** Every other field that holds a uid, by collection. What other users can see comes first. */
-export const UID_FIELDS = {
+const UID_FIELDS = {
   visits: ['userId'],
   media: ['userId'],
   follows: ['followerId', 'followeeId'],

@@ -4,7 +4,7 @@ import { firestore } from '../firebase';
 
 /**
  * Runs `operation` in a transaction, or resolves to null when one of `userIds` has requested deletion.
- * Every server write that stores a uid uses it, so a late event cannot restore a deleted account's data.
+ * Use it for a write that stores a uid, so that a late event cannot restore a deleted account's data.
  */
 export function runAccountTransaction<Result>(
   userIds: readonly string[],

@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { userSchema } from '@meguricho/domain/users/user';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 
-import { runAccountTransaction } from '../accountDeletion/runAccountTransaction';
 import { firestore } from '../firebase';
+import { hasErrorCode } from '../hasErrorCode';
 import { hasActivePremium } from '../premium/storedEntitlement';
 import { deriveAchievements, type ProgressChange } from './deriveAchievements';
-import { EMPTY_PROGRESS, storedProgressSchema } from './storedProgress';
+import { storedProgressSchema } from './storedProgress';
 
 const publicProgressSchema = userSchema.pick({
   visitCount: true,
@@ -17,41 +17,52 @@ const publicProgressSchema = userSchema.pick({
   badgeCodes: true,
 });
 
-/** Derives the user's totals, rank, completed routes and new badges from `progress/{uid}`. */
+/** Rejects with FAILED_PRECONDITION when the user or the progress document changes between read and write. */
+async function writeAchievements(userId: string, change: ProgressChange): Promise<void> {
+  const [userSnapshot, progressSnapshot] = await firestore.getAll(
+    firestore.collection('users').doc(userId),
+    firestore.collection('progress').doc(userId),
+  );
+  if (!userSnapshot || !progressSnapshot) return;
+  const publicProgress = parseSnapshot(publicProgressSchema, userSnapshot);
+  const progress = parseSnapshot(storedProgressSchema, progressSnapshot);
+  if (!publicProgress || !progress) return;
+
+  const { totals, completedRouteIds, qualifyingBadgeCodes } = deriveAchievements(
+    progress,
+    change,
+    hasActivePremium(userSnapshot),
+  );
+  const newBadgeCodes = qualifyingBadgeCodes.filter((code) => !publicProgress.badgeCodes.includes(code));
+  // Sorted, because the order of earning would tell other users the order of private visits.
+  const userFields = { ...totals, badgeCodes: [...publicProgress.badgeCodes, ...newBadgeCodes].sort() };
+  if (isDeepStrictEqual([userFields, completedRouteIds], [publicProgress, progress.completedRouteIds]))
+    return;
+
+  const batch = firestore.batch();
+  batch.update(progressSnapshot.ref, { completedRouteIds }, { lastUpdateTime: progressSnapshot.updateTime });
+  batch.update(userSnapshot.ref, userFields, { lastUpdateTime: userSnapshot.updateTime });
+  for (const badgeCode of newBadgeCodes) {
+    batch.set(firestore.collection('userBadges').doc(`${userId}_${badgeCode}`), {
+      userId,
+      badgeCode,
+      earnedAt: FieldValue.serverTimestamp(),
+    });
+  }
+  await batch.commit();
+}
+
+/**
+ * Derives the user's totals, rank, completed routes and new badges from `progress/{uid}`.
+ *
+ * It uses preconditions because concurrent transactions that read and write the same documents deadlock.
+ * A failed precondition means that another event has committed, so the retries end when the events do.
+ */
 export async function refreshProgress(userId: string, change: ProgressChange): Promise<void> {
-  const userRef = firestore.collection('users').doc(userId);
-  const progressRef = firestore.collection('progress').doc(userId);
-
-  await runAccountTransaction([userId], async (transaction) => {
-    const [userSnapshot, progressSnapshot] = await Promise.all([
-      transaction.get(userRef),
-      transaction.get(progressRef),
-    ]);
-    const publicProgress = parseSnapshot(publicProgressSchema, userSnapshot);
-    if (!publicProgress) return;
-
-    const progress = parseSnapshot(storedProgressSchema, progressSnapshot) ?? EMPTY_PROGRESS;
-    const { totals, completedRouteIds, qualifyingBadgeCodes } = deriveAchievements(
-      progress,
-      change,
-      hasActivePremium(userSnapshot),
-    );
-    const newBadgeCodes = qualifyingBadgeCodes.filter((code) => !publicProgress.badgeCodes.includes(code));
-    // Sorted, because the order of earning would tell other users the order of private visits.
-    const badgeCodes = [...publicProgress.badgeCodes, ...newBadgeCodes].sort();
-
-    if (!isDeepStrictEqual({ ...totals, badgeCodes }, publicProgress)) {
-      transaction.update(userRef, { ...totals, badgeCodes });
-    }
-    if (!isDeepStrictEqual(completedRouteIds, progress.completedRouteIds)) {
-      transaction.update(progressRef, { completedRouteIds });
-    }
-    for (const badgeCode of newBadgeCodes) {
-      transaction.set(firestore.collection('userBadges').doc(`${userId}_${badgeCode}`), {
-        userId,
-        badgeCode,
-        earnedAt: FieldValue.serverTimestamp(),
-      });
-    }
-  });
+  try {
+    await writeAchievements(userId, change);
+  } catch (error) {
+    if (!hasErrorCode(error, GrpcStatus.FAILED_PRECONDITION)) throw error;
+    await refreshProgress(userId, change);
+  }
 }

@@ -12,8 +12,6 @@ export const storedProgressSchema = z.object({
 });
 export type StoredProgress = z.infer<typeof storedProgressSchema>;
 
-export const EMPTY_PROGRESS: StoredProgress = { spots: {}, completedRouteIds: [] };
-
 export const spotLocationSchema = z.object({
   spotId: z.string().min(1),
   prefectureCode: prefectureCodeSchema,

@@ -5,6 +5,11 @@ import { recountSpotVisits } from './recountSpotVisits';
 import { refreshProgress } from './refreshProgress';
 import type { SpotLocation } from './storedProgress';
 
+/** The old spot goes first, because counting both at once could earn a badge for a total that was never reached. */
+async function recountInOrder(userId: string, locations: readonly SpotLocation[]): Promise<void> {
+  for (const location of locations) await recountSpotVisits(userId, location);
+}
+
 /** Updates progress for a visit that was created (`before` is null), moved or deleted (`after` is null). */
 export async function updateVisitProgress(
   userId: string,
@@ -13,10 +18,10 @@ export async function updateVisitProgress(
 ): Promise<void> {
   if (isDeepStrictEqual(before, after)) return;
 
-  // The old spot goes first: counting both spots at once could earn a badge for a total that was never reached.
   const locations = [before, after].filter((location) => location !== null);
-  for (const location of locations) await recountSpotVisits(userId, location);
-
-  const routes = await readRoutesAtSpots(locations.map((location) => location.spotId));
+  const [routes] = await Promise.all([
+    readRoutesAtSpots(locations.map((location) => location.spotId)),
+    recountInOrder(userId, locations),
+  ]);
   await refreshProgress(userId, { routes, savedSpot: after });
 }

@@ -30,6 +30,7 @@ export function createFirestoreMediaStore({
   const mediaUrlPrefix = `${functionsBaseUrl}/getMedia/`;
 
   async function sendRequest(endpoint: string, request: RequestInit, timeoutMs: number): Promise<string> {
+    await runWithTimeout(auth.authStateReady());
     if (!auth.currentUser) throw new Error(`${endpoint} requires a signed-in user`);
     const idToken = await runWithTimeout(auth.currentUser.getIdToken());
 
