@@ -2,13 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel, Timestamp, type DocumentData } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+  Timestamp,
+  type DocumentData,
+  type Firestore,
+} from 'firebase/firestore';
 
+import { EMULATOR_SUITES, LOOPBACK_HOST } from '../../../dev/emulators/emulatorSuites';
 import type { Plan } from '../../support/testUsers';
 
 const DAY_MS = 86_400_000;
 
 let environment: RulesTestEnvironment;
+let serverFirestore: Firestore;
 
 // A project of its own fires no trigger and shares no document with another test file.
 beforeAll(async () => {
@@ -18,15 +30,17 @@ beforeAll(async () => {
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
     firestore: { rules: readFileSync(`${__dirname}/../../../firestore.rules`, 'utf8') },
   });
+  serverFirestore = getFirestore(initializeApp({ projectId: environment.projectId }, 'server'));
+  connectFirestoreEmulator(serverFirestore, LOOPBACK_HOST, EMULATOR_SUITES.test.ports.firestore, {
+    mockUserToken: 'owner',
+  });
 });
 
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(serverFirestore.app)]));
 
 /** Writes a document as the server does, bypassing the rules. */
 export function seedDocument(path: string, data: DocumentData): Promise<void> {
-  return environment.withSecurityRulesDisabled((context) =>
-    setDoc(doc(context.firestore(), path), data, { merge: true }),
-  );
+  return setDoc(doc(serverFirestore, path), data, { merge: true });
 }
 
 /** Passing null gives a signed-out client. */
@@ -34,7 +48,6 @@ export function createClient(uid: string | null) {
   const context = uid ? environment.authenticatedContext(uid) : environment.unauthenticatedContext();
   const firestore = context.firestore();
   return {
-    firestore,
     get: (path: string) => firestore.doc(path).get({ source: 'server' }),
     set: (path: string, data: DocumentData) => setDoc(doc(firestore, path), data),
     update: (path: string, data: DocumentData) => firestore.doc(path).update(data),
