@@ -84,7 +84,7 @@ it('acceptance 3: the route then lists 88 sites with only No. 1 ticked', async (
   expect(await screen.findByText('88 sites')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 of 88 sites visited')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/, Visited /)).toHaveAccessibleName(/^Ryōzen-ji, No\. 1,/);
-  expect(screen.getByLabelText('Gokuraku-ji, No. 2, Not visited')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Konsen-ji, No. 3, Not visited')).toBeOnTheScreen();
 });
 
 it('acceptance 4: a free user’s 5th photo is blocked and the Premium screen is offered', async () => {

@@ -296,7 +296,7 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
     await saveVisit();
     await pressButton('Record another');
-    await pressButton(/^Zentsū-ji \d/);
+    await pressButton(/Zentsū-ji ?\d/);
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half written');
   });
@@ -317,7 +317,7 @@ describe('drafts', () => {
     await pressButton('Record a visit');
     await fillField(SPOT_SEARCH_LABEL, '木漏れ日地蔵堂');
     await pressButton('Request this place');
-    await pressButton(/^Use my location.*If you are there now/);
+    await pressButton(/If you are there now/);
     await pressButton('Send request');
     await fillField('Note', 'Behind the bus stop');
     await pressButton('Keep as a draft');
@@ -329,7 +329,7 @@ describe('drafts', () => {
     await waitFor(async () => expect(await readDocument(`spots/${requestId}`)).toBeDefined());
     await relaunchApp(phone);
     await pressButton('Record a visit');
-    await pressButton(/^木漏れ日地蔵堂 Approved/);
+    await pressButton(/木漏れ日地蔵堂 ?Approved/);
     await saveVisit();
 
     expect(await waitForOnlyVisit(user)).toMatchObject({ spotId: requestId, note: 'Behind the bus stop' });

@@ -3,9 +3,10 @@ import type { SaveOutcome } from '@meguricho/domain/progress/saveOutcome';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useProgress } from '../../hooks/useProgress';
+import { useTheme } from '../../hooks/useTheme';
 import { PrefectureMap } from '../map/PrefectureMap';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -14,6 +15,7 @@ const MAX_NAMED_PREFECTURES = 3;
 
 export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const format = useFormat();
   const { spotCountByPrefecture } = useProgress();
   const { newPrefectureCodes, prefectureCount } = outcome;
@@ -24,7 +26,7 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
 
   return (
     <Card isFlush style={styles.card}>
-      <View style={styles.map}>
+      <View style={[styles.map, { borderColor: colors.border }]}>
         <PrefectureMap
           spotCountByPrefecture={spotCountByPrefecture}
           focusRegion={onlyCode ? getPrefecture(onlyCode).region : undefined}
@@ -48,7 +50,7 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  map: { width: '40%' },
-  text: { flex: 1, gap: 2, padding: SPACING.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.sm },
+  map: { width: '38%', borderWidth: 1, borderRadius: RADIUS.tile, overflow: 'hidden' },
+  text: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
 });

@@ -145,6 +145,7 @@ export const record = {
     newBadges_other: 'New badges',
     moreRoutes_one: 'and {{count}} more route',
     moreRoutes_other: 'and {{count}} more routes',
+    offline: 'Saved on this phone. It will sync when you have signal.',
     recordAnother: 'Record another',
   },
   bulk: {

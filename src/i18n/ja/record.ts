@@ -134,6 +134,7 @@ export const record: JapaneseMessages<typeof english> = {
     routeBadgeLocked: 'バッジはプレミアムで受け取れます。',
     newBadges_other: '新しいバッジ',
     moreRoutes_other: 'ほか{{count}}件の巡礼',
+    offline: '端末に保存しました。電波が戻ると同期されます。',
     recordAnother: '続けて記録',
   },
   bulk: {

@@ -1,4 +1,9 @@
+import { decode } from 'jpeg-js';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { getDemoVisitId } from '../../../dev/demo/demoIds';
+import { DEMO_IMAGE_DIRECTORY } from '../../../dev/demo/images/generateDemoImages';
 import { POSITIONS } from '../../../dev/fakes/fakeSettings';
 import type { OpenedApp } from '../../browser/openApp';
 import { getSpot } from '../../support/catalogSpots';
@@ -21,8 +26,20 @@ function getAddLabel(
   return app.t(`record.images.${source}`, { title: app.t(`record.${field}`) });
 }
 
+/** The demo's goshuin are portrait and its photos landscape. */
+function findDemoPhotoPaths(count: number): string[] {
+  const photoPaths: string[] = [];
+  for (const fileName of readdirSync(DEMO_IMAGE_DIRECTORY).filter((name) => name.includes('thumbnail'))) {
+    const filePath = path.join(DEMO_IMAGE_DIRECTORY, fileName);
+    const { width, height } = decode(readFileSync(filePath));
+    if (width > height) photoPaths.push(filePath);
+    if (photoPaths.length === count) break;
+  }
+  return photoPaths;
+}
+
 async function addPhotos(app: OpenedApp, count: number) {
-  await app.pickFiles(getAddLabel(app, 'addFromLibrary', 'photos.title'), count);
+  await app.pickFiles(getAddLabel(app, 'addFromLibrary', 'photos.title'), findDemoPhotoPaths(count));
   await app.waitFor(app.t('record.photos.item', { number: count }));
 }
 

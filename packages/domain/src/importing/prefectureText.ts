@@ -1,7 +1,8 @@
 import { getShortPrefectureName, prefectureCodeSchema, PREFECTURES } from '../geography/prefectures';
 import { normalizeSearchText } from '../search/normalize';
 
-const ROMAJI_SUFFIX = /(?:prefecture|pref|ken|fu|to)$/;
+const ENGLISH_SUFFIX = /pref(?:ecture|\.)?$/i;
+const ROMAJI_SUFFIX = /(?:ken|fu|to)$/;
 
 const PREFECTURE_KEYS = PREFECTURES.map((prefecture) => ({
   code: prefecture.code,
@@ -11,7 +12,7 @@ const PREFECTURE_KEYS = PREFECTURES.map((prefecture) => ({
 
 /** Reads 香川県, 香川, かがわ, Kagawa-ken, Kagawa Prefecture, the JIS code 37, or an address that starts with the name. */
 export function parsePrefectureText(text: string): number | null {
-  const key = normalizeSearchText(text);
+  const key = normalizeSearchText(text.replace(ENGLISH_SUFFIX, ''));
   const prefecture = PREFECTURE_KEYS.find(
     ({ reading, name }) => [key, key.replace(ROMAJI_SUFFIX, '')].includes(reading) || key.startsWith(name),
   );

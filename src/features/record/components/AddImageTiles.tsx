@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { SPACING } from '../../../constants/theme';
 import type { ImageField } from '../hooks/useFormImages';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { CameraOverlay } from './CameraOverlay';
@@ -16,7 +17,8 @@ interface AddImageTilesProps {
   cameraHint?: string;
   /** Called instead of adding when `remainingCount` is used up. */
   onLimitReached?: () => void;
-  tileStyle: StyleProp<ViewStyle>;
+  /** Without it the tiles share a full row. */
+  tileStyle?: StyleProp<ViewStyle>;
 }
 
 /** The Camera and Library tiles of an image field. */
@@ -27,7 +29,7 @@ export function AddImageTiles({
   remainingCount,
   cameraHint,
   onLimitReached,
-  tileStyle,
+  tileStyle = styles.wideTile,
 }: AddImageTilesProps) {
   const { t } = useTranslation();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -67,3 +69,7 @@ export function AddImageTiles({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideTile: { flex: 1, flexDirection: 'row', gap: SPACING.sm, minHeight: 52 },
+});

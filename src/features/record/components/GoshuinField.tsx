@@ -47,7 +47,6 @@ export function GoshuinField({ editor }: { editor: VisitEditor }) {
             title={title}
             remainingCount={remainingCount}
             cameraHint={t('record.stampHint')}
-            tileStyle={styles.addTile}
           />
         </View>
       )}
@@ -124,5 +123,4 @@ const styles = StyleSheet.create({
   book: { flex: 1, alignItems: 'flex-start' },
   pendingTile: { height: 136 },
   addTiles: { flexDirection: 'row', gap: SPACING.sm },
-  addTile: { flex: 1, flexDirection: 'row', gap: SPACING.sm, minHeight: 52 },
 });

@@ -69,7 +69,7 @@ export function PhotosField({ editor }: { editor: VisitEditor }) {
             title={t('record.photos.title')}
             remainingCount={remainingCount}
             onLimitReached={offerPremium}
-            tileStyle={tileStyle}
+            tileStyle={photos.length + pendingCount > 0 ? tileStyle : undefined}
           />
         )}
       </View>

@@ -10,9 +10,11 @@ import { VISIT_INSCRIPTIONS } from '../../../components/art/sealInscriptions';
 import { OutcomeCards } from '../../../components/outcome/OutcomeCards';
 import { OutcomeHeading } from '../../../components/outcome/OutcomeHeading';
 import { Button } from '../../../components/ui/Button';
-import { Screen } from '../../../components/ui/Screen';
+import { BannerContext, Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useProgress } from '../../../hooks/useProgress';
 import { useTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
@@ -36,6 +38,7 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
   const { colors } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const visitCount = useProgress().visitedSpots.get(spot.id)?.visitCount ?? 1;
 
   const tally =
@@ -44,37 +47,47 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
       : t('record.result.repeat', { count: visitCount, ordinal: true });
 
   return (
-    <Screen
-      hasNavyTop
-      footer={
-        <View style={styles.buttons}>
-          <Button
-            variant="outline"
-            label={t('record.result.recordAnother')}
-            onPress={onRecordAnother}
-            style={styles.button}
-          />
-          <Button label={t('common.done')} onPress={() => navigation.goBack()} style={styles.button} />
+    // The sync banner would come and go as the visit uploads, and shift the sheet.
+    <BannerContext value={null}>
+      <Screen
+        hasNavyTop
+        footer={
+          <>
+            {!isOnline && (
+              <Text variant="caption" color="textSecondary" isCentered>
+                {t('record.result.offline')}
+              </Text>
+            )}
+            <View style={styles.buttons}>
+              <Button
+                variant="outline"
+                label={t('record.result.recordAnother')}
+                onPress={onRecordAnother}
+                style={styles.button}
+              />
+              <Button label={t('common.done')} onPress={() => navigation.goBack()} style={styles.button} />
+            </View>
+          </>
+        }
+      >
+        <View style={styles.backdrop}>
+          <Animated.View entering={SLIDE_IN} style={[styles.panel, { backgroundColor: colors.background }]}>
+            <ScrollView contentContainerStyle={styles.content}>
+              <OutcomeHeading
+                inscription={VISIT_INSCRIPTIONS[spot.category]}
+                title={format.getName(spot)}
+                subtitle={joinDetails(tally, format.formatDate(visitDate))}
+              />
+              <OutcomeCards
+                outcome={outcome}
+                spotId={spot.id}
+                onSelectRoute={(routeId) => navigation.navigate('RouteDetail', { routeId })}
+              />
+            </ScrollView>
+          </Animated.View>
         </View>
-      }
-    >
-      <View style={styles.backdrop}>
-        <Animated.View entering={SLIDE_IN} style={[styles.panel, { backgroundColor: colors.background }]}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <OutcomeHeading
-              inscription={VISIT_INSCRIPTIONS[spot.category]}
-              title={format.getName(spot)}
-              subtitle={joinDetails(tally, format.formatDate(visitDate))}
-            />
-            <OutcomeCards
-              outcome={outcome}
-              spotId={spot.id}
-              onSelectRoute={(routeId) => navigation.navigate('RouteDetail', { routeId })}
-            />
-          </ScrollView>
-        </Animated.View>
-      </View>
-    </Screen>
+      </Screen>
+    </BannerContext>
   );
 }
 
