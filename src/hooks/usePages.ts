@@ -10,6 +10,8 @@ import { useEffect, useState } from 'react';
 import type { Page, PageCursor } from '../services/community/paging';
 import { getLoadStatus, type LoadStatus } from './getLoadStatus';
 
+const STALE_TIME_MS = 10 * 60 * 1000;
+
 export interface PageControls {
   hasMore: boolean;
   /** The last page has been read. */
@@ -55,7 +57,9 @@ export function usePages<Item>({ queryKey, fetchPage, isItemVisible }: PagesOpti
       getNextPageParam: (lastPage: Page<Item>) => lastPage.nextCursor,
       // A list that is opened again starts from a fresh first page, without visits that have turned private.
       gcTime: 0,
-      staleTime: 0,
+      staleTime: STALE_TIME_MS,
+      // Refetching a longer list would read every page again and move it under the reader.
+      refetchOnWindowFocus: ({ state }) => state.status === 'error' || state.data?.pages.length === 1,
       structuralSharing: false,
     });
 

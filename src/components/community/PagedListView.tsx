@@ -57,7 +57,7 @@ export function PagedListView<Item extends { id: string }>({
       {...flashListProps}
       data={list.items}
       keyExtractor={getItemKey}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, list.items.length === 0 && styles.emptyContent]}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       onEndReached={list.loadMore}
@@ -90,4 +90,8 @@ export function PagedListView<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ refreshControl: { zIndex: 1 }, notice: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  refreshControl: { zIndex: 1 },
+  notice: { paddingBottom: SPACING.md },
+});

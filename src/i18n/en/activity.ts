@@ -6,8 +6,8 @@ export const activity = {
     like: '{{name}} liked your visit to {{place}}',
     likeWithoutPlace: '{{name}} liked your visit',
     follow: '{{name}} started following you',
-    spotRequestApproved: '{{place}} has been added. You can now record your visit.',
-    spotRequestRejected: 'We couldn’t add {{place}}.',
+    spotRequestApproved: '{{place}} has been added, so you can record your visit',
+    spotRequestRejected: 'We couldn’t add {{place}}',
   },
   empty: {
     title: 'No activity yet',

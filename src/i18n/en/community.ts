@@ -25,7 +25,7 @@ export const community = {
   report: {
     visit: 'Report this visit',
     user: 'Report this user',
-    introduction: 'Tell us what’s wrong. They won’t know who reported it.',
+    introduction: 'Tell us what’s wrong. The person you report won’t be told who sent it.',
     reason: {
       spam: 'Spam or advertising',
       harassment: 'Harassment or hate',

@@ -1,41 +1,21 @@
-import { getNextRank, getRank } from '@meguricho/domain/progress/rank';
+import { getRank } from '@meguricho/domain/progress/rank';
 import type { User } from '@meguricho/domain/users/user';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RankProgress } from '../../../components/RankProgress';
 import { Avatar } from '../../../components/ui/Avatar';
 import { NavySurface } from '../../../components/ui/NavySurface';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { StatCard } from '../../../components/ui/StatCard';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 
 const STAT_CARD_OVERLAP = 40;
-
-function RankProgress({ spotCount }: { spotCount: number }) {
-  const { t } = useTranslation();
-  const { minSpotCount } = getRank(spotCount);
-  const nextRank = getNextRank(spotCount);
-
-  return (
-    <View style={styles.progress}>
-      {nextRank && (
-        <ProgressBar value={spotCount - minSpotCount} max={nextRank.minSpotCount - minSpotCount} />
-      )}
-      <Text variant="caption" color="textSecondary">
-        {nextRank
-          ? t('profile.toNextRank', {
-              count: nextRank.minSpotCount - spotCount,
-              rank: t(`common.rank.${nextRank.code}`),
-            })
-          : t('profile.highestRank')}
-      </Text>
-    </View>
-  );
-}
+/** A longer name takes the smaller heading size. */
+const MAX_LARGE_NAME_LENGTH = 12;
 
 interface ProfileSummaryProps {
   user: User;
@@ -54,14 +34,17 @@ export function ProfileSummary({ user, hasRankProgress = false, actions }: Profi
   return (
     <View>
       <View style={styles.overscrollBackground} />
-      <NavySurface style={styles.navy}>
+      <NavySurface isVertical style={styles.navy}>
         <View style={styles.actions}>{actions}</View>
         <View style={styles.identity}>
           <View style={styles.avatarRing}>
             <Avatar displayName={user.displayName} avatarUrl={user.avatarUrl} size={76} />
           </View>
           <View style={styles.text}>
-            <Text role="heading" variant={user.displayName.length > 12 ? 'heading' : 'title'}>
+            <Text
+              role="heading"
+              variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            >
               {user.displayName}
             </Text>
             <Text variant="captionStrong" color="accentText">
@@ -106,10 +89,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: STAT_CARD_OVERLAP + SPACING.xl,
   },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', minHeight: SPACING.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   avatarRing: { padding: 3, borderRadius: RADIUS.full, borderWidth: 2, borderColor: FIXED_COLORS.gold },
   text: { flex: 1, gap: 2 },
-  progress: { gap: 6, paddingTop: 6 },
   counts: { marginTop: -STAT_CARD_OVERLAP },
 });

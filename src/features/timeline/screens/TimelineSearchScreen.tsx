@@ -1,12 +1,13 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SpotSearchList } from '../../../components/spots/SpotSearchList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
@@ -33,13 +34,13 @@ export function TimelineSearchScreen() {
     if (query.trim() !== '')
       return <SpotSearchList query={query} origin={coordinates} onSelect={selectSpot} />;
     return (
-      <ScrollView keyboardDismissMode="on-drag">
+      <ScrollableBody>
         <EmptyState
           picture="search"
           title={t('timeline.search.promptTitle')}
           message={t('timeline.search.prompt')}
         />
-      </ScrollView>
+      </ScrollableBody>
     );
   }
 
