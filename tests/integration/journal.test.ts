@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
 import type { VisitContent } from '@meguricho/domain/visits/visit';
 
 import { getImagePath } from '../../src/services/files/filePaths';
@@ -12,6 +13,7 @@ import { registerCleanup } from '../support/cleanup';
 import { createJpegBytes } from '../support/fakeImageLibrary';
 import { createTestPhone } from '../support/testPhone';
 import { createTestUser, type Plan } from '../support/testUsers';
+import { setTimeZone } from '../support/timeZone';
 import { waitUntil } from '../support/waitUntil';
 
 const spot = getSpot('kagawa-zentsu-ji');
@@ -115,19 +117,25 @@ describe('faults', () => {
     });
   });
 
-  it('known fault 1: the date stays the same text through a sync and an edit', async () => {
-    const app = await startApp();
-    const visitId = await app.saveVisit({ visitDate: '2024-01-01' });
-    await app.journal.syncNow();
+  it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+    'known fault 1: a visit saved at 00:30 in Tokyo keeps its date when synced and edited in %s',
+    async (timeZone) => {
+      const app = await startApp();
+      app.phone.setNetwork('offline');
+      setTimeZone('Asia/Tokyo');
+      const visitId = await app.saveVisit({ visitDate: toCalendarDate(new Date('2024-01-01T00:30+09:00')) });
 
-    await app.journal.editVisit(visitId, { note: 'Edited in Los Angeles' });
-    await app.journal.syncNow();
+      setTimeZone(timeZone);
+      app.phone.setNetwork('online');
+      await app.restart();
+      await app.journal.editVisit(visitId, { note: 'Edited abroad' });
+      await app.journal.syncNow();
 
-    expect(await app.readServerVisits()).toMatchObject([
-      { visitDate: '2024-01-01', note: 'Edited in Los Angeles' },
-    ]);
-    expect(app.journal.getVisits()).toMatchObject([{ visitDate: '2024-01-01' }]);
-  });
+      const expectedVisits = [{ visitDate: '2024-01-01', note: 'Edited abroad' }];
+      expect(await app.readServerVisits()).toMatchObject(expectedVisits);
+      expect(app.journal.getVisits()).toMatchObject(expectedVisits);
+    },
+  );
 });
 
 describe('the server’s answer', () => {

@@ -19,6 +19,14 @@ export const sync = {
     refusedMessage: 'Nothing is lost, and your other changes sync as usual.',
     stillUnreachable: 'Couldn’t sync yet. Your changes are safe on this phone.',
   },
+  device: {
+    title: 'Available without signal',
+    visits: 'Visits',
+    goshuin: 'Goshuin',
+    photos: 'Photos',
+    explanation:
+      'This phone keeps a small copy of each image. The full size loads when you open it with signal.',
+  },
   refusedSection: 'Needs attention',
   pendingSection: 'Waiting to be sent',
   entries: {

@@ -19,6 +19,13 @@ export const sync: JapaneseMessages<typeof english> = {
     refusedMessage: '内容は失われていません。ほかの変更は通常どおり同期されます。',
     stillUnreachable: 'まだ同期できません。変更はこの端末に保存されています。',
   },
+  device: {
+    title: '電波がなくても見られるもの',
+    visits: '記録',
+    goshuin: '御朱印',
+    photos: '写真',
+    explanation: '端末には画像の縮小版を保存しています。元のサイズは、電波のある場所で開くと読み込まれます。',
+  },
   refusedSection: '確認が必要',
   pendingSection: '送信待ち',
   entries: {

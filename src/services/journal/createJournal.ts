@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { reconcileImageFiles, removeImageFiles } from './imageFiles';
+import { createImageReconciler, removeImageFiles } from './imageFiles';
 import { createJournalCommands, type JournalCommands } from './journalCommands';
 import { createJournalDatabase } from './journalDatabase';
 import type { JournalDependencies } from './JournalEnvironment';
@@ -51,10 +51,9 @@ export function createJournal(dependencies: JournalDependencies): Journal {
   const { store, tables } = database;
   let isRefusedRetryRequested = false;
 
+  const reconcileImageFiles = createImageReconciler(environment);
   // Whatever fails here is attempted again after the next sync.
-  const requestImageReconciliation = createCoalescedRunner(() =>
-    Promise.allSettled([reconcileImageFiles(environment)]),
-  );
+  const requestImageReconciliation = createCoalescedRunner(() => Promise.allSettled([reconcileImageFiles()]));
 
   const requestSync = createCoalescedRunner(async () => {
     if (!database.isOpen()) return;

@@ -1,4 +1,5 @@
 import type { VisitImage } from '@meguricho/domain/visits/visit';
+import { chunk } from 'es-toolkit/array';
 
 import { getImageDirectory, getImagePath } from '../files/filePaths';
 import { runWithTimeout } from '../runWithTimeout';
@@ -37,35 +38,56 @@ export async function duplicateImage<Image extends VisitImage>(
   return { ...image, id };
 }
 
-async function downloadThumbnail(environment: JournalEnvironment, { id, thumbnailUrl }: VisitImage) {
+/** Leaves the device with the image's thumbnail, and only that. */
+async function reconcileImage(environment: JournalEnvironment, { id, thumbnailUrl }: VisitImage) {
   const { uid, fileStore, mediaStore, database } = environment;
-  if (!thumbnailUrl || !mediaStore.isTrustedUrl(thumbnailUrl)) return;
+  const thumbnailPath = getImagePath(uid, id, 'thumbnail');
+  await fileStore.removeFile(getImagePath(uid, id, 'full'));
+  if ((await fileStore.hasFile(thumbnailPath)) || !thumbnailUrl || !mediaStore.isTrustedUrl(thumbnailUrl))
+    return;
 
-  await fileStore.downloadFile(thumbnailUrl, getImagePath(uid, id, 'thumbnail'));
+  await fileStore.downloadFile(thumbnailUrl, thumbnailPath);
   // The account's directory may have been cleared during the download.
-  if (!database.isOpen()) await removeImageFiles(environment, [id]);
+  if (!database.isOpen()) await fileStore.removeFile(thumbnailPath);
+}
+
+async function listReconciledImageIds({ uid, fileStore }: JournalEnvironment, images: readonly VisitImage[]) {
+  const directory = getImageDirectory(uid);
+  const paths = new Set((await fileStore.listFiles(directory)).map((name) => `${directory}/${name}`));
+  return images
+    .map(({ id }) => id)
+    .filter(
+      (id) => paths.has(getImagePath(uid, id, 'thumbnail')) && !paths.has(getImagePath(uid, id, 'full')),
+    );
 }
 
 /**
- * Leaves the device with the thumbnail, and only the thumbnail, of each image on the server.
- * Files that the visit cache does not name belong to drafts or to the outbox and are never touched.
+ * Returns a function that reconciles the files of every image on the server, newest visits first. Other
+ * files belong to drafts or to the outbox and are never touched.
  */
-export async function reconcileImageFiles(environment: JournalEnvironment): Promise<void> {
-  const { uid, fileStore, database } = environment;
-  const images = [...database.tables.visits.rows.values()].flatMap(listImages).filter(({ url }) => url);
-  const directory = getImageDirectory(uid);
-  const paths = new Set((await fileStore.listFiles(directory)).map((name) => `${directory}/${name}`));
+export function createImageReconciler(environment: JournalEnvironment): () => Promise<void> {
+  const { store, isOpen } = environment.database;
+  /** Spares later runs the listing of a directory with thousands of files. */
+  let reconciledIds: Set<string> | undefined;
 
-  for (const { id } of images) {
-    const fullPath = getImagePath(uid, id, 'full');
-    if (paths.has(fullPath) && database.isOpen()) await fileStore.removeFile(fullPath);
-  }
+  return async () => {
+    const images = store
+      .getState()
+      .visits.flatMap(listImages)
+      .filter(({ url }) => url);
+    const knownIds = (reconciledIds ??= new Set(await listReconciledImageIds(environment, images)));
 
-  const missingImages = images.filter(({ id }) => !paths.has(getImagePath(uid, id, 'thumbnail')));
-  while (missingImages.length > 0 && database.isOpen()) {
-    const downloads = missingImages
-      .splice(-DOWNLOAD_CONCURRENCY)
-      .map((image) => runWithTimeout(downloadThumbnail(environment, image), DOWNLOAD_TIMEOUT_MS));
-    await Promise.allSettled(downloads);
-  }
+    for (const batch of chunk(
+      images.filter(({ id }) => !knownIds.has(id)),
+      DOWNLOAD_CONCURRENCY,
+    )) {
+      if (!isOpen()) return;
+      await Promise.allSettled(
+        batch.map(async (image) => {
+          await runWithTimeout(reconcileImage(environment, image), DOWNLOAD_TIMEOUT_MS);
+          knownIds.add(image.id);
+        }),
+      );
+    }
+  };
 }

@@ -119,7 +119,7 @@ export function createJournalCommands(
     const entry = visitOutbox.rows.get(entryKey);
     if (!entry) return documentOutbox.remove([entryKey]);
     if (entry.kind === 'delete') return visitOutbox.remove([entryKey]);
-    if (!visits.rows.has(entryKey) || isVisitDeleted(tables, entryKey)) return deleteVisit(entryKey);
+    if (entry.kind === 'create' || isVisitDeleted(tables, entryKey)) return deleteVisit(entryKey);
 
     // Sending an empty edit invalidates any earlier write still in flight and releases the entry's uploads.
     const emptyEdit: VisitEdit = { id: createUuid(), fields: {} };

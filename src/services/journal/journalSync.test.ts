@@ -182,6 +182,20 @@ describe('refusals', () => {
     ]);
   });
 
+  it('refuses only the edit when the create before it had succeeded and lost its response', async () => {
+    const { server, phone, saveVisit } = await createJournalFixture();
+    failRequestAfter(phone, 1, 'responseLost');
+    const visitId = await saveVisit();
+    await settle();
+    await server.setPremium(false);
+
+    phone.setOffline(false);
+    await phone.journal.editVisit(visitId, { isPrivate: true });
+    await settle();
+
+    expect(getOutbox(phone)).toMatchObject([{ kind: 'edit', refusal: { reason: 'privateNeedsPremium' } }]);
+  });
+
   it('keeps an edit of a visit deleted elsewhere as a new visit, with its photos', async () => {
     const { server, phone, otherPhone, saveSyncedVisit } = await createJournalFixture();
     const visitId = await saveSyncedVisit({ photos: createPhotos(phone, 1) });

@@ -3,7 +3,7 @@ import type { OwnedCollection } from '@meguricho/domain/visits/ownedDocuments';
 import type { JournalEnvironment } from './JournalEnvironment';
 import { CHANGE_PAGE_SIZE, type Change, type ChangeCursor } from './JournalRemote';
 import type { JournalTables } from './journalTables';
-import { createDeleteEntry, type SyncedVisit } from './outboxEntries';
+import { createDeleteEntry, isSaveEntry, type SaveEntry, type SyncedVisit } from './outboxEntries';
 
 const OWNED_COLLECTIONS: readonly OwnedCollection[] = ['bookmarks', 'stampBooks', 'routeCircuits'];
 
@@ -44,9 +44,16 @@ async function storeVisits(
   const recreatedVisits = pulledVisits.filter(({ id }) => deletedVisitIds.rows.has(id));
   await visitOutbox.put(recreatedVisits.map(({ id }) => createDeleteEntry(id)));
 
-  const isChanged = (visit: SyncedVisit) =>
-    JSON.stringify(visit) !== JSON.stringify(visits.rows.get(visit.id));
-  await visits.put(pulledVisits.filter(isChanged));
+  const changedVisits = pulledVisits.filter(
+    (visit) => JSON.stringify(visit) !== JSON.stringify(visits.rows.get(visit.id)),
+  );
+  // A pending create whose visit arrives had succeeded and lost its response, so only its edits remain.
+  const rebasedEntries = changedVisits.flatMap((visit): SaveEntry[] => {
+    const entry = visitOutbox.rows.get(visit.id);
+    return isSaveEntry(entry) ? [{ ...entry, kind: 'edit', visit }] : [];
+  });
+  await visitOutbox.put(rebasedEntries);
+  await visits.put(changedVisits);
 }
 
 async function storeTombstones({ visits, deletedVisitIds }: JournalTables, visitIds: string[]) {

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { z } from 'zod';
 
 import type { KeyValueStore } from '../storage/KeyValueStore';
@@ -41,8 +42,8 @@ export function createStoredTable<Row>(
     async load(allKeys) {
       const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
       let malformedCount = 0;
-      for (let start = 0; start < keys.length; start += READ_CHUNK_SIZE) {
-        for (const [, json] of await store.multiGet(keys.slice(start, start + READ_CHUNK_SIZE))) {
+      for (const keyChunk of chunk(keys, READ_CHUNK_SIZE)) {
+        for (const [, json] of await store.multiGet(keyChunk)) {
           const row = parseStoredValue(schema, json);
           if (row === null) malformedCount += 1;
           else setRow(row);

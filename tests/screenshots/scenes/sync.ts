@@ -9,6 +9,7 @@ import type { OpenedApp } from '../../browser/openApp';
 import { buildSpot, buildVisit, buildVisitContent } from '../../support/builders';
 import { getSpot } from '../../support/catalogSpots';
 import { createTestUser, type TestUser } from '../../support/testUsers';
+import { reopenWithoutJournal } from '../reopenWithoutJournal';
 import type { Scene } from '../Scene';
 
 function buildCreateEntry(uid: string, spot: Spot, overrides: Partial<VisitContent> = {}): OutboxEntry {
@@ -54,15 +55,12 @@ function createOutboxScene(name: string, { isOffline, screenName }: OutboxSceneO
 
   async function run(app: OpenedApp) {
     const entries = (isOffline ? buildPendingEntries : buildRefusedEntries)(user.uid);
-    const storedValues = entries.map((entry) => {
+    const storedValues = entries.map((entry): [string, string] => {
       const table = entry.kind === 'document' ? 'documents' : 'visits';
-      return {
-        key: getUserKey(user.uid, `outbox/${table}/${getEntryKey(entry)}`),
-        json: JSON.stringify(entry),
-      };
+      return [getUserKey(user.uid, `outbox/${table}/${getEntryKey(entry)}`), JSON.stringify(entry)];
     });
     await app.page.evaluate(
-      (values) => values.forEach(({ key, json }) => localStorage.setItem(key, json)),
+      (values) => globalThis.devEnvironment.services.keyValueStore.multiSet(values),
       storedValues,
     );
     if (isOffline) await app.failFirestore();
@@ -84,6 +82,17 @@ export const scenes: Scene[] = [
     name: 'offline',
     user: 'premium',
     run: (app) => app.setOffline(true).then(() => app.navigate('SyncStatus')),
+  },
+  {
+    name: 'loading',
+    user: 'free',
+    showsLoading: true,
+    run: (app) => reopenWithoutJournal(app, 'hang').then(() => app.navigate('SyncStatus')),
+  },
+  {
+    name: 'error',
+    user: 'free',
+    run: (app) => reopenWithoutJournal(app, 'fail').then(() => app.navigate('SyncStatus')),
   },
   createOutboxScene('pending', { isOffline: true, screenName: 'SyncStatus' }),
   createOutboxScene('pending-visit', { isOffline: true, screenName: 'VisitDetail' }),

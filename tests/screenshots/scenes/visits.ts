@@ -1,5 +1,6 @@
 import { getDemoVisitId } from '../../../dev/demo/demoIds';
 import type { OpenedApp } from '../../browser/openApp';
+import { reopenWithoutJournal } from '../reopenWithoutJournal';
 import type { Scene } from '../Scene';
 
 const VISIT_ID = getDemoVisitId('demo-haruka', 'kochi-chikurin-ji');
@@ -53,5 +54,16 @@ export const scenes: Scene[] = [
     run: (app) => app.navigate('JournalSearch', { prefectureCode: 30 }),
   },
   { name: 'search-no-match', user: 'premium', run: (app) => searchJournal(app, 'snowboard') },
+  {
+    name: 'search-loading',
+    user: 'free',
+    showsLoading: true,
+    run: (app) => reopenWithoutJournal(app, 'hang').then(() => app.navigate('JournalSearch')),
+  },
+  {
+    name: 'search-error',
+    user: 'free',
+    run: (app) => reopenWithoutJournal(app, 'fail').then(() => app.navigate('JournalSearch')),
+  },
   { name: 'search-empty', user: 'empty', run: (app) => app.navigate('JournalSearch') },
 ];

@@ -11,6 +11,7 @@ import { SPACING } from '../../../constants/theme';
 import { useOutbox } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { getEntryKey, type OutboxEntry } from '../../../services/journal/outboxEntries';
+import { DeviceContents } from './DeviceContents';
 import { OutboxEntryRow } from './OutboxEntryRow';
 import { SyncSummary } from './SyncSummary';
 
@@ -73,13 +74,14 @@ export function OutboxList() {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={SyncSummary}
+      ListEmptyComponent={DeviceContents}
       renderItem={({ item }) => <OutboxListItem {...item} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { marginTop: SPACING.md },
+  sectionHeader: { marginTop: SPACING.md, marginBottom: SPACING.xs },
   refusedCard: { marginBottom: SPACING.md },
   refusal: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -28,7 +28,7 @@ export function GoshuinSection({ visit, onOpen }: GoshuinSectionProps) {
   const isSingle = visit.goshuin.length === 1;
 
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader title={title} detail={isSingle ? undefined : String(visit.goshuin.length)} />
       <Card style={styles.pages}>
         {visit.goshuin.map((goshuin, index) => {
@@ -63,6 +63,7 @@ export function GoshuinSection({ visit, onOpen }: GoshuinSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: SPACING.xs },
   pages: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
   page: { width: '47%', gap: SPACING.sm },
   singlePage: { width: '64%' },

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitRow } from '../../../components/visits/VisitRow';
+import { SPACING } from '../../../constants/theme';
 import type { JournalVisit } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 
@@ -56,6 +58,7 @@ export function JournalSearchResults({ results, ...noResultsProps }: JournalSear
           <SectionHeader title={t('common.visitCount', { count: results.length })} />
         ) : null
       }
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<NoResults {...noResultsProps} />}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === results.length - 1}>
@@ -65,3 +68,7 @@ export function JournalSearchResults({ results, ...noResultsProps }: JournalSear
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: SPACING.xs },
+});

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RouteProgressRow } from '../../../components/routes/RouteProgressRow';
 import { SpotRow } from '../../../components/spots/SpotRow';
+import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import type { SpotState } from '../../../hooks/useSpot';
 
@@ -30,14 +32,18 @@ export function SpotSection({ spot, status, retry }: SpotState) {
   const routes = catalog.getRoutesForSpot(spot.id);
   return (
     <>
-      <View>
+      <View style={styles.section}>
         <SectionHeader title={t('visits.detail.place')} />
         <RowGroup>
-          <SpotRow spot={spot} onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })} />
+          <SpotRow
+            spot={spot}
+            trailing={<Icon name="chevron-forward" size={16} color="textSecondary" />}
+            onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
+          />
         </RowGroup>
       </View>
       {routes.length > 0 && (
-        <View>
+        <View style={styles.section}>
           <SectionHeader title={t('visits.detail.routes')} />
           <RowGroup>
             {routes.map((route) => (
@@ -54,3 +60,7 @@ export function SpotSection({ spot, status, retry }: SpotState) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs },
+});
