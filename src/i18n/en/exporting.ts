@@ -16,6 +16,8 @@ export const exporting = {
   privateNote: 'The file includes your private visits, so take care who you send it to.',
   downloadNote: 'Photos that aren’t on this phone are downloaded, so Wi-Fi is best.',
   offlineNote: 'You’re offline, so photos that aren’t on this phone will be left out.',
+  absentVisits_one: '{{count, number}} visit hasn’t reached this phone yet and would be left out.',
+  absentVisits_other: '{{count, number}} visits haven’t reached this phone yet and would be left out.',
   start: 'Create export',
   running: {
     title: 'Packing your journal',

@@ -19,6 +19,8 @@ export const exporting: JapaneseMessages<typeof english> = {
   privateNote: '非公開の記録も含まれます。送り先にご注意ください。',
   downloadNote: 'この端末にない写真はダウンロードするため、Wi-Fiでの利用をおすすめします。',
   offlineNote: 'オフラインのため、この端末にない写真は含まれません。',
+  absentVisits_other:
+    '{{count, number}}件の記録がまだこの端末に同期されていないため、ファイルに含まれません。',
   start: 'ファイルを作成',
   running: {
     title: '記録をまとめています',

@@ -1,14 +1,17 @@
 import type { ExportImage } from '@meguricho/domain/transfer/exportPlan';
 import type { Visit } from '@meguricho/domain/visits/visit';
 
-import type { AppServices } from '../AppServices';
 import { getImagePath, getUserDirectory } from '../files/filePaths';
+import type { FileStore } from '../files/FileStore';
 import { listImages } from '../journal/pendingVisits';
+import type { MediaStore } from '../media/MediaStore';
 import { runWithTimeout } from '../runWithTimeout';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-export interface ImageReaderOptions extends Pick<AppServices, 'fileStore' | 'mediaStore'> {
+export interface ImageReaderOptions {
+  fileStore: FileStore;
+  mediaStore: Pick<MediaStore, 'isTrustedUrl'>;
   uid: string;
   /** Called for each download: a pending image can sync, and so leave the device, during the export. */
   getVisits: () => readonly Visit[];

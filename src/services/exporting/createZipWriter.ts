@@ -2,6 +2,10 @@ import { Zip, ZipPassThrough } from 'fflate';
 
 import type { FileWriter } from '../files/FileStore';
 
+const UNIX_HOST_CODE = 3;
+/** A regular file with mode 644, in the upper 16 bits. */
+const UNIX_FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
+
 export interface ZipWriter {
   /** Resolves once `bytes` are written, so the caller can release them. */
   addFile: (path: string, bytes: Uint8Array) => Promise<void>;
@@ -24,15 +28,18 @@ export function createZipWriter(file: Pick<FileWriter, 'write'>): ZipWriter {
   }
 
   return {
-    addFile(path, bytes) {
+    async addFile(path, bytes) {
       const entry = new ZipPassThrough(path);
+      // Info-ZIP's unzip garbles Japanese names in entries that claim to come from MS-DOS, the default.
+      entry.os = UNIX_HOST_CODE;
+      entry.attrs = UNIX_FILE_ATTRIBUTES;
       zip.add(entry);
       entry.push(bytes, true);
-      return writeChunks();
+      await writeChunks();
     },
-    finish() {
+    async finish() {
       zip.end();
-      return writeChunks();
+      await writeChunks();
     },
   };
 }

@@ -37,12 +37,12 @@ export function planGoshuinMove(
   visits: readonly Visit[],
   goshuinIds: ReadonlySet<string>,
   stampBookId: string | null,
-): { visitId: string; goshuin: Goshuin[] }[] {
+): { visit: Visit; goshuin: Goshuin[] }[] {
   const needsMove = (goshuin: Goshuin) => goshuinIds.has(goshuin.id) && goshuin.stampBookId !== stampBookId;
   return visits
     .filter((visit) => visit.goshuin.some(needsMove))
     .map((visit) => ({
-      visitId: visit.id,
+      visit,
       goshuin: visit.goshuin.map((goshuin) => (needsMove(goshuin) ? { ...goshuin, stampBookId } : goshuin)),
     }));
 }

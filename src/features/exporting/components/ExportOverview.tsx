@@ -4,17 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
+import { useSession } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useJournal, useSyncStatus } from '../../../hooks/useJournal';
 import { ExportContents } from './ExportContents';
 
 export function ExportOverview({ source, hasFailed }: { source: ExportSource; hasFailed: boolean }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { syncNow } = useJournal();
+  const { pendingCount } = useSyncStatus();
+  const absentVisitCount = useSession().profile.visitCount - source.visits.length;
+  // An unsent delete also leaves the server's count higher.
+  const hasAbsentVisits = absentVisitCount > 0 && pendingCount === 0;
 
   return (
     <>
       {hasFailed && (
         <Notice tone="danger" title={t('exporting.failedTitle')} message={t('exporting.failedMessage')} />
+      )}
+      {hasAbsentVisits && (
+        <Notice
+          message={t('exporting.absentVisits', { count: absentVisitCount })}
+          action={{ label: t('sync.syncNow'), onPress: syncNow }}
+        />
       )}
       {!isOnline && <Notice icon="cloud-offline-outline" message={t('exporting.offlineNote')} />}
       <EmptyState picture="book" title={t('exporting.heading')} message={t('exporting.introduction')} />

@@ -19,9 +19,12 @@ export function PageCaption({ entry }: { entry: AlbumEntry }) {
   const navigation = useNavigation();
   const { placeName, typeLabel } = useEntryLabels(entry);
   const { id: visitId, visitDate, prefectureCode } = entry.visit;
+  const details = joinDetails(format.getPrefectureName(prefectureCode), typeLabel);
+  const dates = joinDetails(format.formatDate(visitDate), formatEraDate(visitDate));
 
   return (
     <Touchable
+      aria-label={joinDetails(placeName, details, dates)}
       accessibilityHint={t('goshuin.reader.openVisit')}
       onPress={() => navigation.navigate('VisitDetail', { visitId })}
       style={styles.caption}
@@ -33,10 +36,10 @@ export function PageCaption({ entry }: { entry: AlbumEntry }) {
         <Icon name="chevron-forward" size={16} color="accentText" />
       </View>
       <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {joinDetails(format.getPrefectureName(prefectureCode), typeLabel)}
+        {details}
       </Text>
       <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {joinDetails(format.formatDate(visitDate), formatEraDate(visitDate))}
+        {dates}
       </Text>
     </Touchable>
   );

@@ -34,7 +34,8 @@ export function useGoshuinSelection() {
     async mutationFn(stampBookId: string | null) {
       const goshuinIds = new Set(selectedIds);
       const edits = planGoshuinMove(getVisits(), goshuinIds, stampBookId);
-      for (const { visitId, goshuin } of edits) await editVisit(visitId, { goshuin });
+      // With the original visit, an edit changes only the book, whatever syncs in the meantime.
+      for (const { visit, goshuin } of edits) await editVisit(visit.id, { goshuin }, visit);
       return goshuinIds.size;
     },
     onSuccess(count) {

@@ -36,7 +36,6 @@ export function VisitBarChart({
   const isScrollable = buckets.length * minSlotWidth > chartWidth;
   const slotWidth = isScrollable ? minSlotWidth : chartWidth / buckets.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.68);
-  const spacing = slotWidth - barWidth;
   const maxVisitCount = findBusiestBucket(buckets)?.visitCount ?? 1;
 
   const textEquivalent = buckets
@@ -50,20 +49,22 @@ export function VisitBarChart({
 
   const bars = buckets.map(({ key, visitCount }) => ({
     value: visitCount,
-    frontColor: visitCount === maxVisitCount ? colors.seal : colors.accent,
+    barInnerComponent: () => (
+      <View
+        style={[
+          styles.bar,
+          { width: barWidth, backgroundColor: visitCount === maxVisitCount ? colors.seal : colors.accent },
+        ]}
+      />
+    ),
     labelComponent: () => (
       <Text color="textSecondary" isCentered allowFontScaling={false} numberOfLines={1} style={styles.label}>
         {formatAxisLabel(key)}
       </Text>
     ),
     topLabelComponent: () => (
-      <Text
-        variant="captionStrong"
-        isCentered
-        allowFontScaling={false}
-        style={[styles.label, { width: slotWidth }]}
-      >
-        {visitCount > 0 && visitCount}
+      <Text variant="captionStrong" isCentered allowFontScaling={false} style={styles.label}>
+        {visitCount > 0 ? visitCount : ''}
       </Text>
     ),
   }));
@@ -76,12 +77,12 @@ export function VisitBarChart({
         height={CHART_HEIGHT}
         maxValue={maxVisitCount * HEADROOM_FACTOR}
         noOfSections={1}
-        barWidth={barWidth}
-        spacing={spacing}
-        initialSpacing={spacing / 2}
+        // Each bar is drawn in the middle of a transparent slot, so that the first and last labels are not clipped.
+        barWidth={slotWidth}
+        frontColor="transparent"
+        spacing={0}
+        initialSpacing={0}
         endSpacing={0}
-        barBorderTopLeftRadius={5}
-        barBorderTopRightRadius={5}
         hideRules
         hideYAxisText
         yAxisLabelWidth={0}
@@ -96,4 +97,7 @@ export function VisitBarChart({
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 11, lineHeight: 18 } });
+const styles = StyleSheet.create({
+  bar: { flex: 1, alignSelf: 'center', borderTopLeftRadius: 5, borderTopRightRadius: 5 },
+  label: { fontSize: 11, lineHeight: 18 },
+});
