@@ -30,7 +30,10 @@ const transformIgnorePatterns = [
 const RESOLVER = '<rootDir>/tests/support/jest/resolver.js';
 const MODULE_REPLACEMENTS = { '^expo-crypto$': '<rootDir>/tests/support/jest/expoCrypto.ts' };
 const EMULATOR_SETUP = '<rootDir>/tests/support/jest/emulatorEnvironment.ts';
-const CLEANUP_SETUP = '<rootDir>/tests/support/jest/cleanupHooks.ts';
+const TEST_HOOKS = [
+  '<rootDir>/tests/support/jest/cleanupHooks.ts',
+  '<rootDir>/tests/support/indexes/checkClientIndexes.ts',
+];
 
 function defineNodeProject(displayName, testMatch) {
   return {
@@ -41,7 +44,7 @@ function defineNodeProject(displayName, testMatch) {
     resolver: RESOLVER,
     moduleNameMapper: MODULE_REPLACEMENTS,
     setupFiles: [EMULATOR_SETUP],
-    setupFilesAfterEnv: [CLEANUP_SETUP],
+    setupFilesAfterEnv: TEST_HOOKS,
   };
 }
 
@@ -58,7 +61,7 @@ function definePhoneProject(displayName, { watchPlugins, ...preset }, testMatch)
       ...preset.moduleNameMapper,
     },
     setupFiles: [EMULATOR_SETUP, '<rootDir>/tests/support/jest/nodeFetch.ts', ...preset.setupFiles],
-    setupFilesAfterEnv: [CLEANUP_SETUP, '<rootDir>/tests/support/jest/nativeModuleMocks.ts'],
+    setupFilesAfterEnv: [...TEST_HOOKS, '<rootDir>/tests/support/jest/nativeModuleMocks.ts'],
   };
 }
 

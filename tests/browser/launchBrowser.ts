@@ -2,14 +2,7 @@ import { type Browser, chromium } from 'playwright-core';
 import which from 'which';
 
 /** The headless shell comes first because it opens a page much faster. */
-/** The headless shell comes first because it opens a page with much less CPU. */
-const CHROMIUM_COMMANDS = [
-  'chromium-headless-shell',
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const executablePath =
