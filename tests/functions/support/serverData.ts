@@ -88,6 +88,10 @@ export async function readUser(userId: string): Promise<User | null> {
   return parseSnapshot(userSchema, await firestore.doc(`users/${userId}`).get());
 }
 
+export async function readBadgeCodes(userId: string): Promise<string[] | undefined> {
+  return (await readUser(userId))?.badgeCodes;
+}
+
 export async function findDocuments(
   collection: string,
   field: string,
