@@ -140,7 +140,7 @@ describe('Tick sites', () => {
     await pressButton('Tick sites');
     fireEvent.press(await screen.findByRole('checkbox', { name: /Engaku-ji/ }));
     pickDate('2019-05-01');
-    await pressButton('Private');
+    fireEvent(screen.getByLabelText('Private'), 'valueChange', true);
     await pressButton('Save 1 visit');
 
     await waitFor(async () =>

@@ -1,21 +1,24 @@
-import { geoMercator, geoPath } from 'd3-geo';
+import { geoMercator, geoPath, type GeoProjection } from 'd3-geo';
 
 import type { Spot } from '../catalog/spot';
-import { getDistanceMeters } from '../geography/coordinates';
-import { PREFECTURE_OUTLINES } from '../geography/prefectureOutlines';
+import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
+import { PREFECTURE_OUTLINES, type PrefectureOutline } from '../geography/prefectureOutlines';
 import type { Point } from '../map/viewBox';
-import { fitViewport, type Viewport } from '../map/viewport';
+import { fitViewport } from '../map/viewport';
 
-/** A route is drawn in a square with this side. */
+/** A route is drawn in a disc with this diameter. */
 export const DRAWING_SIZE = 200;
+const CENTER = DRAWING_SIZE / 2;
+/** The distance from the centre to the furthest site. */
+const SITE_RADIUS = 86;
 
-/** About 500 m, so that a route within one precinct still has a scale. */
-const MIN_SPAN_DEGREES = 0.005;
+/** About 250 m, so that a route within one precinct still has a scale. */
+const MIN_RADIUS_RADIANS = 0.00005;
 /** In a smaller drawing the outlines are too coarse, and would put coastal sites in the sea. */
 const MIN_LAND_WIDTH_METERS = 20_000;
-/** Lets part of the viewport's margin fall outside the square, which needs less of one than a map does. */
-const OVERFLOW = 12;
-const MAX_SCALE_BAR_LENGTH = DRAWING_SIZE / 4;
+/** A smaller drawing often has no coast or border in it. */
+const MAX_GRID_WIDTH_METERS = 60_000;
+const MAX_SCALE_BAR_LENGTH = DRAWING_SIZE / 5;
 
 export interface LandShape {
   prefectureCode: number;
@@ -28,18 +31,36 @@ export interface RouteLayout {
   points: (Point & { spotId: string })[];
   /** Empty for a route within a town. */
   landShapes: LandShape[];
+  hasGrid: boolean;
   scaleBar: { length: number; meters: number };
 }
 
-const outlineBounds = new Map<number, [[number, number], [number, number]]>();
+function projectPoint(projection: GeoProjection, { lng, lat }: Coordinates): Point {
+  const [x, y] = projection([lng, lat]) ?? [0, 0];
+  return { x, y };
+}
 
-function findOutlinesNear({ lat, lng, latDelta, lngDelta }: Viewport) {
-  const reach = Math.max(latDelta, lngDelta);
-  return PREFECTURE_OUTLINES.features.filter((outline, index) => {
-    const bounds = outlineBounds.get(index) ?? geoPath().bounds(outline);
-    outlineBounds.set(index, bounds);
+function fitProjection(spots: readonly Coordinates[], center: Coordinates): GeoProjection {
+  const projection = geoMercator().precision(0).center([center.lng, center.lat]).scale(1).translate([0, 0]);
+  const radii = spots.map((spot) => projectPoint(projection, spot)).map(({ x, y }) => Math.hypot(x, y));
+  return projection
+    .scale(SITE_RADIUS / Math.max(MIN_RADIUS_RADIANS, ...radii))
+    .translate([CENTER, CENTER])
+    .clipExtent([
+      [0, 0],
+      [DRAWING_SIZE, DRAWING_SIZE],
+    ]);
+}
+
+const boundsByOutline = new Map<PrefectureOutline, [[number, number], [number, number]]>();
+
+/** Projecting an outline is slow, so those that cannot be in the drawing are skipped. */
+function findOutlinesNear({ lat, lng }: Coordinates, reachDegrees: number): PrefectureOutline[] {
+  return PREFECTURE_OUTLINES.features.filter((outline) => {
+    const bounds = boundsByOutline.get(outline) ?? geoPath().bounds(outline);
+    boundsByOutline.set(outline, bounds);
     const [[west, south], [east, north]] = bounds;
-    return west < lng + reach && east > lng - reach && south < lat + reach && north > lat - reach;
+    return Math.max(west - lng, lng - east, south - lat, lat - north) < reachDegrees;
   });
 }
 
@@ -49,45 +70,29 @@ function roundDownToScaleStep(value: number): number {
   return magnitude * ([5, 2].find((step) => step * magnitude <= value) ?? 1);
 }
 
-/** Projects `spots` and the land around them into the drawing's square. */
+/** Projects `spots` and the land around them into the drawing. */
 export function layOutRoute(spots: readonly Spot[]): RouteLayout {
-  const viewport = fitViewport(spots, MIN_SPAN_DEGREES);
-  const corners = [-0.5, 0.5].map((side) => [
-    viewport.lng + side * viewport.lngDelta,
-    viewport.lat + side * viewport.latDelta,
-  ]);
-  const projection = geoMercator()
-    .precision(0)
-    .fitExtent(
-      [
-        [-OVERFLOW, -OVERFLOW],
-        [DRAWING_SIZE + OVERFLOW, DRAWING_SIZE + OVERFLOW],
-      ],
-      { type: 'MultiPoint', coordinates: corners },
-    )
-    .clipExtent([
-      [0, 0],
-      [DRAWING_SIZE, DRAWING_SIZE],
-    ]);
+  const center = fitViewport(spots, 0);
+  const projection = fitProjection(spots, center);
 
   // A Mercator projection's scale is the length of one radian of longitude.
-  const metersPerDegree = getDistanceMeters(viewport, { lat: viewport.lat, lng: viewport.lng + 1 });
-  const metersPerUnit = (metersPerDegree * 180) / Math.PI / projection.scale();
+  const degreesPerUnit = 180 / Math.PI / projection.scale();
+  const metersPerUnit = degreesPerUnit * getDistanceMeters(center, { lat: center.lat, lng: center.lng + 1 });
+  const widthMeters = DRAWING_SIZE * metersPerUnit;
   const scaleMeters = roundDownToScaleStep(MAX_SCALE_BAR_LENGTH * metersPerUnit);
 
-  const outlines = DRAWING_SIZE * metersPerUnit < MIN_LAND_WIDTH_METERS ? [] : findOutlinesNear(viewport);
+  const outlines =
+    widthMeters < MIN_LAND_WIDTH_METERS ? [] : findOutlinesNear(center, CENTER * degreesPerUnit);
   const sitePrefectureCodes = new Set(spots.map((spot) => spot.prefectureCode));
 
   return {
-    points: spots.map((spot) => {
-      const [x, y] = projection([spot.lng, spot.lat]) ?? [0, 0];
-      return { spotId: spot.id, x, y };
-    }),
+    points: spots.map((spot) => ({ spotId: spot.id, ...projectPoint(projection, spot) })),
     landShapes: outlines.flatMap((outline) => {
       const { prefectureCode } = outline.properties;
       const path = geoPath(projection).digits(1)(outline);
       return path ? { prefectureCode, path, hasSite: sitePrefectureCodes.has(prefectureCode) } : [];
     }),
+    hasGrid: widthMeters < MAX_GRID_WIDTH_METERS,
     scaleBar: { length: scaleMeters / metersPerUnit, meters: scaleMeters },
   };
 }

@@ -25,12 +25,13 @@ interface RouteDrawingProps {
   style: StyleProp<ViewStyle>;
 }
 
-function getDotRadius(siteCount: number): number {
+function getDotRadius({ siteCount, region }: Route): number {
   if (siteCount <= 15) return 4.5;
-  return siteCount <= 40 ? 3.2 : 2.4;
+  if (siteCount <= 40) return 3.2;
+  return region === 'nationwide' ? 1.8 : 2.4;
 }
 
-/** The sites on their land, or on a street grid for a route within a town. Drawn for a navy background. */
+/** The sites on their land, with a grid behind a small route. Drawn for a navy background. */
 export function RouteDrawing({
   route,
   visitedSpotIds,
@@ -41,12 +42,12 @@ export function RouteDrawing({
   const catalog = useCatalog();
   const format = useFormat();
   const gradientId = useId();
-  const { points, landShapes, scaleBar } = useMemo(
+  const { points, landShapes, hasGrid, scaleBar } = useMemo(
     () => layOutRoute(route.sites.flatMap(({ spotId }) => catalog.getSpot(spotId) ?? [])),
     [catalog, route],
   );
   const fadingPaint = `url(#${gradientId})`;
-  const dotRadius = getDotRadius(route.siteCount);
+  const dotRadius = getDotRadius(route);
   const nextPoint = points.find(({ spotId }) => spotId === nextSpotId);
   const visitedPoints = points.filter(({ spotId }) => visitedSpotIds.has(spotId));
   const unvisitedPoints = points.filter(({ spotId }) => !visitedSpotIds.has(spotId));
@@ -70,13 +71,13 @@ export function RouteDrawing({
       <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_SIZE} ${DRAWING_SIZE}`}>
         <Defs>
           <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx={CENTER} cy={CENTER} r={CENTER}>
-            <Stop offset={0.75} stopColor={FIXED_COLORS.onNavy} stopOpacity={1} />
+            <Stop offset={0.8} stopColor={FIXED_COLORS.onNavy} stopOpacity={1} />
             <Stop offset={1} stopColor={FIXED_COLORS.onNavy} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {landShapes.length === 0 && (
+        {hasGrid && (
           <>
-            <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={fadingPaint} fillOpacity={0.05} />
+            <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={fadingPaint} fillOpacity={0.04} />
             <Path d={GRID_PATH} stroke={fadingPaint} strokeOpacity={0.14} strokeWidth={0.6} />
           </>
         )}
@@ -85,7 +86,7 @@ export function RouteDrawing({
             key={prefectureCode}
             d={path}
             fill={fadingPaint}
-            fillOpacity={hasSite ? 0.15 : 0.05}
+            fillOpacity={hasSite ? 0.13 : 0.05}
             stroke={fadingPaint}
             strokeOpacity={hasSite ? 0.2 : 0.07}
             strokeWidth={0.5}

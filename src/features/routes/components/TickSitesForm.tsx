@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { BulkSummarySheet } from '../../../components/BulkSummarySheet';
 import { DateField } from '../../../components/DateField';
+import { PrivacySwitch } from '../../../components/PrivacySwitch';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
@@ -81,14 +81,7 @@ export function TickSitesForm({ route, circuitNumber }: { route: Route; circuitN
       {isBeforeCircuit && <Notice message={t('routes.tick.beforeCircuit')} />}
       <View style={styles.visibility}>
         <VisibilityNote isPrivate={isPrivate} visitCount={selectedSpots.length} />
-        {hasPremium && (
-          <Chip
-            icon="lock-closed-outline"
-            label={t('record.visibility.switch')}
-            isSelected={isPrivate}
-            onPress={() => setIsPrivate(!isPrivate)}
-          />
-        )}
+        {hasPremium && <PrivacySwitch isPrivate={isPrivate} onChange={setIsPrivate} />}
       </View>
       <SectionHeader
         title={format.getName(route)}
