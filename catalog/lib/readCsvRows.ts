@@ -10,7 +10,7 @@ export function readCsvRows<Row>(
   rowSchema: z.ZodType<Row> & Pick<z.ZodObject, 'shape'>,
 ): Row[] {
   const fileName = basename(path);
-  const text = readFileSync(path, 'utf8');
+  const text = readFileSync(path, 'utf8').replace(/\r\n?/g, '\n');
   if (text.includes('\ufffd')) throw new Error(`${fileName} is not UTF-8; save it as "CSV UTF-8"`);
 
   const { data, errors, meta } = Papa.parse<Record<string, string>>(text, {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 const pointSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area']),
   id: z.int(),
   ...pointSchema.partial().shape,
   center: pointSchema.optional(),

@@ -16,13 +16,22 @@ interface SpotRowProps {
   spot: Spot;
   distanceMeters?: number | null;
   isVisited?: boolean;
+  /** A third line, such as the spot's route and number. */
+  detail?: string;
   /** A mark at the end of the row, such as a bookmark. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
 /** A padded row for a `RowGroup` or `CardListItem`. It shows the place, because hundreds of spots share a name. */
-export function SpotRow({ spot, distanceMeters = null, isVisited = false, trailing, onPress }: SpotRowProps) {
+export function SpotRow({
+  spot,
+  distanceMeters = null,
+  isVisited = false,
+  detail,
+  trailing,
+  onPress,
+}: SpotRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = format.getName(spot);
@@ -38,6 +47,7 @@ export function SpotRow({ spot, distanceMeters = null, isVisited = false, traili
     name,
     t(`common.category.${spot.category}`),
     place,
+    detail,
     distance,
     isVisited && t('spotSearch.visited'),
   ];
@@ -52,6 +62,11 @@ export function SpotRow({ spot, distanceMeters = null, isVisited = false, traili
         <Text variant="caption" color="textSecondary">
           {joinDetails(format.getSecondaryName(spot), place)}
         </Text>
+        {!!detail && (
+          <Text variant="caption" color="accentText">
+            {detail}
+          </Text>
+        )}
       </View>
       {(isVisited || distance !== null) && (
         <View style={styles.status}>

@@ -1,17 +1,21 @@
 import type { SpotWithDistance } from '@meguricho/domain/catalog/nearbySpots';
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
+import { findResultSite } from '@meguricho/domain/search/siteSearch';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useFormat } from '../../hooks/useFormat';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useProgress } from '../../hooks/useProgress';
 import { useSelectSpot } from '../../hooks/useSelectSpot';
 import { useSpotSearch } from '../../hooks/useSpotSearch';
 import { useTheme } from '../../hooks/useTheme';
+import { joinDetails } from '../../i18n/createFormatter';
 import { Button } from '../ui/Button';
 import { CardListItem } from '../ui/CardListItem';
 import { EmptyState } from '../ui/EmptyState';
@@ -33,6 +37,8 @@ interface SpotSearchListProps {
 export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotSearchListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const format = useFormat();
+  const catalog = useCatalog();
   const contentStyle = useListContentStyle();
   const { visitedSpots } = useProgress();
   const selectSpot = useSelectSpot(onSelect);
@@ -42,6 +48,13 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
+
+  function formatRouteSite(spot: Spot): string | undefined {
+    const membership = findResultSite(catalog, spot.id, query);
+    return membership
+      ? joinDetails(format.getName(membership.route), format.formatSiteLabel(membership.site))
+      : undefined;
+  }
 
   const serverStatus = (
     <View style={styles.serverStatus}>
@@ -85,6 +98,7 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
         <CardListItem isFirst={index === 0} isLast={index === results.length - 1}>
           <SpotRow
             {...item}
+            detail={formatRouteSite(item.spot)}
             isVisited={visitedSpots.has(item.spot.id)}
             onPress={() => selectSpot(item.spot)}
           />

@@ -2,6 +2,7 @@ import { NEARBY_RADIUS_METERS } from '@meguricho/domain/catalog/nearbySpots';
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { getDistanceMeters, type Coordinates } from '@meguricho/domain/geography/coordinates';
 import { getGeohashRanges } from '@meguricho/domain/geography/geohash';
+import { uniqBy } from 'es-toolkit/array';
 import { limit, orderBy, where, type Firestore, type QueryConstraint } from 'firebase/firestore';
 
 import { fetchSpots } from './catalogQueries';
@@ -9,8 +10,12 @@ import { fetchSpots } from './catalogQueries';
 /** Bundled spots are on the device already, so no query here reads them. */
 const IS_NOT_BUNDLED = where('isBundled', '==', false);
 const NAME_MATCH_LIMIT = 20;
+const NEARBY_PROBE_LIMIT = 15;
 
-/** The radius grows until enough spots lie inside it, so the reads depend on these limits and not on density. */
+/**
+ * The radius grows until enough spots lie inside it, so the reads do not grow with density. A range is cut in geohash
+ * order, not by distance, so the steps are small enough that it seldom reaches its limit.
+ */
 interface RadialSearch {
   radiiMeters: readonly number[];
   sufficientCount: number;
@@ -18,22 +23,42 @@ interface RadialSearch {
 }
 
 const NEARBY_SEARCH: RadialSearch = {
-  radiiMeters: [300, 1200, NEARBY_RADIUS_METERS],
-  sufficientCount: 25,
-  limitPerRange: 40,
+  radiiMeters: [300, 600, 1200, 2500, NEARBY_RADIUS_METERS],
+  sufficientCount: 20,
+  limitPerRange: 100,
 };
 
 const COMMON_NAME_SEARCH: RadialSearch = {
-  radiiMeters: [2000, 8000, 30_000, 120_000],
+  radiiMeters: [600, 1800, 5000, 15_000, 45_000, 135_000],
   sufficientCount: 5,
-  limitPerRange: 20,
+  limitPerRange: 50,
 };
 
 function removeDuplicates(spots: readonly Spot[]): Spot[] {
-  return [...new Map(spots.map((spot) => [spot.id, spot])).values()];
+  return uniqBy(spots, (spot) => spot.id);
 }
 
-async function fetchAround(
+/** Returns one page for each geohash range that covers the circle. */
+function fetchCircle(
+  firestore: Firestore,
+  origin: Coordinates,
+  radiusMeters: number,
+  constraints: readonly QueryConstraint[],
+): Promise<Spot[][]> {
+  return Promise.all(
+    getGeohashRanges(origin, radiusMeters).map(([start, end]) =>
+      fetchSpots(
+        firestore,
+        ...constraints,
+        where('geohash', '>=', start),
+        where('geohash', '<=', end),
+        orderBy('geohash'),
+      ),
+    ),
+  );
+}
+
+async function fetchOutwards(
   firestore: Firestore,
   origin: Coordinates,
   { radiiMeters, sufficientCount, limitPerRange }: RadialSearch,
@@ -41,18 +66,7 @@ async function fetchAround(
 ): Promise<Spot[]> {
   let spots: Spot[] = [];
   for (const radiusMeters of radiiMeters) {
-    const pages = await Promise.all(
-      getGeohashRanges(origin, radiusMeters).map(([start, end]) =>
-        fetchSpots(
-          firestore,
-          ...filters,
-          where('geohash', '>=', start),
-          where('geohash', '<=', end),
-          orderBy('geohash'),
-          limit(limitPerRange),
-        ),
-      ),
-    );
+    const pages = await fetchCircle(firestore, origin, radiusMeters, [...filters, limit(limitPerRange)]);
     spots = removeDuplicates([...spots, ...pages.flat()]);
     const countInRadius = spots.filter((spot) => getDistanceMeters(origin, spot) <= radiusMeters).length;
     if (countInRadius >= sufficientCount) break;
@@ -60,9 +74,16 @@ async function fetchAround(
   return spots;
 }
 
-/** Reads the unbundled spots around `origin`. In a dense city it stops before the full Nearby radius. */
-export function fetchNearbySpots(firestore: Firestore, origin: Coordinates): Promise<Spot[]> {
-  return fetchAround(firestore, origin, NEARBY_SEARCH, [IS_NOT_BUNDLED]);
+/** Reads the unbundled spots around `origin`: all within the Nearby radius where they are few, else the nearest. */
+export async function fetchNearbySpots(firestore: Firestore, origin: Coordinates): Promise<Spot[]> {
+  const pages = await fetchCircle(firestore, origin, NEARBY_RADIUS_METERS, [
+    IS_NOT_BUNDLED,
+    limit(NEARBY_PROBE_LIMIT),
+  ]);
+  const isComplete = pages.every((page) => page.length < NEARBY_PROBE_LIMIT);
+  return isComplete
+    ? removeDuplicates(pages.flat())
+    : fetchOutwards(firestore, origin, NEARBY_SEARCH, [IS_NOT_BUNDLED]);
 }
 
 /** Reads the unbundled spots that have one of `tokens`: the most popular and, for a common name, the nearest. */
@@ -82,6 +103,6 @@ export async function fetchSpotsByTokens(
 
   return removeDuplicates([
     ...popularSpots,
-    ...(await fetchAround(firestore, origin, COMMON_NAME_SEARCH, filters)),
+    ...(await fetchOutwards(firestore, origin, COMMON_NAME_SEARCH, filters)),
   ]);
 }

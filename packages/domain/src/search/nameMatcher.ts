@@ -21,10 +21,13 @@ export const MATCH_SCORES = {
 
 export type NameMatcher = (spot: Spot, keys: SpotSearchKeys) => number;
 
-/** Returns a test for `text` anywhere in `names` except inside a syllable: `ise` is not part of `shisendo`. */
+/**
+ * Returns a test for `text` anywhere in `names`. Short text must not start inside a syllable: `ise` is not part of
+ * `shisendo`. Longer text may, because doubled vowels merge: `inari` is part of `fushiminari`.
+ */
 function createSubstringTest(text: string): (names: string) => boolean {
   if (/^[a-z]$/.test(text)) return () => false;
-  if (!/^[aiueoyhs]/.test(text)) return (names) => names.includes(text);
+  if (!/^(?:[aiueo].{0,2}|[yhs].*)$/.test(text)) return (names) => names.includes(text);
 
   const pattern = new RegExp(`[^b-df-hj-mp-tv-z]${text}`);
   return (names) => names.includes(text) && pattern.test(names);

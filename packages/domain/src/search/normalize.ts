@@ -4,7 +4,7 @@ import { standardizeKanji } from './kanjiVariants';
 
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 /** Everything except Latin letters, digits, kana and kanji. Includes the long-vowel mark ー. */
-const IGNORED_CHARACTERS = /[^a-z0-9ぁ-ゖァ-ヺ々\u3400-\u9fff\ud840-\ud8bf\udc00-\udfff]/g;
+const IGNORED_CHARACTERS = /[^a-z0-9ぁ-ゖァ-ヺ々\u3400-\u9fff\u{20000}-\u{3ffff}]/gu;
 /** Written in several ways or not at all: 鶴ヶ岡 and 鶴岡; 一之宮, 一の宮 and 一宮; 88ヶ所 and 88箇所. */
 const LINKING_PARTICLES =
   /([0-9\u3400-\u9fff])(?:[ヶケヵがガのノ之箇](?=[\u3400-\u9fff]|$)|[かカ](?=[所寺]))/g;

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
-import type { Route, RouteKind } from '../catalog/route';
+import type { Route, RouteKind, RouteSite } from '../catalog/route';
 import type { Spot } from '../catalog/spot';
+import { findPrimaryRouteSite } from '../routes/primaryRouteSite';
 import { toPrefixPattern } from './keyList';
 import { isSelectiveText, joinSearchWords, splitSearchWords } from './normalize';
 import { convertKanjiNumbers } from './numerals';
@@ -103,4 +104,18 @@ export function findSitesByLabel(catalog: Catalog, words: readonly string[]): Sp
       .map((site) => site.spotId),
   );
   return listSpots(catalog, [...new Set(spotIds)]);
+}
+
+/** Returns the site to show beside a result: the one with the number that `query` gives, or else the spot's main one. */
+export function findResultSite(
+  catalog: Catalog,
+  spotId: string,
+  query: string,
+): { route: Route; site: RouteSite } | null {
+  const label = parseSiteQuery(query)?.label;
+  for (const route of catalog.getRoutesForSpot(spotId)) {
+    const site = route.sites.find((candidate) => candidate.spotId === spotId && candidate.label === label);
+    if (site) return { route, site };
+  }
+  return findPrimaryRouteSite(catalog, spotId);
 }

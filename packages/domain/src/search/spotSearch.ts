@@ -4,7 +4,7 @@ import type { SpotWithDistance } from '../catalog/nearbySpots';
 import type { Spot } from '../catalog/spot';
 import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
 import { createApproximateScorer } from './approximateScorer';
-import { joinSearchWords, splitSearchWords } from './normalize';
+import { splitSearchWords } from './normalize';
 import { listRelaxedQueries, listShortenedQueries } from './relaxedQueries';
 import { findSitesByLabel, findSitesByNumber, findSitesByRouteName } from './siteSearch';
 import { createSpotScorer, type SpotScorer } from './spotScorer';
