@@ -5,10 +5,12 @@ import path from 'node:path';
 import { getDemoVisitId } from '../../../dev/demo/demoIds';
 import { DEMO_IMAGE_DIRECTORY } from '../../../dev/demo/images/generateDemoImages';
 import { POSITIONS } from '../../../dev/fakes/fakeSettings';
+import type { PickImagesResult } from '../../../src/services/images/ImageLibrary';
 import type { OpenedApp } from '../../browser/openApp';
 import { getSpot } from '../../support/catalogSpots';
 import { seedVisit } from '../../support/seedVisit';
 import { createTestUser } from '../../support/testUsers';
+import { reopenWithoutJournal } from '../reopenWithoutJournal';
 import type { Scene } from '../Scene';
 
 /** Offline, so that a saved visit never reaches a shared demo account. */
@@ -41,6 +43,14 @@ function findDemoPhotoPaths(count: number): string[] {
 async function addPhotos(app: OpenedApp, count: number) {
   await app.pickFiles(getAddLabel(app, 'addFromLibrary', 'photos.title'), findDemoPhotoPaths(count));
   await app.waitFor(app.t('record.photos.item', { number: count }));
+}
+
+/** For what the browser's picker cannot do: deny access, or return EXIF data. */
+async function pickFromLibrary(app: OpenedApp, pickResult: PickImagesResult) {
+  await app.page.evaluate((result) => {
+    globalThis.devEnvironment.services.imageLibrary.pickImages = async () => result;
+  }, pickResult);
+  await app.press(getAddLabel(app, 'addFromLibrary', 'photos.title'));
 }
 
 async function saveVisit(app: OpenedApp) {
@@ -138,6 +148,37 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'camera-denied',
+    user: 'free',
+    run: async (app) => {
+      await openForm(app, 'kagawa-zentsu-ji');
+      await app.page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
+      });
+      await app.press(getAddLabel(app, 'addFromCamera', 'goshuin'));
+      await app.waitFor(app.t('record.camera.deniedTitle'));
+    },
+  },
+  {
+    name: 'library-denied',
+    user: 'free',
+    run: async (app) => {
+      await openForm(app, 'kagawa-zentsu-ji');
+      await pickFromLibrary(app, { status: 'denied' });
+    },
+  },
+  {
+    name: 'capture-offers',
+    user: 'free',
+    run: async (app) => {
+      await openForm(app, 'kagawa-zentsu-ji');
+      const uri = `data:image/jpeg;base64,${readFileSync(findDemoPhotoPaths(1)[0]!, 'base64')}`;
+      const image = { uri, captureDate: '2024-05-03', capturePosition: POSITIONS.ryozenji };
+      await pickFromLibrary(app, { status: 'picked', images: [image] });
+      await app.waitFor(app.t('record.capture.useDate'));
+    },
+  },
+  {
     name: 'draft-restored',
     user: 'empty',
     run: async (app) => {
@@ -183,6 +224,15 @@ export const scenes: Scene[] = [
     run: async (app) => {
       await app.navigate('Record', { spotId: getSpot('kanagawa-jomyo-ji').id });
       await saveVisit(app);
+    },
+  },
+  {
+    name: 'edit-loading',
+    user: 'premium',
+    showsLoading: true,
+    run: async (app) => {
+      await reopenWithoutJournal(app, 'hang');
+      await openEditor(app);
     },
   },
   { name: 'edit', user: 'premium', run: openEditor },
