@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
 import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 

@@ -296,7 +296,7 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
     await saveVisit();
     await pressButton('Record another');
-    await pressButton(/Zentsū-ji ?\d/);
+    await pressButton(/^\d+ [A-Z][a-z]{2}$/);
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half written');
   });
@@ -313,10 +313,11 @@ describe('drafts', () => {
   });
 
   it('holds a draft for a requested spot apart, and saves it once the spot is approved', async () => {
-    const { user, phone } = await launchNewUser({ position: POSITIONS.tokachi });
+    // The approved spot stays in the shared emulator, so it is far from every other test's position.
+    const { user, phone } = await launchNewUser({ position: { lat: 45.05, lng: 142.05 } });
     await pressButton('Record a visit');
     await fillField(SPOT_SEARCH_LABEL, '木漏れ日地蔵堂');
-    await pressButton('Request this place');
+    await pressButton(/Request this place$/);
     await pressButton(/If you are there now/);
     await pressButton('Send request');
     await fillField('Note', 'Behind the bus stop');
@@ -329,7 +330,7 @@ describe('drafts', () => {
     await waitFor(async () => expect(await readDocument(`spots/${requestId}`)).toBeDefined());
     await relaunchApp(phone);
     await pressButton('Record a visit');
-    await pressButton(/木漏れ日地蔵堂 ?Approved/);
+    await pressButton(/^Approved · /);
     await saveVisit();
 
     expect(await waitForOnlyVisit(user)).toMatchObject({ spotId: requestId, note: 'Behind the bus stop' });
