@@ -5,9 +5,12 @@ import { createStore } from 'zustand/vanilla';
 
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSuites';
 import { registerCleanup } from './cleanup';
+import { createGrpcResponseFilter } from './grpcResponseFilter';
 
 /** `offline` resets connections, as airplane mode does. `hanging` accepts them and discards every byte. */
 export type NetworkMode = 'online' | 'offline' | 'hanging' | 'droppingResponses';
+
+type Protocol = 'http' | 'grpc';
 
 export type TestNetwork = ReturnType<typeof createTestNetwork>;
 
@@ -31,7 +34,7 @@ export function createTestNetwork() {
     });
   }
 
-  function forwardConnection(client: Socket, targetPort: number): void {
+  function forwardConnection(client: Socket, targetPort: number, protocol: Protocol): void {
     const server = connect(targetPort, LOOPBACK_HOST);
     linkSockets(client, server);
     linkSockets(server, client);
@@ -44,7 +47,14 @@ export function createTestNetwork() {
         requestTrigger = null;
       }
     });
-    server.on('data', (chunk) => getMode() === 'online' && client.write(chunk));
+
+    const filterResponse = protocol === 'grpc' ? createGrpcResponseFilter() : (chunk: Buffer) => chunk;
+    server.on('data', (chunk) => {
+      if (getMode() !== 'online') return;
+      const bytes = filterResponse(chunk);
+      if (bytes) client.write(bytes);
+      else server.destroy(new Error('Corrupt gRPC stream'));
+    });
   }
 
   return {
@@ -65,9 +75,9 @@ export function createTestNetwork() {
     },
 
     /** Returns a loopback port that forwards to `targetPort` according to the mode. */
-    async openProxy(targetPort: number): Promise<number> {
+    async openProxy(targetPort: number, protocol: Protocol): Promise<number> {
       const proxy = createServer((client) =>
-        getMode() === 'offline' ? client.resetAndDestroy() : forwardConnection(client, targetPort),
+        getMode() === 'offline' ? client.resetAndDestroy() : forwardConnection(client, targetPort, protocol),
       );
       await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
       registerCleanup(() => {

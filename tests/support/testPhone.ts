@@ -87,9 +87,9 @@ export async function createTestPhone({ user, fakes, services: overrides }: Test
   const device = createFakeDevice(fakes);
   const network = createTestNetwork();
   const ports = {
-    auth: await network.openProxy(SUITE.ports.auth),
-    firestore: await network.openProxy(SUITE.ports.firestore),
-    functions: await network.openProxy(SUITE.ports.functions),
+    auth: await network.openProxy(SUITE.ports.auth, 'http'),
+    firestore: await network.openProxy(SUITE.ports.firestore, 'grpc'),
+    functions: await network.openProxy(SUITE.ports.functions, 'http'),
   };
 
   let appProcess = startAppProcess(device, network, ports);
