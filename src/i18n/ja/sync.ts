@@ -8,7 +8,7 @@ export const sync: JapaneseMessages<typeof english> = {
   pendingCount_other: '送信待ち {{count, number}}件',
   sending_other: '{{count, number}}件を送信中',
   uploading: '画像をアップロード中（{{number}}/{{total}}）',
-  refusedCount_other: '確認が必要な変更が{{count, number}}件あります',
+  refusedCount_other: '確認が必要な変更 {{count, number}}件',
   summary: {
     syncedTitle: 'すべて同期済みです',
     syncedMessage: '記録はこの端末とアカウントの両方に保存されています。',

@@ -69,7 +69,7 @@ function createOutboxScene(name: string, { isOffline, screenName }: OutboxSceneO
     await app.setOffline(isOffline);
     await app.navigate(
       screenName,
-      screenName === 'VisitDetail' ? { visitId: entries.map(getEntryKey)[0] } : undefined,
+      screenName === 'VisitDetail' ? { visitId: getEntryKey(entries[0]!) } : undefined,
     );
   }
 

@@ -13,6 +13,9 @@ import type { SyncServer } from './SyncServer';
 
 const TIME_COMPRESSION = 100;
 
+/** The emulator runs one trigger at a time, for every test file at once. */
+const TRIGGER_TIMEOUT_MS = 90_000;
+
 /** A new Premium account on the test emulators, reached through the real remote, media store and rules. */
 export async function createEmulatorServer(): Promise<SyncServer> {
   const user = await createTestUser({ plan: 'premium' });
@@ -27,7 +30,7 @@ export async function createEmulatorServer(): Promise<SyncServer> {
     scaleDuration: (durationMs) => durationMs / TIME_COMPRESSION,
     canDeliverLate: false,
     advanceTime: (durationMs) => sleep(durationMs / TIME_COMPRESSION),
-    waitUntil,
+    waitUntil: (assertion) => waitUntil(assertion, TRIGGER_TIMEOUT_MS),
     connect: (sendRequest, fileStore) => ({
       remote: {
         writeVisit: (entry) => sendRequest(() => remote.writeVisit(entry)),

@@ -50,7 +50,7 @@ export function SyncSummary() {
       <View style={styles.ring}>
         <Icon name={icon} size={32} color="accentText" />
       </View>
-      <Text role="heading" aria-live="polite" variant="heading" isCentered>
+      <Text role="heading" accessibilityLiveRegion="polite" variant="heading" isCentered>
         {title}
       </Text>
       <Text color="textSecondary" isCentered>

@@ -14,6 +14,8 @@ function SummarySkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock height={200} radius={RADIUS.card} />
+      <SkeletonBlock width="45%" />
+      <SkeletonBlock height={170} radius={RADIUS.card} />
     </Skeleton>
   );
 }

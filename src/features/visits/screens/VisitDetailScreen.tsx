@@ -11,9 +11,10 @@ export function VisitDetailScreen({ route, navigation }: RootScreenProps<'VisitD
   const [closingVisit, setClosingVisit] = useState<JournalVisit>();
   const ownVisit = useVisit(visitId) ?? closingVisit;
 
-  if (!ownVisit) return <PublicVisitDetail visitId={visitId} />;
+  if (!ownVisit) return <PublicVisitDetail key={visitId} visitId={visitId} />;
   return (
     <OwnVisitDetail
+      key={visitId}
       visit={ownVisit}
       onDelete={() => {
         setClosingVisit(ownVisit);
