@@ -6,6 +6,7 @@ import { doc, updateDoc } from 'firebase/firestore';
 import { adminFirestore, readDocument } from '../support/admin';
 import { buildImage } from '../support/builders';
 import { getSpot } from '../support/catalogSpots';
+import { waitForChartTimers } from '../support/chartTimers';
 import { fillField, pressButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
 import { seedVisit } from '../support/seedVisit';
@@ -82,6 +83,8 @@ describe('Export', () => {
 });
 
 describe('Statistics', () => {
+  afterAll(waitForChartTimers);
+
   it('shows a free user what Premium adds instead of the charts', async () => {
     await launchApp({ user: await createTestUser() });
 
@@ -118,11 +121,11 @@ describe('Badges', () => {
 
   it('shows the date earned after a cold start in airplane mode', async () => {
     const user = await createTestUser();
-    await seedVisit(user, getSpot('hokkaido-goryokaku'));
+    await seedVisit(user, ZENTSU_JI);
     await waitUntil(async () =>
-      expect(await readDocument(`userBadges/${user.uid}_prefecture:1`)).toBeTruthy(),
+      expect(await readDocument(`userBadges/${user.uid}_prefecture:37`)).toBeTruthy(),
     );
-    const datedBadgeLabel = `Hokkaido · ${dayjs().format('D MMM')}`;
+    const datedBadgeLabel = `Kagawa · ${dayjs().format('D MMM')}`;
     const phone = await launchApp({ user });
     await openFromProfile(/^See all \d/);
     await screen.findByLabelText(datedBadgeLabel);

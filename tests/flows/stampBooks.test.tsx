@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { Dimensions } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 
 import { adminFirestore, readDocument } from '../support/admin';
 import { buildGoshuin } from '../support/builders';
@@ -82,6 +82,17 @@ it('moves a goshuin into a new book offline, and syncs the move afterwards', asy
       name: '御城印帳',
     });
   });
+});
+
+it('chooses and creates a book in one modal, because iOS cannot close two together', async () => {
+  await openAlbum();
+
+  fireEvent(screen.getByRole('button', { name: /^Himeji Castle/ }), 'longPress');
+  await pressButton('Move to a stamp book');
+  await pressButton('New stamp book');
+  await screen.findByLabelText('Name');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 
 it('renames a book', async () => {

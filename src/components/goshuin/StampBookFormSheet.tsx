@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useJournal } from '../../hooks/useJournal';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Overlay } from '../ui/Overlay';
+import { SheetPanel } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { showToast } from '../ui/Toast';
 
@@ -27,7 +28,15 @@ interface StampBookFormSheetProps {
 }
 
 /** Open for as long as it is mounted. */
-export function StampBookFormSheet({ stampBook, onSaved, onClose, children }: StampBookFormSheetProps) {
+export function StampBookFormSheet(props: StampBookFormSheetProps) {
+  return (
+    <Overlay onClose={props.onClose}>
+      <StampBookFormPanel {...props} />
+    </Overlay>
+  );
+}
+
+export function StampBookFormPanel({ stampBook, onSaved, onClose, children }: StampBookFormSheetProps) {
   const { t } = useTranslation();
   const { putDocument } = useJournal();
   // Fixed when the sheet opens, so that a double tap saves one book.
@@ -52,8 +61,7 @@ export function StampBookFormSheet({ stampBook, onSaved, onClose, children }: St
       : t('goshuin.books.nameRequired');
 
   return (
-    <Sheet
-      isVisible
+    <SheetPanel
       title={t(stampBook ? 'goshuin.books.edit' : 'goshuin.books.create')}
       onClose={onClose}
       footer={
@@ -81,6 +89,6 @@ export function StampBookFormSheet({ stampBook, onSaved, onClose, children }: St
         )}
       />
       {children}
-    </Sheet>
+    </SheetPanel>
   );
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStampBooks } from '../../hooks/useStampBooks';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
+import { Overlay } from '../ui/Overlay';
 import { RowGroup } from '../ui/RowGroup';
-import { Sheet } from '../ui/Sheet';
-import { StampBookFormSheet } from './StampBookFormSheet';
+import { SheetPanel } from '../ui/Sheet';
+import { StampBookFormPanel } from './StampBookFormSheet';
 
 interface StampBookSheetProps {
   title: string;
@@ -17,24 +18,37 @@ interface StampBookSheetProps {
 }
 
 /** Chooses a book, no book or a new book. Open for as long as it is mounted. */
-export function StampBookSheet({ title, stampBookId, onSelect, onClose }: StampBookSheetProps) {
+export function StampBookSheet(props: StampBookSheetProps) {
+  const [isCreating, setIsCreating] = useState(false);
+  const stopCreating = () => setIsCreating(false);
+
+  // One overlay holds both steps, because saving a book ends both and nested modals cannot close together.
+  return (
+    <Overlay onClose={isCreating ? stopCreating : props.onClose}>
+      {isCreating ? (
+        <StampBookFormPanel onSaved={props.onSelect} onClose={stopCreating} />
+      ) : (
+        <StampBookListPanel {...props} onCreate={() => setIsCreating(true)} />
+      )}
+    </Overlay>
+  );
+}
+
+function StampBookListPanel({
+  title,
+  stampBookId,
+  onSelect,
+  onCreate,
+  onClose,
+}: StampBookSheetProps & { onCreate: () => void }) {
   const { t } = useTranslation();
   const stampBooks = useStampBooks();
-  const [isCreating, setIsCreating] = useState(false);
 
   return (
-    <Sheet
-      isVisible
+    <SheetPanel
       title={title}
       onClose={onClose}
-      footer={
-        <Button
-          variant="outline"
-          icon="add"
-          label={t('goshuin.books.create')}
-          onPress={() => setIsCreating(true)}
-        />
-      }
+      footer={<Button variant="outline" icon="add" label={t('goshuin.books.create')} onPress={onCreate} />}
     >
       <RowGroup>
         {stampBooks.map(({ id, name }) => (
@@ -53,7 +67,6 @@ export function StampBookSheet({ title, stampBookId, onSelect, onClose }: StampB
           onPress={() => onSelect(null)}
         />
       </RowGroup>
-      {isCreating && <StampBookFormSheet onSaved={onSelect} onClose={() => setIsCreating(false)} />}
-    </Sheet>
+    </SheetPanel>
   );
 }

@@ -1,8 +1,7 @@
 export const exporting = {
   title: 'Export',
   heading: 'Take your journal with you',
-  introduction:
-    'Everything you have recorded, in one ZIP file that opens without this app. It’s free for everyone.',
+  introduction: 'All your visits and photos in one ZIP file.',
   contents: {
     title: 'In the file',
     visits: 'Visits',
@@ -38,7 +37,7 @@ export const exporting = {
     missingTitle_other: '{{count, number}} images are missing',
     missingMessage:
       'Check your connection and export again. The file missing-images.txt lists what was left out.',
-    hint: 'Save the file somewhere outside the app to keep it.',
+    hint: 'Save it outside the app to keep it.',
     share: 'Save or share',
     again: 'Export again',
     shareFailed: 'Couldn’t open the share sheet. Try again.',

@@ -11,7 +11,7 @@ export const badges: JapaneseMessages<typeof english> = {
   earnedOn: '{{date}}に獲得',
   earnedCount: '{{totalCount}}個中{{earnedCount}}個を獲得',
   notVisited: '未訪問',
-  remaining: 'あと{{count, number}}',
+  remaining: 'あと{{count, number}}か所',
   needsPremium: 'プレミアムで獲得',
   requirement: {
     prefecture: '{{name}}の寺社やお城を記録すると獲得できます。',

@@ -4,8 +4,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 export const exporting: JapaneseMessages<typeof english> = {
   title: 'エクスポート',
   heading: '記録を手元に残す',
-  introduction:
-    'これまでの記録を、アプリがなくても開ける1つのZIPファイルにまとめます。どなたでも無料で使えます。',
+  introduction: '記録と写真をZIPファイルにします。',
   contents: {
     title: 'ファイルの内容',
     visits: '記録',
@@ -39,7 +38,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     missingTitle_other: '{{count, number}}枚の画像を取得できませんでした',
     missingMessage:
       '通信状況を確認して、もう一度作成してください。不足している画像は missing-images.txt に記載しています。',
-    hint: '残しておくには、アプリの外に保存してください。',
+    hint: 'アプリの外に保存しておきましょう。',
     share: '保存・共有',
     again: 'もう一度作成',
     shareFailed: '共有画面を開けませんでした。もう一度お試しください。',

@@ -30,7 +30,7 @@ function sortByCompletion(goals: readonly BadgeGoal[]): BadgeGoal[] {
   return [...goals].sort((a, b) => getCompletion(b) - getCompletion(a));
 }
 
-/** Lists every badge, earned or not. Routes come earned first, then nearest to completion. */
+/** Lists every badge, earned or not. Prefectures and routes come earned first, then nearest to completion. */
 export function listBadgeGoals(
   progress: Progress,
   routes: readonly Route[],
@@ -58,11 +58,13 @@ export function listBadgeGoals(
     .map((badge) => createGoal(badge, 1, 1));
 
   return {
-    prefectures: PREFECTURES.map(({ code }) =>
-      createGoal(
-        { kind: 'prefecture', prefectureCode: code },
-        progress.spotCountByPrefecture.get(code) ?? 0,
-        1,
+    prefectures: sortByCompletion(
+      PREFECTURES.map(({ code }) =>
+        createGoal(
+          { kind: 'prefecture', prefectureCode: code },
+          progress.spotCountByPrefecture.get(code) ?? 0,
+          1,
+        ),
       ),
     ),
     routes: sortByCompletion([...routeGoals, ...archivedRouteGoals]),

@@ -53,7 +53,7 @@ function RankStep({ rank, isReached }: { rank: Rank; isReached: boolean }) {
       aria-label={joinDetails(name, requirement, isReached && t('badges.rank.reached'))}
       style={[styles.step, { width: `${100 / columnCount}%` }]}
     >
-      <RankSeal rank={rank} isLocked={!isReached} size={34} />
+      <RankSeal rank={rank} isLocked={!isReached} size={30} />
       <View style={styles.stepText}>
         <Text
           variant="captionStrong"
@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg, paddingVertical: SPACING.lg, borderRadius: RADIUS.card },
   current: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   summary: { flex: 1 },
-  ladder: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, paddingLeft: SPACING.lg },
-  step: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  ladder: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   stepText: { flex: 1 },
 });

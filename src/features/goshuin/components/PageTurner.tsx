@@ -73,7 +73,12 @@ export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
           onPress={() => turnToPage(pageIndex + 1)}
         />
         <View style={styles.position}>
-          <Text aria-live="polite" variant="captionStrong" isCentered maxFontSizeMultiplier={1.4}>
+          <Text
+            accessibilityLiveRegion="polite"
+            variant="captionStrong"
+            isCentered
+            maxFontSizeMultiplier={1.4}
+          >
             {t('goshuin.reader.page', { pageNumber: pageIndex + 1, pageCount: pages.length })}
           </Text>
           <ProgressBar value={pageIndex + 1} max={pages.length} style={styles.mirrored} />

@@ -9,6 +9,7 @@ import { useTheme } from '../../../hooks/useTheme';
 
 const CHART_HEIGHT = 140;
 const MAX_BAR_WIDTH = 44;
+const BAR_RADIUS = 5;
 /** The screen's and the card's padding on both sides. */
 const HORIZONTAL_INSET = 4 * SPACING.lg;
 /** Leaves room for the figure above the tallest bar. */
@@ -49,14 +50,7 @@ export function VisitBarChart({
 
   const bars = buckets.map(({ key, visitCount }) => ({
     value: visitCount,
-    barInnerComponent: () => (
-      <View
-        style={[
-          styles.bar,
-          { width: barWidth, backgroundColor: visitCount === maxVisitCount ? colors.seal : colors.accent },
-        ]}
-      />
-    ),
+    frontColor: visitCount === maxVisitCount ? colors.seal : colors.accent,
     labelComponent: () => (
       <Text color="textSecondary" isCentered allowFontScaling={false} numberOfLines={1} style={styles.label}>
         {formatAxisLabel(key)}
@@ -77,9 +71,11 @@ export function VisitBarChart({
         height={CHART_HEIGHT}
         maxValue={maxVisitCount * HEADROOM_FACTOR}
         noOfSections={1}
-        // Each bar is drawn in the middle of a transparent slot, so that the first and last labels are not clipped.
+        // The library applies `initialSpacing` differently by platform, so each bar is centred in a slot instead.
         barWidth={slotWidth}
-        frontColor="transparent"
+        barStyle={{ width: barWidth, left: (slotWidth - barWidth) / 2 }}
+        barBorderTopLeftRadius={BAR_RADIUS}
+        barBorderTopRightRadius={BAR_RADIUS}
         spacing={0}
         initialSpacing={0}
         endSpacing={0}
@@ -98,6 +94,5 @@ export function VisitBarChart({
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1, alignSelf: 'center', borderTopLeftRadius: 5, borderTopRightRadius: 5 },
   label: { fontSize: 11, lineHeight: 18 },
 });
