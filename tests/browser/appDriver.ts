@@ -81,7 +81,13 @@ export function createAppDriver(page: Page, language: Language) {
       await chooser.setFiles(typeof files === 'number' ? listDemoImagePaths().slice(0, files) : files);
     },
 
-    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+    async setOffline(isOffline: boolean): Promise<void> {
+      await page.context().setOffline(isOffline);
+      await page.waitForFunction((isOnline) => navigator.onLine === isOnline, !isOffline);
+      // NetInfo listens for this event, which the headless shell does not emit.
+      await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+    },
+
     failFirestore: () => routeFirestore((route) => route.abort()),
     hangFirestore: () => routeFirestore(() => {}),
     setFakes: (changes: Partial<FakeSettings>) =>
