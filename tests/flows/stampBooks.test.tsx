@@ -68,7 +68,7 @@ it('moves a goshuin into a new book offline, and syncs the move afterwards', asy
   phone.setNetwork('offline');
 
   fireEvent(screen.getByRole('button', { name: /^Himeji Castle · 1 May 2024 · Castle stamp/ }), 'longPress');
-  await pressButton('Move to a stamp book');
+  await pressButton('Move to a book');
   await pressButton('New stamp book');
   await fillField('Name', '御城印帳');
   await pressButton('Create');

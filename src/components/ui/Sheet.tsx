@@ -27,7 +27,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. To open one sheet from another, render it among the first one's children. */
+/**
+ * A bottom sheet. To open one sheet from another, render it among the first one's children. The two must not close
+ * together: iOS then dismisses only the upper modal, and the lower one blocks every touch.
+ */
 export function Sheet({ isVisible, ...props }: SheetProps) {
   if (!isVisible) return null;
   return (
@@ -37,7 +40,14 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
   );
 }
 
-function SheetPanel({ onClose, title, footer, hasOwnList = false, children }: Omit<SheetProps, 'isVisible'>) {
+/** The content of a `Sheet`, for an `Overlay` that shows several panels in turn. */
+export function SheetPanel({
+  onClose,
+  title,
+  footer,
+  hasOwnList = false,
+  children,
+}: Omit<SheetProps, 'isVisible'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { pressButton } from '../../../tests/support/interactions';
+import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { useConfirm } from '../../hooks/useConfirm';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+
+function OverlayWithDialog({ onClose }: { onClose: () => void }) {
+  const confirm = useConfirm();
+  return (
+    <Overlay onClose={onClose}>
+      <Button label="Delete" onPress={() => confirm({ title: 'Delete it?', confirmLabel: 'Yes' })} />
+    </Overlay>
+  );
+}
+
+function pressAndroidBack() {
+  return act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+}
+
+it('closes on Android’s back button', async () => {
+  const onClose = jest.fn();
+  await renderWithProviders(<OverlayWithDialog onClose={onClose} />);
+
+  await pressAndroidBack();
+
+  expect(onClose).toHaveBeenCalled();
+});
+
+it('cancels only its open dialog on Android’s back button', async () => {
+  const onClose = jest.fn();
+  await renderWithProviders(<OverlayWithDialog onClose={onClose} />);
+  await pressButton('Delete');
+  await screen.findByTestId('confirm-dialog');
+
+  await pressAndroidBack();
+
+  expect(screen.queryByTestId('confirm-dialog')).toBeNull();
+  expect(onClose).not.toHaveBeenCalled();
+});
