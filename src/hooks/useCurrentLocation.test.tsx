@@ -35,6 +35,16 @@ it('prompts for permission on retry', async () => {
   expect(await screen.findByText('located')).toBeOnTheScreen();
 });
 
+it('does not prompt again when the app returns to the foreground', async () => {
+  const phone = await renderWithProviders(<LocationStatus shouldRequest />);
+  await screen.findByText('located');
+
+  phone.setFakes({ locationPermission: 'undetermined' });
+  await backgroundAndForegroundApp();
+
+  expect(await screen.findByText('undetermined')).toBeOnTheScreen();
+});
+
 it('notices a permission granted in Settings when the app returns to the foreground', async () => {
   const phone = await renderWithProviders(<LocationStatus />, { fakes: { locationPermission: 'denied' } });
   await screen.findByText('denied');

@@ -8,7 +8,7 @@ import { useOnForeground } from './useOnForeground';
 export interface CurrentLocation {
   status: LocationResult['status'] | 'locating';
   coordinates: Coordinates | null;
-  /** Looks again, and shows the permission prompt if the user has not answered it yet. */
+  /** Looks again, and shows the permission prompt if the system still allows one. */
   retry: () => void;
 }
 
@@ -18,24 +18,25 @@ const LOCATING = { status: 'locating', coordinates: null } as const;
 export function useCurrentLocation({ shouldRequest }: { shouldRequest: boolean }): CurrentLocation {
   const { location } = useServices();
   const [result, setResult] = useState<LocationResult | typeof LOCATING>(LOCATING);
-  const [attempt, setAttempt] = useState({ isUserInitiated: false });
+  const [attempt, setAttempt] = useState({ canPrompt: shouldRequest });
 
   useEffect(() => {
     let isCurrent = true;
-    findLocation(location, shouldRequest || attempt.isUserInitiated).then((nextResult) => {
+    findLocation(location, attempt.canPrompt).then((nextResult) => {
       if (isCurrent) setResult(nextResult);
     });
     return () => {
       isCurrent = false;
     };
-  }, [location, shouldRequest, attempt]);
+  }, [location, attempt]);
 
   // While the app was in the background, the user may have moved or changed the permission in Settings.
-  useOnForeground(() => setAttempt({ isUserInitiated: false }));
+  // Closing the prompt is itself a return to the foreground, so this attempt must not prompt.
+  useOnForeground(() => setAttempt({ canPrompt: false }));
 
   const retry = useCallback(() => {
     setResult(LOCATING);
-    setAttempt({ isUserInitiated: true });
+    setAttempt({ canPrompt: true });
   }, []);
 
   return { ...result, retry };

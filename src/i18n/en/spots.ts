@@ -38,7 +38,7 @@ export const spots = {
     deniedMessage: 'You can still search by name.',
     allow: 'Use my location',
     timedOut: 'Couldn’t find your location',
-    timedOutMessage: 'Move somewhere with a view of the sky, or search by name.',
+    timedOutMessage: 'Check that location is turned on and you can see the sky, or search by name.',
   },
   bookmarks: {
     empty: 'Nowhere on your list yet',

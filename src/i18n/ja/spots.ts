@@ -41,7 +41,7 @@ export const spots: JapaneseMessages<typeof english> = {
     deniedMessage: '名前での検索はそのまま使えます。',
     allow: '現在地を使う',
     timedOut: '現在地を取得できませんでした',
-    timedOutMessage: '空の開けた場所に移動するか、名前で検索してください。',
+    timedOutMessage: '位置情報がオンか確認して空の開けた場所に移動するか、名前で検索してください。',
   },
   bookmarks: {
     empty: '行きたい場所はまだありません',

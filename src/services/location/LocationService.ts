@@ -1,5 +1,6 @@
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 
+/** `undetermined` means that the system can still show its prompt. */
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocationService {
