@@ -1,7 +1,7 @@
 import * as publicVisit from '@meguricho/domain/community/publicVisit';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { doc, updateDoc } from 'firebase/firestore';
-import { RefreshControl } from 'react-native';
+import { BackHandler, RefreshControl } from 'react-native';
 
 import { adminFirestore, readUserDocuments } from '../support/admin';
 import { getSpot } from '../support/catalogSpots';
@@ -138,6 +138,21 @@ it('finds visits by the name of their place', async () => {
   fireEvent.press(await screen.findByText('Funadama Shrine'));
 
   expect((await findCard(searchedVisitId)).getByText('Botan')).toBeOnTheScreen();
+});
+
+it('returns from a place’s visits to the search results on Android’s back button', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp({ user });
+  fireEvent.press(await screen.findByLabelText('Search visits'));
+  fireEvent.changeText(await screen.findByLabelText('Shrine, temple or castle'), 'jitsugyo');
+  fireEvent.press(await screen.findByRole('button', { name: /^Jitsugyō-ji/ }));
+  await screen.findByText('No visits yet');
+
+  const [, backListener] = addBackListener.mock.calls.at(-1)!;
+  await act(async () => backListener({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.getByLabelText('Shrine, temple or castle')).toBeOnTheScreen();
+  expect(screen.queryByText('No visits yet')).toBeNull();
 });
 
 it('says that a deep link to an unknown user is not available', async () => {

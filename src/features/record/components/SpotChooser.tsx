@@ -1,14 +1,14 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SpotSearchList } from '../../../components/spots/SpotSearchList';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { LocationStatus } from './LocationStatus';
@@ -31,22 +31,15 @@ export function SpotChooser({ editor, onRequestSpot, onOpenNearby, header, foote
   const [query, setQuery] = useState('');
   const { location, capture, isChangingSpot, setIsChangingSpot } = editor;
   const selectSpot = (spot: Spot) => editor.setSpotId(spot.id);
+  const cancelChange = () => setIsChangingSpot(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsChangingSpot(false);
-        return isChangingSpot;
-      });
-      return () => subscription.remove();
-    }, [isChangingSpot, setIsChangingSpot]),
-  );
+  useAndroidBack(isChangingSpot ? cancelChange : undefined);
 
   return (
     <Screen
       header={
         isChangingSpot ? (
-          <Header title={t('record.spot.changeTitle')} onBack={() => setIsChangingSpot(false)} />
+          <Header title={t('record.spot.changeTitle')} onBack={cancelChange} />
         ) : (
           <Header kind="modal" title={t('record.title')} />
         )

@@ -10,6 +10,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import { SpotVisitList } from '../components/SpotVisitList';
 
@@ -46,6 +47,7 @@ export function TimelineSearchScreen() {
 
   // Back leaves a spot's visits for the search results before it leaves the screen.
   const onBack = selectedSpot ? () => setSelectedSpot(null) : undefined;
+  useAndroidBack(onBack);
 
   return (
     <Screen header={<Header title={t('timeline.search.title')} onBack={onBack} />}>
