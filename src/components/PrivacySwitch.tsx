@@ -20,7 +20,8 @@ export function PrivacySwitch({ isPrivate, onChange }: PrivacySwitchProps) {
         {t('record.visibility.switch')}
       </Text>
       <Switch
-        aria-label={t('record.visibility.switch')}
+        // Switch does not translate `aria-label` for the phone.
+        accessibilityLabel={t('record.visibility.switch')}
         value={isPrivate}
         onValueChange={onChange}
         trackColor={{ false: colors.borderStrong, true: colors.accent }}

@@ -16,7 +16,7 @@ export function PagedListFooter({ list }: { list: PagedList<unknown> }) {
   return (
     <View style={styles.footer}>
       {list.isLoadingMore && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.textSecondary} />
       )}
       {list.hasLoadMoreFailed && (
         <Notice

@@ -59,7 +59,7 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
   const serverStatus = (
     <View style={styles.serverStatus}>
       {isSearchingServer && (
-        <ActivityIndicator aria-label={t('spotSearch.searching')} color={colors.textSecondary} />
+        <ActivityIndicator accessibilityLabel={t('spotSearch.searching')} color={colors.textSecondary} />
       )}
       {hasServerFailed && (
         <Notice

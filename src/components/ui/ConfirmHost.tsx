@@ -40,7 +40,7 @@ export function ConfirmHost() {
     <View
       testID="confirm-dialog"
       role="alertdialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={() => request.settle(false)}
       style={styles.scrim}
     >

@@ -43,7 +43,7 @@ export function PendingImageTiles({ count, style }: { count: number; style: Styl
   const { colors } = useTheme();
   return Array.from({ length: count }, (_, index) => (
     <View key={index} style={[styles.tile, { backgroundColor: colors.border }, style]}>
-      <ActivityIndicator aria-label={t('record.images.preparing')} color={colors.textSecondary} />
+      <ActivityIndicator accessibilityLabel={t('record.images.preparing')} color={colors.textSecondary} />
     </View>
   ));
 }
