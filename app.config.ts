@@ -87,6 +87,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     scheme: ['meguricho', applicationId],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    // The root view shows between the splash screen and the first screen, and is white by default.
+    backgroundColor: NAVY,
     icon: `${assetDirectory}/icon.png`,
     locales: {
       en: { ios: IOS_TEXTS.en, android: { app_name: IOS_TEXTS.en.CFBundleDisplayName } },

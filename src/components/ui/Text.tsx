@@ -17,12 +17,21 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   counter: 1.6,
 };
 
+/** A fixed line height does not shrink, so iOS takes the font down to 4 pt when the frame is rounded below it. */
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -16,6 +17,7 @@ export function LaunchScreen({ onRetry }: { onRetry?: () => void }) {
 
   return (
     <NavySurface style={styles.screen}>
+      <StatusBar style="light" />
       <Image aria-hidden source={require('../../../../assets/splash.png')} style={styles.emblem} />
       {onRetry ? (
         <>
@@ -29,7 +31,7 @@ export function LaunchScreen({ onRetry }: { onRetry?: () => void }) {
           <Button variant="link" label={t('auth.signOut')} onPress={() => signOutAccount(services)} />
         </>
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={FIXED_COLORS.gold} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={FIXED_COLORS.gold} />
       )}
     </NavySurface>
   );
