@@ -52,7 +52,7 @@ export function GoogleMapView({
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => onViewportChange?.(toViewport(region))}
       onPress={({ nativeEvent: { action, coordinate } }) => {
-        // Android reports a press on a marker to the map as well.
+        // A marker's press event bubbles up to the map.
         if (action !== 'marker-press') onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
       }}
       style={style}
