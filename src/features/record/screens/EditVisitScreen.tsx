@@ -16,7 +16,7 @@ export function EditVisitScreen({ route }: RootScreenProps<'EditVisit'>) {
   if (visit) return <SavedVisitEditor key={visit.id} visit={visit} />;
 
   return (
-    <Screen isScrollable header={<Header kind="modal" title={t('record.editTitle')} />}>
+    <Screen header={<Header kind="modal" title={t('record.editTitle')} />}>
       <JournalGate skeleton={<FormSkeleton />}>
         <NotAvailableState />
       </JournalGate>
