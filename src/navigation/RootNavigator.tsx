@@ -41,6 +41,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // A native modal presentation would cover toasts and dialogs, so these screens only borrow its animation.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+/** No screen has `getId`: it reorders the stack, after which react-native-screens stops passing touches on. */
 export function RootNavigator() {
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={LINKING}>
@@ -49,24 +50,16 @@ export function RootNavigator() {
         <Stack.Screen name="Record" component={RecordScreen} options={SLIDE_UP} />
         <Stack.Screen name="EditVisit" component={EditVisitScreen} options={SLIDE_UP} />
         <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen
-          name="VisitDetail"
-          component={VisitDetailScreen}
-          getId={({ params }) => params.visitId}
-        />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} getId={({ params }) => params.spotId} />
+        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
         <Stack.Screen name="SpotHistory" component={SpotHistoryScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
         <Stack.Screen name="RequestSpot" component={RequestSpotScreen} />
         <Stack.Screen name="SpotRequests" component={SpotRequestsScreen} />
-        <Stack.Screen
-          name="RouteDetail"
-          component={RouteDetailScreen}
-          getId={({ params }) => params.routeId}
-        />
+        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
         <Stack.Screen name="TickRoute" component={TickRouteScreen} />
         <Stack.Screen name="GoshuinAlbum" component={GoshuinAlbumScreen} />
         <Stack.Screen name="StampBooks" component={StampBooksScreen} />
@@ -74,11 +67,7 @@ export function RootNavigator() {
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Badges" component={BadgesScreen} />
         <Stack.Screen name="TimelineSearch" component={TimelineSearchScreen} />
-        <Stack.Screen
-          name="UserProfile"
-          component={UserProfileScreen}
-          getId={({ params }) => params.userId}
-        />
+        <Stack.Screen name="UserProfile" component={UserProfileScreen} />
         <Stack.Screen name="FollowList" component={FollowListScreen} />
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

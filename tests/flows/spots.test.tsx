@@ -27,6 +27,15 @@ describe('Spot detail', () => {
     expect(await screen.findByText('Shikoku 88 Temples')).toBeOnTheScreen();
   });
 
+  it('opens again above its route instead of reordering the stack', async () => {
+    await openSpot(getSpot('tokushima-ryozen-ji').id);
+    await pressButton(/^Shikoku 88 Temples/);
+
+    await pressButton(/^Ryōzen-ji, No\. 1,/);
+
+    expect(screen.getAllByText('Record a visit', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
   it('lists another user’s public visit', async () => {
     const spot = getSpot('gunma-yomei-ji');
     const visitId = await seedVisit(await createTestUser(), spot);

@@ -49,7 +49,7 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
   );
 
   return (
-    <Screen hasNavyTop header={header}>
+    <Screen key={userId} hasNavyTop header={header}>
       {isBlocked ? <BlockedProfile user={user} /> : <PublicProfile user={user} />}
       <SafetyMenu userId={userId} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
     </Screen>

@@ -42,6 +42,7 @@ export function SpotDetailScreen({ navigation, route }: RootScreenProps<'SpotDet
       }
     >
       <VisitCardList
+        key={spotId}
         list={publicVisits}
         header={<SpotOverview spot={spot} />}
         emptyState={<Notice icon="people-outline" message={t('spots.noPublicVisits')} />}
