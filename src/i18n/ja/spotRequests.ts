@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const spotRequests: JapaneseMessages<typeof english> = {
   form: {
-    title: 'スポットの追加リクエスト',
+    title: '追加リクエスト',
     introduction: '運営が内容を確認します。スポットが追加されるまで、記録は下書きとして保存されます。',
     name: '名称',
     namePlaceholder: '案内板や御朱印にある名前',

@@ -12,5 +12,5 @@ export const spotSearch: JapaneseMessages<typeof english> = {
     message: '名前の一部や読みがな、「四国 12」のような札所番号でも検索できます。',
   },
   requestSpot: '追加をリクエスト',
-  notListed: '見つからないときは追加をリクエスト',
+  notListed: '一覧にない場所をリクエスト',
 };

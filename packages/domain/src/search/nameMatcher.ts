@@ -8,8 +8,8 @@ export const MATCH_SCORES = {
   exactName: 8,
   exactAlias: 7,
   prefix: 6,
-  /** Some of the words start a name, and the others are context. */
-  prefixWithContext: 5,
+  /** Some of several words start a name and the others are context, or all of them are part of a name. */
+  partialPhrase: 5,
   /** 住吉神社 for 住吉大社, or Hase-ji for Hase-dera. */
   otherSuffix: 4,
   substring: 3,

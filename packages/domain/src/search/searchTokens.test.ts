@@ -32,3 +32,9 @@ it('stays within the 30 values of an array-contains-any filter', () => {
 
   expect(getQuerySearchTokens(query).length).toBeLessThanOrEqual(30);
 });
+
+it('never cuts a rare kanji between its two UTF-16 units', () => {
+  const tokens = getSpotSearchTokens(buildSpot({ name: '八𡈽神社' }));
+
+  expect(tokens.filter((token) => /\p{Surrogate}/u.test(token))).toEqual([]);
+});

@@ -7,13 +7,18 @@ import { getSpotSearchKeys } from './searchKeys';
 
 const MAX_PREFIX_LENGTH = 16;
 
+/** Cuts between code points: Firestore rejects a string that ends in half of a surrogate pair. */
+function getPrefix(key: string, length: number): string {
+  return Array.from(key).slice(0, length).join('');
+}
+
 function listPrefixes(key: string): string[] {
-  const prefixLength = Math.min(key.length, MAX_PREFIX_LENGTH);
-  return Array.from({ length: prefixLength }, (_, index) => key.slice(0, index + 1)).filter(isSelectiveText);
+  const prefixCount = Math.min(key.length, MAX_PREFIX_LENGTH);
+  return Array.from({ length: prefixCount }, (_, index) => getPrefix(key, index + 1)).filter(isSelectiveText);
 }
 
 function formatPlaceToken(name: string, place: string): string {
-  return `${name}@${place.replace(/(..)[都府県市区町村]$/, '$1')}`;
+  return `${name}@${place.replace(/(..)[都府県市区町村]$/u, '$1')}`;
 }
 
 /**
@@ -41,7 +46,7 @@ export function getQuerySearchTokens(query: string): string[] {
     suffixedName && suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category];
   const prefixTokens = [wholeName, ...(hasEnglishSuffix ? [suffixedName.stem] : [])]
     .filter(isSelectiveText)
-    .map((name) => name.slice(0, MAX_PREFIX_LENGTH));
+    .map((name) => getPrefix(name, MAX_PREFIX_LENGTH));
 
   const placeTokens = words.slice(1).flatMap((_, index) => {
     const head = joinSearchWords(words.slice(0, index + 1));

@@ -66,11 +66,13 @@ function createMultiWordScorer(catalog: Catalog, words: readonly string[]): Spot
       if (!isContextOnly && (span.startIndex > firstNameIndex || span.endIndex <= lastNameIndex)) continue;
 
       const nameScore = span.scoreName(spot, keys);
+      if (nameScore === MATCH_SCORES.none) continue;
+
       if (span.name === wholeName || nameScore > MATCH_SCORES.prefix) {
-        score = Math.max(score, nameScore);
+        score = Math.max(score, nameScore, MATCH_SCORES.partialPhrase);
       } else if (!isContextOnly && !span.isPlace) {
         // Not for a place: "Kyoto temple" asks for Kyoto's temples, not for Kyōtoku-ji.
-        score = Math.max(score, Math.min(nameScore, MATCH_SCORES.prefixWithContext));
+        score = Math.max(score, Math.min(nameScore, MATCH_SCORES.partialPhrase));
       }
     }
     if (score !== MATCH_SCORES.none || firstNameIndex === lastNameIndex) return score;
