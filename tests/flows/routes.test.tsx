@@ -4,8 +4,9 @@ import { getDeepLink } from '../../src/navigation/linking';
 import { readUserDocuments } from '../support/admin';
 import { getRoute, getSpot } from '../support/catalogSpots';
 import { openDeepLink } from '../support/deepLinks';
-import { pressButton, pressTab } from '../support/interactions';
+import { pressButton, pressDialogButton, pressTab } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
+import { pickDate } from '../support/recordVisit';
 import { seedVisit } from '../support/seedVisit';
 import { createTestUser, type Plan, type TestUser } from '../support/testUsers';
 
@@ -29,11 +30,6 @@ async function openRoute(user: TestUser, routeKey: string, expectedProgress: str
   await launchApp({ user });
   await openDeepLink(getDeepLink('routes', getRoute(routeKey).id));
   await screen.findByLabelText(`${expectedProgress} sites visited`);
-}
-
-function pickDate(date: string): void {
-  fireEvent.press(screen.getByLabelText(/^Date: /));
-  fireEvent(screen.getByTestId('date-picker'), 'select', date);
 }
 
 describe('Routes tab', () => {
@@ -117,6 +113,17 @@ describe('Route detail', () => {
     expect(screen.getByText('1 completed')).toBeOnTheScreen();
     await pressButton('Next');
     expect(screen.getByRole('heading', { name: /Jōmyō-ji/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the visits when a circuit is deleted', async () => {
+    await openRoute(await createKamakuraPilgrim('free', ['kencho-ji']), 'kamakura-gozan', '1 of 5');
+    await pressButton('Start a new circuit');
+    await pressButton('Start circuit');
+
+    await pressButton('Delete this circuit');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByLabelText('1 of 5 sites visited')).toBeOnTheScreen();
   });
 });
 

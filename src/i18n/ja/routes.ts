@@ -62,7 +62,7 @@ export const routes: JapaneseMessages<typeof english> = {
     lockedMessage: '達成は記録されています。バッジはプレミアムで受け取れます。',
   },
   repeatedSites: '複数の札所を兼ねる寺院があるため、{{stopCount}}の札所で訪れる場所は{{siteCount}}か所です。',
-  site: { visited: '{{date}}に訪問', notVisited: '未訪問', next: '次へ', unknown: '不明な場所' },
+  site: { visited: '{{date}}に訪問', notVisited: '未訪問', next: '次はここ', unknown: '不明な場所' },
   tick: {
     start: 'まとめて記録',
     chooseSites: '訪れた場所を選んでください',
@@ -70,7 +70,7 @@ export const routes: JapaneseMessages<typeof english> = {
     clearSelection: '選択を解除',
     save_other: '{{count, number}}件を保存',
     sameDay_other: '{{count, number}}か所は、この日付ですでに記録されています。',
-    skipSameDay_other: '記録済みの場所を除く',
+    skipSameDay_other: '選択から外す',
     beforeCircuit: 'この巡目の開始日より前の日付のため、前の巡目の記録になります。',
   },
   circuit: {

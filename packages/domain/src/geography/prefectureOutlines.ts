@@ -1,8 +1,9 @@
+import { decode } from '@googlemaps/polyline-codec';
 import { geoContains } from 'd3-geo';
 import type { Feature, FeatureCollection, MultiPolygon } from 'geojson';
 
 import { getDistanceMeters, type Coordinates } from './coordinates';
-import outlines from './prefectureOutlines.generated.json';
+import encodedOutlines from './prefectureOutlines.generated.json';
 
 interface OutlineProperties {
   prefectureCode: number;
@@ -10,11 +11,22 @@ interface OutlineProperties {
 
 export type PrefectureOutline = Feature<MultiPolygon, OutlineProperties>;
 
+const POLYLINE_PRECISION = 3;
+
+/** Each ring is an encoded polyline of longitude and latitude pairs, which takes a sixth of the bytecode of arrays. */
+function decodeOutline({ prefectureCode, polygons }: (typeof encodedOutlines)[number]): PrefectureOutline {
+  const coordinates = polygons.map((rings) => rings.map((ring) => decode(ring, POLYLINE_PRECISION)));
+  return { type: 'Feature', properties: { prefectureCode }, geometry: { type: 'MultiPolygon', coordinates } };
+}
+
 /**
  * Natural Earth's outlines (public domain) in JIS code order, simplified, with the Amami islands moved from
  * Okinawa to Kagoshima. Rings are clockwise, as d3-geo requires.
  */
-export const PREFECTURE_OUTLINES = outlines as FeatureCollection<MultiPolygon, OutlineProperties>;
+export const PREFECTURE_OUTLINES: FeatureCollection<MultiPolygon, OutlineProperties> = {
+  type: 'FeatureCollection',
+  features: encodedOutlines.map(decodeOutline),
+};
 
 /** The outlines omit reclaimed land and small islands, so a point this far offshore still has a prefecture. */
 const MAX_OFFSHORE_METERS = 30_000;

@@ -21,13 +21,24 @@ export interface RouteFilter {
   kind: RouteKind | null;
 }
 
+/** Puts the best-known routes first, by the total popularity of their sites. */
+export function sortRoutesByPopularity(catalog: Catalog): Route[] {
+  return catalog.routes
+    .map((route) => ({
+      route,
+      popularity: route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0),
+    }))
+    .sort((a, b) => b.popularity - a.popularity)
+    .map(({ route }) => route);
+}
+
 export function filterRoutes(routes: readonly Route[], { region, kind }: RouteFilter): Route[] {
   return routes.filter(
     (route) => (region === null || route.region === region) && (kind === null || route.kind === kind),
   );
 }
 
-export function summarizeRoute(route: Route, visitedSpotIds: SpotIdLookup): RouteSummary {
+function summarizeRoute(route: Route, visitedSpotIds: SpotIdLookup): RouteSummary {
   const visitedCount = countVisitedSites(route, visitedSpotIds);
   if (visitedCount === 0) return { route, visitedCount, status: 'notStarted' };
   return { route, visitedCount, status: visitedCount === route.siteCount ? 'completed' : 'started' };

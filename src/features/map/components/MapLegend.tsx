@@ -12,13 +12,13 @@ export function MapLegend() {
 
   return (
     <View accessible style={styles.legend}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {t('map.legend')}
       </Text>
       {PREFECTURE_SHADES.filter(({ minSpotCount }) => minSpotCount > 0).map(({ label, color }) => (
         <View key={color} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </View>

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useRouteAreaName } from '../hooks/useRouteAreaName';
 import { RouteDrawing } from './RouteDrawing';
 
 interface RouteHeroProps {
@@ -22,6 +23,7 @@ interface RouteHeroProps {
 export function RouteHero({ route, visitedSpotIds, nextSpotId, circuitName }: RouteHeroProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const areaName = useRouteAreaName(route);
   const visitedCount = countVisitedSites(route, visitedSpotIds);
 
   return (
@@ -29,17 +31,19 @@ export function RouteHero({ route, visitedSpotIds, nextSpotId, circuitName }: Ro
       <Text role="heading" variant="title">
         {format.getName(route)}
       </Text>
+      <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
+        {format.getSecondaryName(route)}
+      </Text>
       <View style={styles.columns}>
-        <View style={styles.textColumn}>
-          <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {format.getSecondaryName(route)}
+        <View
+          accessible
+          aria-label={t('routes.progress', { visitedCount, siteCount: route.siteCount })}
+          style={styles.counter}
+        >
+          <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {circuitName ?? areaName}
           </Text>
-          <View accessible aria-label={t('routes.progress', { visitedCount, siteCount: route.siteCount })}>
-            <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
-              {circuitName ?? format.getRegionName(route.region)}
-            </Text>
-            <ProgressCounter value={visitedCount} max={route.siteCount} color="accent" />
-          </View>
+          <ProgressCounter value={visitedCount} max={route.siteCount} color="accent" />
         </View>
         <RouteDrawing
           hasScaleBar
@@ -55,7 +59,12 @@ export function RouteHero({ route, visitedSpotIds, nextSpotId, circuitName }: Ro
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', paddingBottom: SPACING.md },
-  textColumn: { flex: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingTop: SPACING.xs },
-  drawing: { alignSelf: 'flex-end', width: '58%', maxWidth: 280 },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginTop: -SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  counter: { flex: 1 },
+  drawing: { width: '58%', maxWidth: 280 },
 });

@@ -14,6 +14,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useEarnedBadgeCodes } from '../../../hooks/useProgress';
 import { joinDetails } from '../../../i18n/createFormatter';
+import { useRouteAreaName } from '../hooks/useRouteAreaName';
 
 /** A free user sees progress only on the routes that they have started. */
 export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: RouteSummary) {
@@ -21,6 +22,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
   const navigation = useNavigation();
   const format = useFormat();
   const { hasPremium } = useSession();
+  const areaName = useRouteAreaName(route);
   const badge: Badge = { kind: 'route', routeId: route.id };
   const isBadgeEarned = useEarnedBadgeCodes().has(getBadgeCode(badge));
   const isProgressShown = hasPremium || status !== 'notStarted';
@@ -42,7 +44,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
           )}
         </View>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(format.getSecondaryName(route), format.getRegionName(route.region))}
+          {joinDetails(format.getSecondaryName(route), areaName)}
         </Text>
         {isProgressShown && <ProgressBar value={visitedCount} max={route.siteCount} style={styles.bar} />}
       </View>

@@ -2,7 +2,7 @@ import type { RouteSite } from '@meguricho/domain/catalog/route';
 import type { CalendarDate } from '@meguricho/domain/dates/calendarDate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -13,6 +13,9 @@ import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { NextSiteButton } from './NextSiteButton';
 import { SiteMark } from './SiteMark';
+
+/** With larger text, a column for the date would squeeze the name. */
+const MAX_DATE_COLUMN_FONT_SCALE = 1.3;
 
 interface SiteRowProps {
   site: RouteSite;
@@ -39,6 +42,12 @@ export const SiteRow = memo(function SiteRow({
   const siteLabel = format.formatSiteLabel(site);
   const dateText = visitDate && format.formatShortDate(visitDate);
   const status = dateText ? t('routes.site.visited', { date: dateText }) : t('routes.site.notVisited');
+  const hasDateColumn = useWindowDimensions().fontScale <= MAX_DATE_COLUMN_FONT_SCALE;
+  const dateLabel = !!dateText && (
+    <Text variant="caption" color="textSecondary">
+      {dateText}
+    </Text>
+  );
   const isCheckbox = isSelected !== undefined;
 
   return (
@@ -56,12 +65,9 @@ export const SiteRow = memo(function SiteRow({
           <Text variant="caption" color="textSecondary">
             {joinDetails(siteLabel, spot && format.getSecondaryName(spot))}
           </Text>
+          {!hasDateColumn && dateLabel}
         </View>
-        {!!dateText && (
-          <Text variant="caption" color="textSecondary" style={styles.date}>
-            {dateText}
-          </Text>
-        )}
+        {hasDateColumn && dateLabel}
         {isCheckbox && (
           <Icon
             name={isSelected ? 'checkbox' : 'square-outline'}
@@ -87,5 +93,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  date: { maxWidth: '34%', textAlign: 'right' },
 });

@@ -14,7 +14,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisibilityNote } from '../../../components/VisibilityNote';
-import { SPACING } from '../../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useBulkSave } from '../../../hooks/useBulkSave';
 import { useCatalog } from '../../../hooks/useCatalog';
@@ -106,6 +106,7 @@ export function TickSitesForm({ route, circuitNumber }: { route: Route; circuitN
 const styles = StyleSheet.create({
   form: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   visibility: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

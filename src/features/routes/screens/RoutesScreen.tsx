@@ -1,4 +1,4 @@
-import { filterRoutes, type RouteFilter } from '@meguricho/domain/routes/routeList';
+import { filterRoutes, sortRoutesByPopularity, type RouteFilter } from '@meguricho/domain/routes/routeList';
 import { searchRoutes } from '@meguricho/domain/search/routeSearch';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function RoutesScreen() {
   const routes = useMemo(() => {
     const matchingRoutes = searchQuery
       ? searchRoutes(catalog.routes, searchQuery)
-      : [...catalog.routes].sort((a, b) => b.siteCount - a.siteCount);
+      : sortRoutesByPopularity(catalog);
     return filterRoutes(matchingRoutes, filter);
   }, [catalog, searchQuery, filter]);
 
