@@ -113,7 +113,7 @@ describe('Badges', () => {
     await launchApp({ user });
     await openFromProfile(/^See all \d/);
 
-    await pressTab('Routes');
+    await pressButton('Routes');
     await pressButton('Kumano Sanzan · With Premium');
 
     expect(await screen.findByText(/^You’ve completed this route/)).toBeOnTheScreen();

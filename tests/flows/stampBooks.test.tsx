@@ -88,7 +88,7 @@ it('chooses and creates a book in one modal, because iOS cannot close two togeth
   await openAlbum();
 
   fireEvent(screen.getByRole('button', { name: /^Himeji Castle/ }), 'longPress');
-  await pressButton('Move to a stamp book');
+  await pressButton('Move to a book');
   await pressButton('New stamp book');
   await screen.findByLabelText('Name');
 

@@ -18,7 +18,7 @@ export const goshuin = {
     count: '{{count, number}} selected',
     selectMonth: 'Select all',
     deselectMonth: 'Deselect all',
-    move: 'Move to a stamp book',
+    move: 'Move to a book',
     moved: 'Moved {{count, number}} goshuin',
   },
   books: {

@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { JournalGate } from '../../../components/JournalGate';
 import { CardListItem } from '../../../components/ui/CardListItem';
+import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
@@ -43,11 +43,16 @@ export function BadgesScreen({ navigation }: RootScreenProps<'Badges'>) {
   const listHeader = (
     <View style={styles.listHeader}>
       <RankCard />
-      <SegmentedControl
-        options={BADGE_GROUPS.map((value) => ({ value, label: t(`badges.group.${value}`) }))}
-        value={group}
-        onChange={setGroup}
-      />
+      <ChipGroup>
+        {BADGE_GROUPS.map((name) => (
+          <Chip
+            key={name}
+            label={t(`badges.group.${name}`)}
+            isSelected={name === group}
+            onPress={() => setGroup(name)}
+          />
+        ))}
+      </ChipGroup>
       {group === 'routes' && !hasPremium && (
         <Notice
           icon="sparkles-outline"
@@ -97,4 +102,4 @@ export function BadgesScreen({ navigation }: RootScreenProps<'Badges'>) {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: SPACING.md, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ listHeader: { gap: SPACING.sm, paddingBottom: SPACING.md } });

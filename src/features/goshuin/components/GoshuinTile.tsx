@@ -55,10 +55,10 @@ export const GoshuinTile = memo(function GoshuinTile({
       </View>
       <View style={styles.caption}>
         <View style={styles.text}>
-          <Text variant="name" numberOfLines={2}>
+          <Text variant="name" maxFontSizeMultiplier={1.4} numberOfLines={2}>
             {placeName}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary">
             {caption}
           </Text>
         </View>

@@ -49,10 +49,10 @@ export function StampBookTile({
         onPress={() => navigation.navigate('StampBookReader', { stampBookId: stampBook?.id ?? null })}
       >
         <StampBookCover clothColor={getClothColor(stampBook)} />
-        <Text variant="name" style={styles.name}>
+        <Text variant="name" maxFontSizeMultiplier={1.4} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary">
           {caption}
         </Text>
       </Touchable>

@@ -10,6 +10,8 @@ import { useTheme } from '../../../hooks/useTheme';
 const CHART_HEIGHT = 140;
 const MAX_BAR_WIDTH = 44;
 const BAR_RADIUS = 5;
+/** In narrower slots, only every second bar has an axis label. */
+const MIN_LABELLED_SLOT_WIDTH = 24;
 /** The screen's and the card's padding on both sides. */
 const HORIZONTAL_INSET = 4 * SPACING.lg;
 /** Leaves room for the figure above the tallest bar. */
@@ -37,6 +39,7 @@ export function VisitBarChart({
   const isScrollable = buckets.length * minSlotWidth > chartWidth;
   const slotWidth = isScrollable ? minSlotWidth : chartWidth / buckets.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.68);
+  const labelInterval = slotWidth < MIN_LABELLED_SLOT_WIDTH ? 2 : 1;
   const maxVisitCount = findBusiestBucket(buckets)?.visitCount ?? 1;
 
   const textEquivalent = buckets
@@ -48,12 +51,12 @@ export function VisitBarChart({
     )
     .join(', ');
 
-  const bars = buckets.map(({ key, visitCount }) => ({
+  const bars = buckets.map(({ key, visitCount }, index) => ({
     value: visitCount,
     frontColor: visitCount === maxVisitCount ? colors.seal : colors.accent,
     labelComponent: () => (
-      <Text color="textSecondary" isCentered allowFontScaling={false} numberOfLines={1} style={styles.label}>
-        {formatAxisLabel(key)}
+      <Text color="textSecondary" isCentered allowFontScaling={false} style={styles.label}>
+        {(buckets.length - 1 - index) % labelInterval === 0 ? formatAxisLabel(key) : ''}
       </Text>
     ),
     topLabelComponent: () => (
@@ -94,5 +97,5 @@ export function VisitBarChart({
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 18 },
+  label: { alignSelf: 'center', width: 36, fontSize: 11, lineHeight: 18 },
 });

@@ -16,7 +16,7 @@ import { CategoryChart } from './CategoryChart';
 import { ChartCard } from './ChartCard';
 import { VisitBarChart } from './VisitBarChart';
 
-const MIN_MONTH_SLOT_WIDTH = 26;
+const MIN_MONTH_SLOT_WIDTH = 20;
 const MIN_YEAR_SLOT_WIDTH = 40;
 
 export function VisitCharts() {
