@@ -1,9 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
+import glyphMap from '../../../assets/icons.generated.json';
 import type { ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The font holds only the Ionicons in use. After naming another one, run `npm run icons`. */
+export type IconName = keyof typeof glyphMap;
+
+export const Ionicons = createIconSet(glyphMap, 'ionicons', require('../../../assets/icons.ttf'));
 
 interface IconProps {
   name: IconName;

@@ -9,6 +9,9 @@ import type { Route } from './route';
 import { deriveRouteSiteFields } from './routeSites';
 import type { Spot } from './spot';
 
+/** Hermes stores a tuple as data only while it holds no nested array, which saves 100 kB of bytecode. */
+const ALIAS_SEPARATOR = '\n';
+
 type SpotTuple = ReturnType<typeof encodeSpot>;
 type SiteTuple = readonly [spotIndex: number, orderNo: number, label: string, labelEn: string];
 
@@ -35,7 +38,7 @@ function encodeSpot(spot: Spot) {
     spot.name,
     spot.nameKana,
     spot.nameEn,
-    spot.aliases,
+    spot.aliases.join(ALIAS_SEPARATOR),
     spot.category,
     spot.lat,
     spot.lng,
@@ -59,7 +62,7 @@ function decodeSpot(tuple: SpotTuple): Spot {
     name: tuple[1],
     nameKana: tuple[2],
     nameEn: tuple[3],
-    aliases: tuple[4],
+    aliases: tuple[4] === '' ? [] : tuple[4].split(ALIAS_SEPARATOR),
     category: tuple[5],
     lat: tuple[6],
     lng: tuple[7],

@@ -8,6 +8,8 @@ import { signInWithProvider } from '../../../services/auth/authentication';
 import type { SocialProvider } from '../../../services/auth/SocialSignIn';
 import { AuthError } from './AuthError';
 
+const PROVIDER_ICONS = { apple: 'logo-apple', google: 'logo-google' } as const;
+
 export function SocialButtons() {
   const { t } = useTranslation();
   const { auth, socialSignIn } = useServices();
@@ -30,7 +32,7 @@ export function SocialButtons() {
         <Button
           key={provider}
           variant="outline"
-          icon={`logo-${provider}`}
+          icon={PROVIDER_ICONS[provider]}
           label={t(`auth.continueWith.${provider}`)}
           isLoading={isPending && provider === chosenProvider}
           isDisabled={isPending}
