@@ -37,7 +37,7 @@ export function createFakeImageLibrary(fileStore: MemoryFileStore): FakeImageLib
     },
     queueResult: (result) => results.push(result),
     pickImages: async () => results.shift() ?? { status: 'cancelled' },
-    encodeJpeg: async (uri, maxLongEdge) => ({
+    encodeJpeg: async (uri, { maxLongEdge }) => ({
       uri: addJpegFile(await fileStore.readBytes(uri)),
       width: Math.round((maxLongEdge * 3) / 4),
       height: maxLongEdge,

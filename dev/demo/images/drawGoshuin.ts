@@ -93,5 +93,5 @@ export function drawGoshuin(spot: Spot, type: GoshuinType, inscription: string):
       ${drawColumn(GREETINGS[spot.category], 408, 62, 54, random)}
       ${drawColumn(signature, 70, 596 - signature.length * 46, 46, random)}
     </g></g>`;
-  return createDemoImage(body, `0 0 ${WIDTH} ${HEIGHT}`, 960, 1360);
+  return createDemoImage(body, `0 0 ${WIDTH} ${HEIGHT}`, 1446, 2048);
 }

@@ -7,6 +7,7 @@ import { chunk, uniqBy } from 'es-toolkit/array';
 import { encode } from 'jpeg-js';
 
 import type { ImageSize } from '../../../src/services/files/filePaths';
+import { JPEG_ENCODINGS } from '../../../src/services/images/jpegEncodings';
 import { readVisitRows } from '../visitRows';
 import { getDemoImageFileName, type DemoImage } from './demoImage';
 import { BRUSH_FONT_FAMILY } from './drawGoshuin';
@@ -18,22 +19,21 @@ export const DEMO_IMAGE_DIRECTORY = path.join(
 );
 
 const FONT_FILE = require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf');
-const THUMBNAIL_LONG_EDGE = 800;
-const JPEG_QUALITY = 80;
 const IMAGES_PER_BATCH = 8;
 
 async function renderImage(image: DemoImage, size: ImageSize): Promise<void> {
   const filePath = path.join(DEMO_IMAGE_DIRECTORY, getDemoImageFileName(image, size));
   if (existsSync(filePath)) return;
 
-  const zoom = size === 'full' ? 1 : THUMBNAIL_LONG_EDGE / Math.max(image.width, image.height);
+  const { maxLongEdge, quality } = JPEG_ENCODINGS[size];
+  const zoom = Math.min(1, maxLongEdge / Math.max(image.width, image.height));
   const { pixels, width, height } = await renderAsync(image.svg, {
     fitTo: { mode: 'zoom', value: zoom },
     font: { fontFiles: [FONT_FILE], defaultFontFamily: BRUSH_FONT_FAMILY, loadSystemFonts: false },
   });
   // An interrupted run must not leave a truncated file under the name that the next run skips.
   const partialPath = `${filePath}.${process.pid}.partial`;
-  await writeFile(partialPath, encode({ data: pixels, width, height }, JPEG_QUALITY).data);
+  await writeFile(partialPath, encode({ data: pixels, width, height }, quality * 100).data);
   await rename(partialPath, filePath);
 }
 

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@meguricho/domain/dates/calendarDate';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 
+import type { JpegEncoding } from './jpegEncodings';
+
 export interface PickedImage {
   uri: string;
   captureDate: CalendarDate | null;
@@ -20,5 +22,5 @@ export interface EncodedImage {
 export interface ImageLibrary {
   pickImages: (selectionLimit: number) => Promise<PickImagesResult>;
   /** Re-encodes as JPEG without EXIF data, and never enlarges. Rejects when the file is unreadable. */
-  encodeJpeg: (uri: string, maxLongEdge: number) => Promise<EncodedImage>;
+  encodeJpeg: (uri: string, encoding: JpegEncoding) => Promise<EncodedImage>;
 }

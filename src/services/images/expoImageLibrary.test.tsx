@@ -4,6 +4,7 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { createMemoryFileStore } from '../../../tests/support/memoryFileStore';
 import { getImagePath } from '../files/filePaths';
 import { expoImageLibrary } from './expoImageLibrary';
+import { JPEG_ENCODINGS } from './jpegEncodings';
 import { storeVisitImage } from './visitImageFiles';
 
 jest.mock('expo-image-picker');
@@ -35,7 +36,7 @@ it.each([
 ])('resizes the long edge of a %i x %i image', async (width, height, expectedSize) => {
   const { resize } = mockDecodedImage(width, height);
 
-  await expoImageLibrary.encodeJpeg('file:///cache/photo.jpg', 2048);
+  await expoImageLibrary.encodeJpeg('file:///cache/photo.jpg', JPEG_ENCODINGS.full);
 
   expect(resize).toHaveBeenCalledWith(expectedSize);
 });
@@ -55,7 +56,7 @@ it('known fault 3: a small image is stored re-encoded, without being enlarged', 
 it('known fault 4: a HEIC file is saved as JPEG', async () => {
   const { saveAsync } = mockDecodedImage(640, 480);
 
-  await expoImageLibrary.encodeJpeg('file:///cache/photo.heic', 2048);
+  await expoImageLibrary.encodeJpeg('file:///cache/photo.heic', JPEG_ENCODINGS.full);
 
   expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
 });

@@ -4,8 +4,6 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 
 import type { ImageLibrary } from './ImageLibrary';
 
-const JPEG_QUALITY = 0.8;
-
 export const expoImageLibrary: ImageLibrary = {
   async pickImages(selectionLimit) {
     const permission = await requestMediaLibraryPermissionsAsync();
@@ -28,7 +26,7 @@ export const expoImageLibrary: ImageLibrary = {
     return { status: 'picked', images };
   },
 
-  async encodeJpeg(uri, maxLongEdge) {
+  async encodeJpeg(uri, { maxLongEdge, quality }) {
     const context = ImageManipulator.manipulate(uri);
     try {
       // The size is read from the decoded image, which has the EXIF orientation applied.
@@ -40,7 +38,7 @@ export const expoImageLibrary: ImageLibrary = {
       }
 
       const output = await context.renderAsync();
-      const file = await output.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+      const file = await output.saveAsync({ format: SaveFormat.JPEG, compress: quality });
       output.release();
       return { uri: file.uri, width: file.width, height: file.height };
     } finally {

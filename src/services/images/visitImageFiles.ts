@@ -4,9 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../AppServices';
 import { getImagePath } from '../files/filePaths';
 import type { FileStore } from '../files/FileStore';
-
-const FULL_LONG_EDGE = 2048;
-const THUMBNAIL_LONG_EDGE = 800;
+import { JPEG_ENCODINGS } from './jpegEncodings';
 
 /** Re-encodes an image into the document directory: the OS can clear the picker's file at any time. */
 export async function storeVisitImage(
@@ -14,8 +12,8 @@ export async function storeVisitImage(
   uid: string,
   sourceUri: string,
 ): Promise<VisitImage> {
-  const full = await imageLibrary.encodeJpeg(sourceUri, FULL_LONG_EDGE);
-  const thumbnail = await imageLibrary.encodeJpeg(full.uri, THUMBNAIL_LONG_EDGE);
+  const full = await imageLibrary.encodeJpeg(sourceUri, JPEG_ENCODINGS.full);
+  const thumbnail = await imageLibrary.encodeJpeg(full.uri, JPEG_ENCODINGS.thumbnail);
 
   const image = { id: randomUUID(), width: full.width, height: full.height };
   try {

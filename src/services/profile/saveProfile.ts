@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
 import type { AppServices } from '../AppServices';
+import { JPEG_ENCODINGS } from '../images/jpegEncodings';
 import { runWithTimeout } from '../runWithTimeout';
 
-const AVATAR_LONG_EDGE = 512;
 const NO_AVATAR = { avatarUrl: null, avatarMediaId: null };
 
 export interface EncodedAvatar {
@@ -23,7 +23,7 @@ export async function encodeAvatar(
   { imageLibrary }: Pick<AppServices, 'imageLibrary'>,
   sourceUri: string,
 ): Promise<EncodedAvatar> {
-  const { uri } = await imageLibrary.encodeJpeg(sourceUri, AVATAR_LONG_EDGE);
+  const { uri } = await imageLibrary.encodeJpeg(sourceUri, JPEG_ENCODINGS.avatar);
   return { uri, uploadPath: `avatars/${randomUUID()}.jpg` };
 }
 
