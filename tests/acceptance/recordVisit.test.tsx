@@ -106,7 +106,8 @@ it('acceptance 5: a private visit counts for its owner and is not on a second us
   await launchApp({ user: owner });
   await openZentsujiForm();
 
-  fireEvent(screen.getByRole('switch', { name: 'Private' }), 'valueChange', true);
+  // Testing Library's role query does not recognise Android's native switch.
+  fireEvent(screen.getByLabelText('Private'), 'valueChange', true);
   await saveVisit();
   await pressButton('Done');
 
