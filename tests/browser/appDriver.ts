@@ -12,7 +12,7 @@ import { TARGET_SUITE } from '../support/targetSuite';
 declare global {
   /** Defined in pageTools.js. */
   var pageTools: {
-    navigate: (screenName: string, params: unknown) => void;
+    navigate: (screenName: string, params: unknown, options?: { pop: boolean }) => void;
     scaleFonts: (systemScale: number) => void;
     isSettled: (quietPeriodMs: number) => boolean;
     isBusy: () => boolean;
@@ -61,9 +61,17 @@ export function createAppDriver(page: Page, language: Language) {
     navigate<Name extends keyof RootStackParamList>(
       screenName: Name,
       screenParams?: RootStackParamList[Name],
+      navigateOptions?: { pop: boolean },
     ) {
-      const target = { name: screenName as string, params: screenParams as unknown };
-      return page.evaluate(({ name, params }) => globalThis.pageTools.navigate(name, params), target);
+      const target = {
+        name: screenName as string,
+        params: screenParams as unknown,
+        options: navigateOptions,
+      };
+      return page.evaluate(
+        ({ name, params, options }) => globalThis.pageTools.navigate(name, params, options),
+        target,
+      );
     },
 
     async scrollDown(distance: number): Promise<void> {

@@ -11,9 +11,10 @@ import type { Language } from '../../src/i18n/createI18n';
 import { TARGET_SUITE, USES_DEV_STACK } from '../support/targetSuite';
 import { type AppDriver, createAppDriver } from './appDriver';
 
-const APP_URL = USES_DEV_STACK
+const DEFAULT_APP_URL = USES_DEV_STACK
   ? `http://localhost:${METRO_PORT}`
   : `http://${LOOPBACK_HOST}:${WEB_EXPORT_PORT}`;
+const APP_URL = process.env.APP_URL ?? DEFAULT_APP_URL;
 const ACTION_TIMEOUT_MS = 30_000;
 /** Covers Metro's first bundle. */
 const LOAD_TIMEOUT_MS = 180_000;
@@ -34,13 +35,13 @@ export interface Login {
 
 export interface OpenAppOptions {
   language?: Language;
-  width?: PhoneWidth;
   fontScale?: number;
   fakes?: Partial<FakeSettings>;
 }
 
 export interface OpenedApp extends AppDriver {
   pageErrors: Error[];
+  setPhoneWidth: (width: PhoneWidth) => Promise<void>;
   /** Signs in without the form, and does not wait for the next screen. */
   signIn: (user: DemoLoginName | Login) => Promise<void>;
 }
@@ -62,11 +63,9 @@ async function loadApp(page: Page): Promise<void> {
 /** Opens the dev entry, signed out, in a browser context of its own. */
 export async function openApp(
   browser: Browser,
-  { language = 'en', width = 390, fontScale = 1, fakes }: OpenAppOptions = {},
+  { language = 'en', fontScale = 1, fakes }: OpenAppOptions = {},
 ): Promise<OpenedApp> {
-  const { height, insets } = PHONE_SCREENS[width];
   const page = await browser.newPage({
-    viewport: { width, height },
     deviceScaleFactor: 2,
     locale: language === 'ja' ? 'ja-JP' : 'en-GB',
     timezoneId: 'Asia/Tokyo',
@@ -79,7 +78,12 @@ export async function openApp(
   page.on('pageerror', (error) => pageErrors.push(error));
 
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  async function setPhoneWidth(width: PhoneWidth): Promise<void> {
+    const { height, insets } = PHONE_SCREENS[width];
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+  }
+  await setPhoneWidth(390);
   // Android's serif is wider than the browser's default, so it shows where a heading would be clipped.
   const serif = language === 'ja' ? 'Noto Serif CJK JP' : 'Noto Serif';
   await devTools.send('Page.setFontFamilies', { fontFamilies: { serif } });
@@ -102,6 +106,7 @@ export async function openApp(
   return {
     ...createAppDriver(page, language),
     pageErrors,
+    setPhoneWidth,
     signIn: (user) =>
       page.evaluate(
         (login) => globalThis.devEnvironment.signIn(login.email, login.password),

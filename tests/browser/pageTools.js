@@ -24,17 +24,23 @@
   });
 
   globalThis.pageTools = {
-    navigate(screenName, params) {
-      findAncestorProp(document.querySelector('[role=tab]'), 'navigation').navigate(screenName, params);
+    navigate(screenName, params, options) {
+      findAncestorProp(document.querySelector('[role=tab]'), 'navigation').navigate(
+        screenName,
+        params,
+        options,
+      );
     },
 
     /** Scales font size and line height as a phone does, including each text's own limit. */
     scaleFonts(systemScale) {
-      const texts = [...document.querySelectorAll('[dir=auto], [dir=auto] span')].map((element) => {
+      const unscaledSelector = ':is([dir=auto], [dir=auto] span):not([data-scaled])';
+      const texts = [...document.querySelectorAll(unscaledSelector)].map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize, lineHeight, scale: getFontScale(element, systemScale) };
       });
       for (const { element, fontSize, lineHeight, scale } of texts) {
+        element.dataset.scaled = '';
         element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
         if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
       }

@@ -15,12 +15,12 @@ const LARGE_FONT_SCALE = 2;
 export interface Variant {
   language: Language;
   themes: readonly (typeof THEMES)[number][];
-  width: PhoneWidth;
+  widths: readonly PhoneWidth[];
   hasLargeText: boolean;
 }
 
-function getOutputPath(scene: Scene, { language, width, hasLargeText }: Variant, suffix: string): string {
-  const parts = [scene.name, language, width !== 390 && width, hasLargeText && 'large', suffix, 'png'];
+function getOutputPath(scene: Scene, { language, hasLargeText }: Variant, suffix: string): string {
+  const parts = [scene.name, language, hasLargeText && 'large', suffix, 'png'];
   return path.join(OUTPUT_DIRECTORY, parts.filter(Boolean).join('.'));
 }
 
@@ -35,23 +35,28 @@ async function playScene(app: OpenedApp, { user, run, showsLoading }: Scene): Pr
   if (!showsLoading) await app.waitUntilLoaded();
 }
 
-/** Plays the scene once and captures it in each theme. Returns the paths of the images. */
+/** Plays the scene once and captures it at each width in each theme. Returns the paths of the images. */
 export async function captureScene(browser: Browser, scene: Scene, variant: Variant): Promise<string[]> {
   const fontScale = variant.hasLargeText ? LARGE_FONT_SCALE : 1;
-  const app = await openApp(browser, { ...variant, fontScale, fakes: scene.fakes });
+  const app = await openApp(browser, { language: variant.language, fontScale, fakes: scene.fakes });
   const { page } = app;
   try {
     await playScene(app, scene);
-    if (variant.hasLargeText)
-      await page.evaluate((scale) => globalThis.pageTools.scaleFonts(scale), fontScale);
 
     const outputPaths: string[] = [];
-    for (const theme of variant.themes) {
-      await page.emulateMedia({ colorScheme: theme });
-      await app.waitUntilSettled();
-      const outputPath = getOutputPath(scene, variant, theme);
-      await page.screenshot({ path: outputPath });
-      outputPaths.push(outputPath);
+    for (const width of variant.widths) {
+      await app.setPhoneWidth(width);
+      for (const theme of variant.themes) {
+        await page.emulateMedia({ colorScheme: theme });
+        await app.waitUntilSettled();
+        if (variant.hasLargeText) {
+          await page.evaluate((scale) => globalThis.pageTools.scaleFonts(scale), fontScale);
+          await app.waitUntilSettled();
+        }
+        const outputPath = getOutputPath(scene, variant, `${width}.${theme}`);
+        await page.screenshot({ path: outputPath });
+        outputPaths.push(outputPath);
+      }
     }
     if (app.pageErrors[0]) throw app.pageErrors[0];
     return outputPaths;

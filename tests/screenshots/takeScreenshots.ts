@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { limitAsync } from 'es-toolkit';
 import { z } from 'zod';
 
 import { registerShutdownTask, runScript } from '../../dev/scripts/lib/runScript';
@@ -14,13 +15,12 @@ import { writeContactSheets } from './writeContactSheets';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
+const CONCURRENT_PAGE_COUNT = 3;
+
 const optionsSchema = z.object({
   language: z.array(z.enum(LANGUAGES)).default([...LANGUAGES]),
   theme: z.array(z.enum(THEMES)).default([...THEMES]),
-  width: z.coerce
-    .number()
-    .pipe(z.literal([320, 390]))
-    .default(390),
+  width: z.array(z.coerce.number().pipe(z.literal([320, 390]))).default([390]),
   'large-text': z.boolean().default(false),
   sheet: z.string().optional(),
 });
@@ -31,7 +31,7 @@ function parseCommandLine() {
     options: {
       language: { type: 'string', multiple: true },
       theme: { type: 'string', multiple: true },
-      width: { type: 'string' },
+      width: { type: 'string', multiple: true },
       'large-text': { type: 'boolean' },
       sheet: { type: 'string' },
     },
@@ -40,7 +40,7 @@ function parseCommandLine() {
   const variants = options.language.map((language): Variant => ({
     language,
     themes: options.theme,
-    width: options.width,
+    widths: options.width,
     hasLargeText: options['large-text'],
   }));
   return { prefixes: positionals.length > 0 ? positionals : [''], variants, sheetName: options.sheet };
@@ -71,19 +71,21 @@ runScript(async () => {
   const browser = await launchBrowser();
   registerShutdownTask(() => browser.close());
 
-  const imagePaths: string[] = [];
   let failureCount = 0;
-  for (const scene of scenes) {
-    for (const variant of variants) {
-      try {
-        imagePaths.push(...(await captureScene(browser, scene, variant)));
-        console.log(`Captured ${scene.name} (${variant.language})`);
-      } catch (error) {
-        failureCount += 1;
-        console.error(`FAILED ${scene.name} (${variant.language}):`, error);
-      }
+  const captureVariant = limitAsync(async (scene: Scene, variant: Variant) => {
+    try {
+      const paths = await captureScene(browser, scene, variant);
+      console.log(`Captured ${scene.name} (${variant.language})`);
+      return paths;
+    } catch (error) {
+      failureCount += 1;
+      console.error(`FAILED ${scene.name} (${variant.language}):`, error);
+      return [];
     }
-  }
+  }, CONCURRENT_PAGE_COUNT);
+  const captures = scenes.flatMap((scene) => variants.map((variant) => captureVariant(scene, variant)));
+  const imagePaths = (await Promise.all(captures)).flat();
+
   if (sheetName) console.log((await writeContactSheets(browser, sheetName, imagePaths)).join('\n'));
   console.log(`Wrote ${imagePaths.length} images to screenshots/. ${failureCount} failed.`);
   return failureCount === 0 ? 0 : 1;
