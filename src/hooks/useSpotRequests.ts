@@ -8,6 +8,8 @@ import { queueSpotRequest, readSpotRequests, syncSpotRequests } from '../service
 import { getLoadStatus, type LoadStatus } from './getLoadStatus';
 
 const RESEND_INTERVAL_MS = 60_000;
+/** The connection can return during an attempt, which then fails with no reconnect event to follow. */
+const RESEND_RETRY_COUNT = 4;
 const NO_REQUESTS: readonly SpotRequest[] = [];
 
 export interface SpotRequests {
@@ -27,15 +29,16 @@ function useStoredRequests() {
   });
 }
 
-function useRequestSync(options: { enabled?: boolean; refetchInterval?: number } = {}) {
+function useRequestSync(options: { enabled?: boolean; refetchInterval?: number; retry?: number } = {}) {
   const services = useServices();
   const { uid } = useSession();
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.spotRequestSync(),
     queryFn: async () => {
-      await syncSpotRequests(services, uid);
-      await queryClient.invalidateQueries({ queryKey: queryKeys.storedSpotRequests() });
+      await syncSpotRequests(services, uid).finally(() =>
+        queryClient.invalidateQueries({ queryKey: queryKeys.storedSpotRequests() }),
+      );
       return null;
     },
     staleTime: 0,
@@ -61,7 +64,11 @@ export function useSpotRequests(): SpotRequests {
 export function useSpotRequestSender(): void {
   const { data } = useStoredRequests();
   const hasUnsentRequest = data?.requests.some((request) => request.status === 'unsent') ?? false;
-  useRequestSync({ enabled: hasUnsentRequest, refetchInterval: RESEND_INTERVAL_MS });
+  useRequestSync({
+    enabled: hasUnsentRequest,
+    refetchInterval: RESEND_INTERVAL_MS,
+    retry: RESEND_RETRY_COUNT,
+  });
 }
 
 /** Succeeds once the request is stored on the device, so it needs no connection. */

@@ -64,13 +64,18 @@ function sendRequest(firestore: Firestore, uid: string, request: SpotRequest): P
   return setDocumentPresence(doc(firestore, 'spotRequests', id), true, fields);
 }
 
-/** Sends the unsent requests and stores the server's list. A request stays unsent until that list holds it. */
+/**
+ * Sends the unsent requests and stores the server's list. A request stays unsent until that list holds it.
+ * Rejects when a request could not be sent, but only after storing the list.
+ */
 export async function syncSpotRequests(
   { firestore, keyValueStore }: Pick<AppServices, 'firestore' | 'keyValueStore'>,
   uid: string,
 ): Promise<void> {
   const unsentRequests = await readUnsentRequests(keyValueStore, uid);
-  await Promise.allSettled(unsentRequests.map((request) => sendRequest(firestore, uid, request)));
+  const sendResults = await Promise.allSettled(
+    unsentRequests.map((request) => sendRequest(firestore, uid, request)),
+  );
 
   const ownRequests = query(collection(firestore, 'spotRequests'), where('userId', '==', uid));
   const { docs } = await runWithTimeout(getDocsFromServer(ownRequests));
@@ -78,4 +83,7 @@ export async function syncSpotRequests(
   for (const { id } of unsentRequests) {
     if (docs.some((document) => document.id === id)) await keyValueStore.removeItem(getUnsentKey(uid, id));
   }
+
+  const failure = sendResults.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
