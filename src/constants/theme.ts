@@ -4,6 +4,8 @@ import { Platform, type TextStyle } from 'react-native';
 export const FIXED_COLORS = {
   navy: '#1A2845',
   navyGradient: ['#0F1828', '#2C3E58'],
+  /** Starts lighter than the dark theme's background, so that a card keeps its top edge there. */
+  navyCardGradient: ['#1A2845', '#2C3E58'],
   gold: '#ECB613',
   goldGradient: ['#F5D35A', '#ECB613'],
   onNavy: '#FFFFFF',

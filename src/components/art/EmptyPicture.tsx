@@ -110,11 +110,17 @@ const MOTIFS = {
   clouds: (colors) => (
     <G>
       <Path d="M40 128Q76 98 90 56H110Q124 98 160 128Z" fill={colors.temple} />
-      <Path d="M90 56H110Q113 66 118 76L108 71L100 79L92 71L82 76Q87 66 90 56Z" fill={FIXED_COLORS.paper} />
       <Path
-        d="M36 92H92M52 103H108M116 86H164"
-        stroke={colors.surface}
-        strokeWidth={11}
+        d="M90 56H110Q113 66 118 76L108 71L100 79L92 71L82 76Q87 66 90 56Z"
+        fill={FIXED_COLORS.onNavy}
+        stroke={colors.temple}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M30 92H72M44 101H90M126 88H170"
+        stroke={FIXED_COLORS.onNavySecondary}
+        strokeWidth={10}
         strokeLinecap="round"
       />
     </G>

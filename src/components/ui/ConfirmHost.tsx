@@ -46,7 +46,7 @@ export function ConfirmHost() {
     >
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.text}>
-          <Text role="heading" variant="heading" isCentered>
+          <Text role="heading" variant="subheading" isCentered>
             {request.title}
           </Text>
           {!!request.message && (
@@ -75,9 +75,9 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xl,
+    padding: SPACING.lg,
     backgroundColor: FIXED_COLORS.scrim,
   },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '85%', gap: SPACING.sm, padding: SPACING.xl },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '85%', gap: SPACING.sm, paddingTop: SPACING.xl },
   text: { gap: SPACING.sm, paddingBottom: SPACING.md },
 });

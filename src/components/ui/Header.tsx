@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Below this window width, the large title does not fit beside three buttons. */
+const MIN_LARGE_TITLE_WINDOW_WIDTH = 360;
 
 interface HeaderProps {
   title?: string;
@@ -20,6 +23,8 @@ interface HeaderProps {
 export function Header({ title, kind = 'stack', onBack, children }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width: windowWidth } = useWindowDimensions();
+  const hasLargeTitle = kind === 'tab' && windowWidth >= MIN_LARGE_TITLE_WINDOW_WIDTH;
   const goBack = onBack ?? (() => navigation.goBack());
 
   return (
@@ -30,10 +35,10 @@ export function Header({ title, kind = 'stack', onBack, children }: HeaderProps)
         {!!title && (
           <Text
             role="heading"
-            variant={kind === 'tab' ? 'title' : 'heading'}
+            variant={hasLargeTitle ? 'title' : 'heading'}
             numberOfLines={kind === 'tab' ? 1 : 2}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={kind === 'tab' ? 1.1 : 1.3}
           >
             {title}
           </Text>

@@ -26,7 +26,7 @@ interface NavySurfaceProps {
 export function NavySurface({ isVertical = false, children, style }: NavySurfaceProps) {
   return (
     <LinearGradient
-      colors={FIXED_COLORS.navyGradient}
+      colors={isVertical ? FIXED_COLORS.navyGradient : FIXED_COLORS.navyCardGradient}
       start={{ x: isVertical ? 0.5 : 0.3, y: 0 }}
       end={{ x: isVertical ? 0.5 : 0.7, y: 1 }}
       style={style}

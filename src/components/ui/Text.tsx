@@ -20,11 +20,15 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
 /** A fixed line height does not shrink, so iOS takes the font down to 4 pt when the frame is rounded below it. */
 const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
+/** Prevents a last line of one or two characters, which Japanese text often leaves. */
+const BALANCED_LINE_BREAKS = { textBreakStrategy: 'balanced', lineBreakStrategyIOS: 'push-out' } as const;
+
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...props }: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      {...(isCentered && BALANCED_LINE_BREAKS)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

@@ -8,7 +8,7 @@ export const account = {
   progress: 'Your map, routes, rank and badges',
   community: 'Your profile, likes and follows',
   beforeYouGo: 'Before you go',
-  exportTitle: 'Export your book',
+  exportTitle: 'Export your journal',
   exportDetail: 'Keep your visits and photos as a file. It’s free.',
   subscription:
     'Deleting your account doesn’t stop a Premium subscription. Cancel it in the App Store or Google Play.',

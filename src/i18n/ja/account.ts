@@ -7,7 +7,7 @@ export const account: JapaneseMessages<typeof english> = {
   intro: 'すぐにログアウトし、この端末のデータを消去します。サーバー上のデータは30日以内に削除されます。',
   whatIsDeleted: '削除されるもの',
   visits: '記録、写真、御朱印',
-  progress: '地図、巡礼の進み具合、称号、バッジ',
+  progress: '地図、巡礼の進み具合、ランク、バッジ',
   community: 'プロフィール、いいね、フォロー',
   beforeYouGo: '削除する前に',
   exportTitle: '記録を書き出す',

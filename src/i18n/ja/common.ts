@@ -28,13 +28,13 @@ export const common: JapaneseMessages<typeof english> = {
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
   error: {
     title: '読み込めませんでした',
-    message: '通信状況を確認して、もう一度お試しください。',
+    message: '通信状況を確認して、\nもう一度お試しください。',
     crashTitle: '問題が発生しました',
     crashMessage: '記録はこの端末に保存されています。',
   },
   notAvailable: {
     title: '表示できません',
-    message: '削除されたか、非公開になった可能性があります。',
+    message: '削除されたか、\n非公開になった可能性があります。',
     action: '戻る',
   },
   tabs: { timeline: 'タイムライン', map: '地図', record: '記録する', routes: '巡礼', profile: 'マイページ' },

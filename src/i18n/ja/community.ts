@@ -42,7 +42,7 @@ export const community: JapaneseMessages<typeof english> = {
     sentTitle: '報告を送信しました',
     sentMessage: 'ご協力ありがとうございます。コミュニティガイドラインに沿って確認します。',
     discardTitle: '入力した内容を破棄しますか？',
-    discard: '破棄',
+    discard: '破棄する',
   },
   block: {
     action: 'このユーザーをブロック',

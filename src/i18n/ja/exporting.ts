@@ -2,7 +2,7 @@ import type { exporting as english } from '../en/exporting';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const exporting: JapaneseMessages<typeof english> = {
-  title: 'エクスポート',
+  title: '記録を書き出す',
   heading: '記録を手元に残す',
   introduction: '記録と写真をZIPファイルにします。',
   contents: {
@@ -11,8 +11,8 @@ export const exporting: JapaneseMessages<typeof english> = {
     visitsDetail: 'Excelで開けるCSVとJSON',
     photos: '写真',
     goshuin: '御朱印',
-    imagesDetail: '保存時のサイズ・日付と場所の名前つき',
-    lists: '御朱印帳・行きたい場所・周回',
+    imagesDetail: 'ファイル名は日付と場所',
+    lists: '御朱印帳・行きたい場所・巡目',
     listsDetail: 'JSONファイルに含まれます',
   },
   privateNote: '非公開の記録も含まれます。送り先にご注意ください。',
@@ -26,14 +26,14 @@ export const exporting: JapaneseMessages<typeof english> = {
     preparing: '記録を書き出しています…',
     progress: '画像 {{processedCount, number}} / {{totalCount, number}}枚',
     missing: '{{count, number}}枚を取得できませんでした',
-    hint: '完了するまでアプリを開いたままにしてください。',
-    stopTitle: 'エクスポートを中止しますか？',
+    hint: '完了するまで、\nアプリを開いたままにしてください。',
+    stopTitle: '書き出しを中止しますか？',
     stop: '中止する',
     keepGoing: '続ける',
   },
   done: {
     title: 'ファイルができました',
-    incompleteTitle: '一部の画像が含まれていません',
+    incompleteTitle: '一部の画像がありません',
     imageCount_other: '画像{{count, number}}枚',
     missingTitle_other: '{{count, number}}枚の画像を取得できませんでした',
     missingMessage:
@@ -45,6 +45,6 @@ export const exporting: JapaneseMessages<typeof english> = {
   },
   failedTitle: 'ファイルを作成できませんでした',
   failedMessage: '端末の空き容量を確認して、もう一度お試しください。',
-  emptyTitle: 'エクスポートする記録がありません',
-  emptyMessage: '記録をつけると、ここから写しを保存できます。',
+  emptyTitle: '書き出す記録がありません',
+  emptyMessage: '記録をつけると、\nここからファイルに書き出せます。',
 };

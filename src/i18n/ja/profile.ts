@@ -10,7 +10,7 @@ export const profile: JapaneseMessages<typeof english> = {
   visits: '記録',
   searchVisits: '自分の記録を検索',
   searchAndFilter: '検索・絞り込み',
-  notAvailable: 'このアカウントは削除された可能性があります。',
+  notAvailable: 'このアカウントは\n削除された可能性があります。',
   link: {
     album: '御朱印アルバム',
     statistics: '統計',
@@ -24,8 +24,8 @@ export const profile: JapaneseMessages<typeof english> = {
   },
   empty: {
     title: 'まだ記録がありません',
-    own: '神社やお寺、お城を訪れたら、最初の記録を残しましょう。',
-    other: '{{name}}さんが公開している記録はありません。',
+    own: '神社やお寺、お城を訪れたら、\n最初の記録を残しましょう。',
+    other: '{{name}}さんが公開している\n記録はまだありません。',
     record: '最初の記録をつける',
   },
   follow: {
@@ -34,16 +34,16 @@ export const profile: JapaneseMessages<typeof english> = {
     failed: 'フォローを更新できませんでした。オフラインか、このユーザーをフォローできない可能性があります。',
   },
   followList: {
-    empty: { followers: 'フォロワーはまだいません', following: 'まだ誰もフォローしていません' },
-    emptyMessage: 'タイムラインで、めぐり仲間を見つけましょう。',
+    empty: { followers: 'フォロワーはまだいません', following: 'フォロー中の人はいません' },
+    emptyMessage: 'タイムラインで、\nめぐり仲間を見つけましょう。',
     browse: 'タイムラインへ',
   },
   blocked: {
     title: 'ブロック中のユーザー',
-    emptyTitle: 'ブロック中のユーザーはいません',
-    emptyMessage: '相手のプロフィールや記録のメニューからブロックできます。',
+    emptyTitle: 'ブロック中の人はいません',
+    emptyMessage: '相手のプロフィールや記録の\nメニューからブロックできます。',
     profileTitle: '{{name}}さんをブロック中です',
-    profileMessage: '相手の記録やお知らせは表示されず、相手はあなたへのフォローやいいねができません。',
+    profileMessage: '記録やお知らせは表示されません。\nフォローやいいねも届きません。',
     unblock: 'ブロック解除',
     confirmTitle: '{{name}}さんのブロックを解除しますか？',
     confirmMessage: '相手の記録が再び表示され、相手はあなたへのフォローやいいねができるようになります。',

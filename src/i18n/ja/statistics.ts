@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const statistics: JapaneseMessages<typeof english> = {
   title: '統計',
-  total: { visits: '記録', places: '訪れた場所', prefectures: '都道府県', goshuin: '御朱印' },
+  total: { visits: '記録', places: 'スポット', prefectures: '都道府県', goshuin: '御朱印' },
   byMonth: '月別の記録',
   byYear: '年別の記録',
   byCategory: '種類別の記録',
@@ -13,18 +13,18 @@ export const statistics: JapaneseMessages<typeof english> = {
   monthLabelFormat: 'M月',
   year: '{{year}}年',
   chartEntry: '{{period}}：{{visits}}',
-  routes: '巡礼の進捗',
+  routes: '巡礼の進み具合',
   routeStatus: { completed: '達成', started: '巡礼中', notStarted: '未着手' },
-  allRoutes: '全{{count, number}}件の巡礼の進捗',
+  allRoutes: '全{{count, number}}件の巡礼の進み具合',
   browseRoutes: '巡礼を探す',
   emptyTitle: 'まだ記録がありません',
-  emptyMessage: '記録をつけると、ここにグラフが育っていきます。',
+  emptyMessage: '記録をつけると、\nここにグラフが表示されます。',
   premium: {
     label: 'プレミアム',
     title: '歩みをグラフで振り返る',
     charts: '月別・年別・種類別のグラフ',
-    routes: 'すべての巡礼の進捗を一覧で確認',
-    routeDetails: '巡礼ごとの初回・最終参拝日とかかった日数',
+    routes: 'すべての巡礼の進み具合',
+    routeDetails: '巡礼ごとの参拝期間と日数',
     action: 'プレミアムを見る',
   },
 };

@@ -11,8 +11,8 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 
-const PIE_RADIUS = 66;
-const HOLE_RADIUS = 42;
+const PIE_RADIUS = 56;
+const HOLE_RADIUS = 36;
 
 /** The legend is the chart's text equivalent. */
 export function CategoryChart({ buckets }: { buckets: readonly VisitBucket<SpotCategory>[] }) {
@@ -45,7 +45,7 @@ export function CategoryChart({ buckets }: { buckets: readonly VisitBucket<SpotC
       <View style={styles.legend}>
         {buckets.map(({ key, visitCount }) => (
           <View key={key} accessible style={styles.legendRow}>
-            <CategoryIcon category={key} size={26} />
+            <CategoryIcon category={key} size={22} />
             <View style={styles.legendText}>
               <Text variant="bodyStrong">{t(`common.category.${key}`)}</Text>
               <Text variant="caption" color="textSecondary">
@@ -68,9 +68,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.lg,
   },
   legend: { flexGrow: 1, gap: SPACING.sm },
-  legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   legendText: { flexShrink: 1 },
 });

@@ -5,15 +5,15 @@ import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 
-export function ChartCard({
-  title,
-  summary,
-  children,
-}: {
+interface ChartCardProps {
   title: string;
   summary?: string;
+  /** Explains the bar that the chart draws in the seal colour. */
+  highlight?: string;
   children: ReactNode;
-}) {
+}
+
+export function ChartCard({ title, summary, highlight, children }: ChartCardProps) {
   return (
     <Card style={styles.card}>
       <View>
@@ -23,6 +23,11 @@ export function ChartCard({
         {!!summary && (
           <Text variant="caption" color="textSecondary">
             {summary}
+          </Text>
+        )}
+        {!!highlight && (
+          <Text variant="captionStrong" color="seal">
+            {highlight}
           </Text>
         )}
       </View>

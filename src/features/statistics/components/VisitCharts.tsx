@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/useFormat';
 import { useVisits } from '../../../hooks/useJournal';
-import { joinDetails } from '../../../i18n/createFormatter';
 import { CategoryChart } from './CategoryChart';
 import { ChartCard } from './ChartCard';
 import { VisitBarChart } from './VisitBarChart';
@@ -34,10 +33,10 @@ export function VisitCharts() {
     <>
       <ChartCard
         title={t('statistics.byMonth')}
-        summary={joinDetails(
-          t('statistics.lastTwelveMonths', { visits: formatTotal(months) }),
-          busiestMonth && t('statistics.busiest', { period: formatMonth(busiestMonth.key) }),
-        )}
+        summary={t('statistics.lastTwelveMonths', { visits: formatTotal(months) })}
+        highlight={
+          busiestMonth ? t('statistics.busiest', { period: formatMonth(busiestMonth.key) }) : undefined
+        }
       >
         <VisitBarChart
           testID="month-chart"
