@@ -1,7 +1,8 @@
-import { type CSSProperties, type PointerEvent, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Viewport } from '@meguricho/domain/map/viewport';
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type PointerEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { MapViewport, MapViewProps } from '../../src/services/map/MapViewProps';
+import type { MapViewProps } from '../../src/services/map/MapViewProps';
 import {
   createProjection,
   fitCamera,
@@ -43,7 +44,7 @@ function MapSurface({
   onPress,
   size,
 }: MapViewProps & { size: Size }) {
-  const [userMove, setUserMove] = useState<{ viewport: MapViewport; camera: MapCamera } | null>(null);
+  const [userMove, setUserMove] = useState<{ viewport: Viewport; camera: MapCamera } | null>(null);
   const dragStart = useRef<{ x: number; y: number; camera: MapCamera } | null>(null);
   const camera = userMove?.viewport === viewport ? userMove.camera : fitCamera(viewport, size);
   const projection = createProjection(camera, size);

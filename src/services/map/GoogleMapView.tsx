@@ -1,18 +1,19 @@
+import type { Viewport } from '@meguricho/domain/map/viewport';
 import { useEffect, useRef, useState } from 'react';
 import MapView, { Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './googleMapStyles';
-import type { MapMarker, MapViewport, MapViewProps } from './MapViewProps';
+import type { MapMarker, MapViewProps } from './MapViewProps';
 
 const CAMERA_ANIMATION_MS = 400;
 const MARKER_RENDER_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-function toRegion({ lat, lng, latDelta, lngDelta }: MapViewport): Region {
+function toRegion({ lat, lng, latDelta, lngDelta }: Viewport): Region {
   return { latitude: lat, longitude: lng, latitudeDelta: latDelta, longitudeDelta: lngDelta };
 }
 
-function toViewport({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapViewport {
+function toViewport({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Viewport {
   return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta: longitudeDelta };
 }
 

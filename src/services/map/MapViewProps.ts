@@ -3,8 +3,6 @@ import type { Viewport } from '@meguricho/domain/map/viewport';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export type MapViewport = Viewport;
-
 export interface MapMarker extends Coordinates {
   /** Must change whenever `view` does: a native marker is rasterised once. */
   key: string;
@@ -16,12 +14,12 @@ export interface MapMarker extends Coordinates {
 
 export interface MapViewProps {
   /** The map moves whenever this object's identity changes; the user can pan freely in between. */
-  viewport: MapViewport;
+  viewport: Viewport;
   markers: readonly MapMarker[];
   isDark: boolean;
   isInteractive?: boolean;
   showsUserLocation?: boolean;
-  onViewportChange?: (viewport: MapViewport) => void;
+  onViewportChange?: (viewport: Viewport) => void;
   onPress?: (coordinates: Coordinates) => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ACTIVITY_KINDS = ['like', 'follow', 'spotRequestApproved', 'spotRequestRejected'] as const;
+const ACTIVITY_KINDS = ['like', 'follow', 'spotRequestApproved', 'spotRequestRejected'] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 const optionalTextSchema = z.string().min(1).nullable().default(null);

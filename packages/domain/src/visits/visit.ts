@@ -15,7 +15,7 @@ export const storedMediaSchema = z.object({ mediaId: z.string().min(1), url: z.s
 export type StoredMedia = z.infer<typeof storedMediaSchema>;
 
 /** The media fields are absent until the image is uploaded. `id` names the image's files on the device. */
-export const visitImageSchema = z.object({
+const visitImageSchema = z.object({
   id: z.uuid(),
   width: z.int().positive(),
   height: z.int().positive(),
