@@ -1,4 +1,4 @@
-import { FREE_PHOTO_LIMIT, PREMIUM_PHOTO_LIMIT } from '@meguricho/domain/users/entitlement';
+import { getPhotoLimit, PREMIUM_PHOTO_LIMIT } from '@meguricho/domain/users/entitlement';
 import type { VisitImage } from '@meguricho/domain/visits/visit';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -32,7 +32,7 @@ export function PhotosField({ editor }: { editor: VisitEditor }) {
   const tileStyle = { width: tileSize, height: tileSize };
 
   const photos = field.value;
-  const limit = hasPremium ? PREMIUM_PHOTO_LIMIT : FREE_PHOTO_LIMIT;
+  const limit = getPhotoLimit(hasPremium);
   const pendingCount = editor.images.pendingCounts.photos;
   const remainingCount = limit - photos.length - pendingCount;
   const openPremium = () => navigation.navigate('Premium');
