@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { NO_SCROLL_ANCHOR } from '../../constants/lists';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
@@ -21,9 +22,6 @@ export interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 're
   skeleton: ReactElement;
   emptyState: ReactElement;
 }
-
-// FlashList would otherwise hold its position, leaving new items out of sight above the first row.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 function getItemKey(item: { id: string }): string {
   return item.id;
@@ -58,7 +56,7 @@ export function PagedListView<Item extends { id: string }>({
       data={list.items}
       keyExtractor={getItemKey}
       contentContainerStyle={[contentStyle, list.items.length === 0 && styles.emptyContent]}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       onEndReached={list.loadMore}
       onEndReachedThreshold={1.5}

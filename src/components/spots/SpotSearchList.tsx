@@ -7,6 +7,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import { NO_SCROLL_ANCHOR } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,9 +22,6 @@ import { CardListItem } from '../ui/CardListItem';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { SpotRow } from './SpotRow';
-
-/** FlashList would otherwise keep an old row in view when better matches arrive above it. */
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface SpotSearchListProps {
   query: string;

@@ -20,6 +20,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useBulkSave } from '../../../hooks/useBulkSave';
 import { useConfirm } from '../../../hooks/useConfirm';
@@ -30,9 +31,6 @@ import { DateOrderCard } from './DateOrderCard';
 import { ImportFooter } from './ImportFooter';
 import { PlaceChooserSheet } from './PlaceChooserSheet';
 import { ReviewRow } from './ReviewRow';
-
-/** FlashList would otherwise follow a row that moves to another group. */
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface ImportReviewProps {
   fileName: string;

@@ -9,7 +9,8 @@ import { ErrorState } from '../../../components/ui/ErrorState';
 import { Screen } from '../../../components/ui/Screen';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { VisitRow } from '../../../components/visits/VisitRow';
-import { type JournalVisit, useJournal, useJournalStatus, useVisits } from '../../../hooks/useJournal';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
+import { useJournal, useJournalStatus, useVisits, type JournalVisit } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { OwnProfileHeader } from '../components/OwnProfileHeader';
 
@@ -44,7 +45,7 @@ export function ProfileScreen() {
         data={visits}
         keyExtractor={(visit) => visit.id}
         contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         ListHeaderComponent={OwnProfileHeader}
         ListEmptyComponent={NoVisits}
         renderItem={({ item, index }) => (

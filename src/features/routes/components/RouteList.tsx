@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useProgress } from '../../../hooks/useProgress';
@@ -79,7 +80,7 @@ export function RouteList({ routes, ...listProps }: RouteListProps) {
       keyExtractor={(item) => (item.type === 'heading' ? item.status : item.summary.route.id)}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

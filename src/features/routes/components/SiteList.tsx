@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { CardListItem } from '../../../components/ui/CardListItem';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import type { RouteView } from '../hooks/useRouteView';
@@ -24,7 +25,7 @@ export function SiteList({ view, selectedSpotIds, onPressSite, ...listProps }: S
     <FlashList
       data={sites}
       keyExtractor={({ orderNo, spotId }) => `${orderNo}:${spotId}`}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item: site, index }) => (
         <View style={styles.item}>

@@ -2,7 +2,7 @@ import type { SpotWithDistance } from '@meguricho/domain/catalog/nearbySpots';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import type { SpotPin } from '@meguricho/domain/map/clusters';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { SpotRow } from '../../../components/spots/SpotRow';
 import { Button } from '../../../components/ui/Button';
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { Icon } from '../../../components/ui/Icon';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useProgress } from '../../../hooks/useProgress';
@@ -87,7 +88,7 @@ export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectio
       )}
       ListHeaderComponent={listHeader}
       ListHeaderComponentStyle={styles.listHeader}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
     />

@@ -7,6 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useOutbox } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
@@ -71,7 +72,7 @@ export function OutboxList() {
       data={rows}
       keyExtractor={({ entry }) => getEntryKey(entry)}
       getItemType={({ entry }) => (entry.refusal ? 'refused' : 'pending')}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={SyncSummary}
       ListEmptyComponent={DeviceContents}

@@ -7,6 +7,7 @@ import { CardListItem } from '../../../components/ui/CardListItem';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitRow } from '../../../components/visits/VisitRow';
+import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import type { JournalVisit } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
@@ -51,7 +52,7 @@ export function JournalSearchResults({ results, ...noResultsProps }: JournalSear
       keyExtractor={(visit) => visit.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         results.length > 0 ? (
