@@ -1,21 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './useConfirm';
+import { useLeaveGuard } from './useLeaveGuard';
 
-/** Asks before the screen is left, by button, swipe or Android back, while `hasUnsavedChanges` is true. */
+/** Asks whether to discard the changes before the screen is left. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldDiscard = await confirm({
-      title: t('settings.discardTitle'),
-      confirmLabel: t('settings.discard'),
-      cancelLabel: t('settings.keepEditing'),
-      isDestructive: true,
-    });
-    if (shouldDiscard) navigation.dispatch(data.action);
+  useLeaveGuard(hasUnsavedChanges, {
+    title: t('settings.discardTitle'),
+    confirmLabel: t('settings.discard'),
+    cancelLabel: t('settings.keepEditing'),
   });
 }

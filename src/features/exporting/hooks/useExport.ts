@@ -1,5 +1,4 @@
 import type { ExportSource } from '@meguricho/domain/transfer/exportPlan';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useJournal } from '../../../hooks/useJournal';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import {
   ExportCancelledError,
   writeExportArchive,
@@ -17,8 +16,6 @@ import {
 
 export function useExport(source: ExportSource) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const { fileStore, mediaStore, shareSheet } = useServices();
   const { uid } = useSession();
   const { getVisits } = useJournal();
@@ -40,14 +37,10 @@ export function useExport(source: ExportSource) {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  usePreventRemove(isRunning, async ({ data }) => {
-    const shouldStop = await confirm({
-      title: t('exporting.running.stopTitle'),
-      confirmLabel: t('exporting.running.stop'),
-      cancelLabel: t('exporting.running.keepGoing'),
-      isDestructive: true,
-    });
-    if (shouldStop) navigation.dispatch(data.action);
+  useLeaveGuard(isRunning, {
+    title: t('exporting.running.stopTitle'),
+    confirmLabel: t('exporting.running.stop'),
+    cancelLabel: t('exporting.running.keepGoing'),
   });
 
   function startExport() {

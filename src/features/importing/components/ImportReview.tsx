@@ -4,7 +4,7 @@ import {
   type ReviewGroup,
   type ReviewItem,
 } from '@meguricho/domain/importing/importReview';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +23,8 @@ import { Text } from '../../../components/ui/Text';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useBulkSave } from '../../../hooks/useBulkSave';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useImportReview } from '../hooks/useImportReview';
 import { DateOrderCard } from './DateOrderCard';
@@ -48,7 +48,6 @@ export function ImportReview({ fileName, rows, onChangeFile }: ImportReviewProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const confirm = useConfirm();
   const contentStyle = useListContentStyle();
   const review = useImportReview(rows);
   const { saveEntries, isSaving, summary, clearSummary } = useBulkSave();
@@ -60,14 +59,10 @@ export function ImportReview({ fileName, rows, onChangeFile }: ImportReviewProps
   const group = groups.find((candidate) => candidate === selectedGroup) ?? groups[0] ?? 'ready';
   const groupItems = getItems(group);
 
-  usePreventRemove(review.hasUnsavedChoices, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('importing.leave.title'),
-      message: t('importing.leave.message'),
-      confirmLabel: t('importing.leave.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useLeaveGuard(review.hasUnsavedChoices, {
+    title: t('importing.leave.title'),
+    message: t('importing.leave.message'),
+    confirmLabel: t('importing.leave.confirm'),
   });
 
   function closeSummary() {
