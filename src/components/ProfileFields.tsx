@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useFormat } from '../hooks/useFormat';
 import type { ProfileForm } from '../hooks/useProfileForm';
 import { FormField } from './FormField';
 import { Avatar } from './ui/Avatar';
@@ -22,6 +23,7 @@ export function ProfileFields({
   savedAvatarUrl: string | null;
 }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const displayName = useWatch({ control: form.control, name: 'displayName' }).trim();
   const avatarUrl = form.avatar === undefined ? savedAvatarUrl : null;
   const hasAvatar = !!form.avatar || avatarUrl !== null;
@@ -60,7 +62,7 @@ export function ProfileFields({
         control={form.control}
         name="displayName"
         label={t('auth.profile.name')}
-        counter={`${[...displayName].length}/${MAX_DISPLAY_NAME_LENGTH}`}
+        counter={format.formatLengthCounter(displayName, MAX_DISPLAY_NAME_LENGTH)}
         hint={t('auth.profile.nameHint')}
         invalidMessage={t('auth.profile.nameInvalid', { maxLength: MAX_DISPLAY_NAME_LENGTH })}
         autoComplete="nickname"

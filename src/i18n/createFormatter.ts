@@ -2,6 +2,7 @@ import type { RouteRegion, RouteSite } from '@meguricho/domain/catalog/route';
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { CalendarDate } from '@meguricho/domain/dates/calendarDate';
 import { getPrefecture } from '@meguricho/domain/geography/prefectures';
+import type { Visit } from '@meguricho/domain/visits/visit';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
@@ -37,6 +38,10 @@ export function createFormatter(language: Language, t: TFunction) {
     getPrefectureName,
     getRegionName: (region: RouteRegion): string => t(`common.region.${region}`),
 
+    /** Returns the name of the visit's spot, or its category while the spot is not on the device. */
+    getVisitTitle: ({ category }: Pick<Visit, 'category'>, spot: Spot | null | undefined): string =>
+      spot ? getName(spot) : t(`common.category.${category}`),
+
     /** 善通寺 · Kagawa */
     formatSpotSubtitle: (spot: Spot): string =>
       joinDetails(getSecondaryName(spot), getPrefectureName(spot.prefectureCode)),
@@ -61,6 +66,10 @@ export function createFormatter(language: Language, t: TFunction) {
     formatMonth: (month: string): string => dayjs(month).format(t('common.dateFormat.month')),
 
     formatNumber: (value: number): string => numberFormat.format(value),
+
+    /** 52/2,000. Counts code points, as the schemas do. */
+    formatLengthCounter: (text: string, maxLength: number): string =>
+      `${numberFormat.format([...text].length)}/${numberFormat.format(maxLength)}`,
 
     formatDistance(distanceMeters: number): string {
       const roundedMeters = Math.round(distanceMeters / 10) * 10;

@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_REPORT_DETAILS_LENGTH,
   REPORT_REASONS,
-  type ReportForm,
   reportFormSchema,
+  type ReportForm,
 } from '@meguricho/domain/community/moderationReport';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../hooks/useConfirm';
-import { type ReportTarget, useSendReport } from '../../hooks/useSendReport';
+import { useFormat } from '../../hooks/useFormat';
+import { useSendReport, type ReportTarget } from '../../hooks/useSendReport';
 import { FormField } from '../FormField';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
@@ -27,6 +28,7 @@ interface ReportSheetProps {
 /** The report form. It is open for as long as it is mounted. */
 export function ReportSheet({ target, onCancel, onSent }: ReportSheetProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const confirm = useConfirm();
   const report = useSendReport(target);
   const { control, handleSubmit, formState } = useForm<ReportForm>({
@@ -83,7 +85,7 @@ export function ReportSheet({ target, onCancel, onSent }: ReportSheetProps) {
         control={control}
         name="details"
         label={t('community.report.details')}
-        counter={`${[...details].length}/${MAX_REPORT_DETAILS_LENGTH}`}
+        counter={format.formatLengthCounter(details, MAX_REPORT_DETAILS_LENGTH)}
         invalidMessage={t('community.report.detailsTooLong', { limit: MAX_REPORT_DETAILS_LENGTH })}
       />
     </Sheet>

@@ -1,6 +1,5 @@
 import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -19,7 +18,6 @@ import { GOSHUIN_MAX_WIDTH, VisitCardPicture } from './VisitCardPicture';
 
 /** The author and the heart are siblings of the main button, because a screen reader skips nested buttons. */
 export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { openVisit } = useOpenCommunityScreen();
   const spot = useCatalog().getSpot(visit.spotId) ?? visit.spot;
@@ -33,7 +31,7 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }
           <View style={[styles.nameRow, visit.goshuin.length > 0 && styles.besideGoshuin]}>
             <CategoryIcon category={visit.category} size={20} />
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
-              {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+              {format.getVisitTitle(visit, spot)}
             </Text>
           </View>
           <Text variant="caption" color="textSecondary">

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -16,7 +15,6 @@ import { VisitThumbnail } from './VisitThumbnail';
 
 /** One of the user's own visits. It has no background: put it in a `CardListItem` or a `RowGroup`. */
 export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const spot = useCatalog().getSpot(visit.spotId);
@@ -26,7 +24,7 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
       <VisitThumbnail visit={visit} size={56} />
       <View style={styles.text}>
         <Text variant="name" numberOfLines={2}>
-          {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+          {format.getVisitTitle(visit, spot)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(

@@ -9,7 +9,7 @@ export function useEntryLabels({ goshuin, visit }: AlbumEntry): { placeName: str
   const format = useFormat();
   const spot = useCatalog().getSpot(visit.spotId);
   return {
-    placeName: spot ? format.getName(spot) : t(`common.category.${visit.category}`),
+    placeName: format.getVisitTitle(visit, spot),
     typeLabel:
       getStampKind(visit) === 'castleStamp'
         ? t('goshuin.castleStamp')

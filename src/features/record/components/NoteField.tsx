@@ -8,7 +8,7 @@ import type { VisitForm } from '../hooks/useVisitForm';
 
 export function NoteField({ form }: { form: VisitForm }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const format = useFormat();
   const note = useWatch({ control: form.control, name: 'note' });
 
   return (
@@ -20,7 +20,7 @@ export function NoteField({ form }: { form: VisitForm }) {
       scrollEnabled={false}
       label={t('record.note.label')}
       placeholder={t('record.note.placeholder')}
-      counter={`${formatNumber(Array.from(note).length)}/${formatNumber(MAX_NOTE_LENGTH)}`}
+      counter={format.formatLengthCounter(note, MAX_NOTE_LENGTH)}
       invalidMessage={t('record.errors.noteTooLong', { limit: MAX_NOTE_LENGTH })}
     />
   );

@@ -24,7 +24,7 @@ function SaveEntryRow({ entry }: { entry: SaveEntry }) {
   return (
     <ListRow
       leading={<VisitThumbnail visit={visit} size={36} />}
-      title={spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+      title={format.getVisitTitle(visit, spot)}
       subtitle={joinDetails(t(`sync.entries.${entry.kind}`), format.formatShortDate(visit.visitDate))}
     />
   );

@@ -2,7 +2,6 @@ import { formatEraDate } from '@meguricho/domain/dates/japaneseEra';
 import type { User } from '@meguricho/domain/users/user';
 import type { Visit } from '@meguricho/domain/visits/visit';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LikeButton } from '../../../components/community/LikeButton';
@@ -31,7 +30,6 @@ interface VisitDetailBodyProps {
 }
 
 export function VisitDetailBody({ visit, syncState, author, children }: VisitDetailBodyProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const spotState = useSpot(visit.spotId);
   const { spot } = spotState;
@@ -43,7 +41,7 @@ export function VisitDetailBody({ visit, syncState, author, children }: VisitDet
       <PhotoPager visit={visit} onOpen={setViewerIndex} />
       <View style={styles.heading}>
         <Text role="heading" variant="title">
-          {spot ? format.getName(spot) : t(`common.category.${visit.category}`)}
+          {format.getVisitTitle(visit, spot)}
         </Text>
         <Text color="textSecondary">
           {spot ? format.formatSpotSubtitle(spot) : format.getPrefectureName(visit.prefectureCode)}
