@@ -8,13 +8,12 @@ import {
 } from '@meguricho/domain/goshuin/album';
 import type { StampBook } from '@meguricho/domain/visits/ownedDocuments';
 import { GOSHUIN_TYPES } from '@meguricho/domain/visits/visit';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipScroller } from '../../../components/ui/Chip';
-import type { IconName } from '../../../components/ui/Icon';
-import { OptionSheet, type Option } from '../../../components/ui/OptionSheet';
+import { OptionChip } from '../../../components/ui/OptionChip';
 
 interface AlbumFilterBarProps {
   entries: readonly AlbumEntry[];
@@ -81,30 +80,5 @@ export function AlbumFilterBar({ entries, stampBooks, filter, onChange }: AlbumF
         </ChipScroller>
       )}
     </View>
-  );
-}
-
-interface OptionChipProps<Value> {
-  icon?: IconName;
-  title: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-function OptionChip<Value extends string | null>({ icon, ...sheetProps }: OptionChipProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const { title, options, value } = sheetProps;
-  return (
-    <>
-      <Chip
-        icon={icon}
-        trailingIcon="chevron-down"
-        label={options.find((option) => option.value === value)?.label ?? title}
-        isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet isVisible={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
-    </>
   );
 }
