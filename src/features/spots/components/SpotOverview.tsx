@@ -1,12 +1,11 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { getPrefecture } from '@meguricho/domain/geography/prefectures';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotMiniMap } from '../../../components/map/SpotMiniMap';
-import { RouteProgressRow } from '../../../components/routes/RouteProgressRow';
+import { RouteProgressList } from '../../../components/routes/RouteProgressList';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -25,7 +24,6 @@ const MORE_VISIT_COUNT = 20;
 /** Everything on a spot's page that works offline. */
 export function SpotOverview({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const routes = useCatalog().getRoutesForSpot(spot.id);
   const ownVisits = useVisits().filter((visit) => visit.spotId === spot.id);
   const [shownVisitCount, setShownVisitCount] = useState(FIRST_VISIT_COUNT);
@@ -48,16 +46,7 @@ export function SpotOverview({ spot }: { spot: Spot }) {
       {routes.length > 0 && (
         <>
           <SectionHeader title={t('spots.routes')} />
-          <RowGroup>
-            {routes.map((route) => (
-              <RouteProgressRow
-                key={route.id}
-                route={route}
-                spotId={spot.id}
-                onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
-              />
-            ))}
-          </RowGroup>
+          <RouteProgressList routes={routes} spotId={spot.id} />
         </>
       )}
 

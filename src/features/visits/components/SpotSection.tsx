@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RouteProgressRow } from '../../../components/routes/RouteProgressRow';
+import { RouteProgressList } from '../../../components/routes/RouteProgressList';
 import { SpotRow } from '../../../components/spots/SpotRow';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
@@ -45,16 +45,7 @@ export function SpotSection({ spot, status, retry }: SpotState) {
       {routes.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title={t('visits.detail.routes')} />
-          <RowGroup>
-            {routes.map((route) => (
-              <RouteProgressRow
-                key={route.id}
-                route={route}
-                spotId={spot.id}
-                onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
-              />
-            ))}
-          </RowGroup>
+          <RouteProgressList routes={routes} spotId={spot.id} />
         </View>
       )}
     </>
