@@ -18,3 +18,21 @@ export function toLocalNoon(date: CalendarDate): Date {
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return dayjs(toLocalNoon(to)).diff(toLocalNoon(from), 'day');
 }
+
+/** Returns `YYYY`. */
+export function getYear(date: CalendarDate): string {
+  return date.slice(0, 'YYYY'.length);
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function getEarlierDate(a: CalendarDate, b: CalendarDate): CalendarDate {
+  return a < b ? a : b;
+}
+
+export function getLaterDate(a: CalendarDate, b: CalendarDate): CalendarDate {
+  return a > b ? a : b;
+}

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import { getYear, type CalendarDate } from './calendarDate';
 
 /** Newest first. */
 export const JAPANESE_ERAS = [
@@ -15,6 +15,6 @@ export function formatEraDate(date: CalendarDate): string | null {
   if (!era) return null;
 
   const [year, month, day] = date.split('-').map(Number);
-  const eraYear = Number(year) - Number(era.startDate.slice(0, 4)) + 1;
+  const eraYear = Number(year) - Number(getYear(era.startDate)) + 1;
   return `${era.name}${eraYear === 1 ? '元' : eraYear}年${month}月${day}日`;
 }

@@ -1,5 +1,6 @@
 import { chunk, groupBy } from 'es-toolkit/array';
 
+import { getMonth } from '../dates/calendarDate';
 import type { StampBook } from '../visits/ownedDocuments';
 import type { Goshuin, GoshuinType, Visit } from '../visits/visit';
 
@@ -60,7 +61,7 @@ export function filterAlbumEntries(
 
 /** Returns a heading row for each month, followed by that month's entries in rows of `columnCount`. */
 export function layOutAlbum(entries: readonly AlbumEntry[], columnCount: number): AlbumRow[] {
-  const entriesByMonth = groupBy(entries, ({ visit }) => visit.visitDate.slice(0, 'YYYY-MM'.length));
+  const entriesByMonth = groupBy(entries, ({ visit }) => getMonth(visit.visitDate));
   return Object.entries(entriesByMonth).flatMap(([month, monthEntries]): AlbumRow[] => [
     { kind: 'month', key: month, month, entries: monthEntries },
     ...chunk(monthEntries, columnCount).map((rowEntries, rowIndex): AlbumRow => ({

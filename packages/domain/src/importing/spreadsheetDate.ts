@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { calendarDateSchema, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
+import { calendarDateSchema, getYear, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import { JAPANESE_ERAS } from '../dates/japaneseEra';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
@@ -32,9 +32,7 @@ function convertEraYear(text: string): string {
     const era = JAPANESE_ERAS.find(({ name, initial }) =>
       [name, name.charAt(0), initial.toLowerCase()].includes(eraName),
     );
-    return era && Number(eraYear) > 0
-      ? String(Number(era.startDate.slice(0, 4)) + Number(eraYear) - 1)
-      : match;
+    return era && Number(eraYear) > 0 ? String(Number(getYear(era.startDate)) + Number(eraYear) - 1) : match;
   });
 }
 
@@ -52,7 +50,7 @@ function splitDateParts(text: string): string[] {
 /** A two-digit year is the latest such year that is not after `today`. */
 function expandYear(year: string, today: CalendarDate): string {
   if (year.length !== 2) return year;
-  return `20${year}` <= today.slice(0, 4) ? `20${year}` : `19${year}`;
+  return `20${year}` <= getYear(today) ? `20${year}` : `19${year}`;
 }
 
 function readDate(parts: readonly string[], order: DateOrder, today: CalendarDate): CalendarDate | undefined {

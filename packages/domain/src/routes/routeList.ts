@@ -2,6 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Route, RouteKind, RouteRegion } from '../catalog/route';
 import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
 import { countVisitedSites, type SpotIdLookup } from '../progress/progress';
+import { getRoutePopularity } from './routePopularity';
 
 /** In the order of the list's sections. */
 export const ROUTE_STATUSES = ['started', 'completed', 'notStarted'] as const;
@@ -26,7 +27,7 @@ export function sortRoutesByPopularity(catalog: Catalog): Route[] {
   return catalog.routes
     .map((route) => ({
       route,
-      popularity: route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0),
+      popularity: getRoutePopularity(catalog, route),
     }))
     .sort((a, b) => b.popularity - a.popularity)
     .map(({ route }) => route);

@@ -1,5 +1,5 @@
 import type { Route } from '../catalog/route';
-import { countDaysBetween, type CalendarDate } from '../dates/calendarDate';
+import { countDaysBetween, getEarlierDate, getLaterDate, type CalendarDate } from '../dates/calendarDate';
 import type { Progress } from '../progress/progress';
 
 export interface RouteStatistics {
@@ -31,12 +31,4 @@ export function computeRouteStatistics(
     dayCount: countDaysBetween(firstVisitDate, endDate) + 1,
     percentage: Math.floor((100 * spots.length) / route.spotIds.length),
   };
-}
-
-function getEarlierDate(a: CalendarDate, b: CalendarDate): CalendarDate {
-  return a < b ? a : b;
-}
-
-function getLaterDate(a: CalendarDate, b: CalendarDate): CalendarDate {
-  return a > b ? a : b;
 }

@@ -2,6 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Route, RouteKind, RouteSite } from '../catalog/route';
 import type { Spot } from '../catalog/spot';
 import { findPrimaryRouteSite } from '../routes/primaryRouteSite';
+import { getRoutePopularity } from '../routes/routePopularity';
 import { toPrefixPattern } from './keyList';
 import { isSelectiveText, joinSearchWords, splitSearchWords } from './normalize';
 import { convertKanjiNumbers } from './numerals';
@@ -50,7 +51,7 @@ function rankRoutes(catalog: Catalog, routes: readonly Route[], words: readonly 
       route,
       score: scoreRoute(route),
       priority: KIND_PRIORITIES[route.kind] ?? 0,
-      popularity: route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0),
+      popularity: getRoutePopularity(catalog, route),
     }))
     .sort((a, b) => b.score - a.score || b.priority - a.priority || b.popularity - a.popularity)
     .map(({ route }) => route);

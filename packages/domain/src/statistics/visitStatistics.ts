@@ -2,7 +2,14 @@ import dayjs from 'dayjs';
 import { countBy } from 'es-toolkit/array';
 
 import { SPOT_CATEGORIES, type SpotCategory } from '../catalog/spot';
-import { toLocalNoon, type CalendarDate } from '../dates/calendarDate';
+import {
+  getEarlierDate,
+  getLaterDate,
+  getMonth,
+  getYear,
+  toLocalNoon,
+  type CalendarDate,
+} from '../dates/calendarDate';
 import type { VisitContent } from '../visits/visit';
 
 const MONTH_COUNT = 12;
@@ -22,14 +29,6 @@ export interface VisitStatistics {
 
 type StatisticsVisit = Pick<VisitContent, 'visitDate' | 'category'>;
 
-function getMonth(date: CalendarDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
-
-function getYear(date: CalendarDate): string {
-  return date.slice(0, 'YYYY'.length);
-}
-
 function listKeys(length: number, getKey: (index: number) => string): string[] {
   return Array.from({ length }, (_, index) => getKey(index));
 }
@@ -43,9 +42,10 @@ export function computeVisitStatistics(
     return keys.map((key) => ({ key, visitCount: counts[key] ?? 0 }));
   }
 
+  const visitDates = visits.map(({ visitDate }) => visitDate);
   // After a flight west, a visit can be dated later than the device's today.
-  const lastDate = visits.reduce((date, { visitDate }) => (visitDate > date ? visitDate : date), today);
-  const firstDate = visits.reduce((date, { visitDate }) => (visitDate < date ? visitDate : date), today);
+  const lastDate = visitDates.reduce(getLaterDate, today);
+  const firstDate = visitDates.reduce(getEarlierDate, today);
   const firstMonth = dayjs(toLocalNoon(lastDate)).subtract(MONTH_COUNT - 1, 'month');
   const firstYear = Number(getYear(firstDate));
 

@@ -1,4 +1,5 @@
 import type { Catalog } from '../catalog/catalog';
+import { getYear } from '../dates/calendarDate';
 import { splitSearchWords } from '../search/normalize';
 import { createSpotScorer } from '../search/spotScorer';
 import type { VisitContent } from './visit';
@@ -65,5 +66,5 @@ export function searchVisits<Visit extends VisitContent>(
 
 /** Returns the years in which there is a visit, latest first. */
 export function listVisitYears(visits: readonly VisitContent[]): number[] {
-  return [...new Set(visits.map(({ visitDate }) => Number(visitDate.slice(0, 4))))].sort((a, b) => b - a);
+  return [...new Set(visits.map(({ visitDate }) => Number(getYear(visitDate))))].sort((a, b) => b - a);
 }
