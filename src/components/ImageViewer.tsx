@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, SPACING } from '../constants/theme';
 import { DARK_THEME, ThemeContext } from '../hooks/useTheme';
+import { getPagerProps } from './ui/getPagerProps';
 import { IconButton } from './ui/IconButton';
 import { Overlay } from './ui/Overlay';
 import { Text } from './ui/Text';
@@ -48,17 +49,13 @@ export function ImageViewer({ images, ownerId, initialIndex, onClose }: ImageVie
             )}
           </View>
           <FlatList
-            horizontal
-            pagingEnabled
+            {...getPagerProps(width, setPageIndex)}
             data={images}
             scrollEnabled={!isZoomed}
-            showsHorizontalScrollIndicator={false}
             initialScrollIndex={initialIndex}
             initialNumToRender={1}
             windowSize={3}
-            getItemLayout={(_images, index) => ({ index, length: width, offset: width * index })}
             onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
-            onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
             renderItem={({ item, index }) => (
               <View accessible role="img" aria-label={getPositionLabel(index)}>
                 <ZoomableView

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getPagerProps } from '../../../components/ui/getPagerProps';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
@@ -49,19 +50,15 @@ export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
       <FlatList
         ref={listRef}
         testID="stamp-book-pages"
-        horizontal
+        {...getPagerProps(width, setScrolledIndex)}
         inverted
-        pagingEnabled
         data={pages}
         keyExtractor={({ goshuin }) => goshuin.id}
         renderItem={renderPage}
-        getItemLayout={(_pages, index) => ({ index, length: width, offset: width * index })}
         initialNumToRender={2}
         windowSize={5}
         scrollEnabled={!isZoomed}
-        showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
-        onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / width))}
         style={styles.pages}
       />
       {currentPage && <PageCaption entry={currentPage} />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CategoryPicture } from '../../../components/art/CategoryPicture';
+import { getPagerProps } from '../../../components/ui/getPagerProps';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
@@ -31,14 +32,10 @@ export function PhotoPager({ visit, onOpen }: PhotoPagerProps) {
   return (
     <View style={[styles.frame, { backgroundColor: colors.border }]}>
       <FlatList
-        horizontal
-        pagingEnabled
+        {...getPagerProps(width, setPageIndex)}
         data={visit.photos}
-        showsHorizontalScrollIndicator={false}
         initialNumToRender={1}
         windowSize={3}
-        getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
-        onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index }) => (
           <Touchable
             aria-label={t('visits.detail.photo', { number: index + 1, total })}
