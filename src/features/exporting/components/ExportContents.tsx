@@ -1,5 +1,5 @@
 import type { ExportSource } from '@meguricho/domain/transfer/exportPlan';
-import { sumBy } from 'es-toolkit/math';
+import { countImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui/ListRow';
@@ -26,13 +26,13 @@ export function ExportContents({ source }: { source: ExportSource }) {
           icon="images-outline"
           title={t('exporting.contents.photos')}
           subtitle={t('exporting.contents.imagesDetail')}
-          value={formatNumber(sumBy(visits, ({ photos }) => photos.length))}
+          value={formatNumber(countImages(visits, 'photos'))}
         />
         <ListRow
           icon="book-outline"
           title={t('exporting.contents.goshuin')}
           subtitle={t('exporting.contents.imagesDetail')}
-          value={formatNumber(sumBy(visits, ({ goshuin }) => goshuin.length))}
+          value={formatNumber(countImages(visits, 'goshuin'))}
         />
         <ListRow
           icon="bookmark-outline"

@@ -1,3 +1,4 @@
+import { countImages } from '@meguricho/domain/visits/visitImages';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ export function ProfileLinks() {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const { hasPremium } = useSession();
-  const goshuinCount = useVisits().reduce((count, visit) => count + visit.goshuin.length, 0);
+  const goshuinCount = countImages(useVisits(), 'goshuin');
   const bookmarkCount = useOwnedDocuments('bookmarks').length;
   const formatCount = (count: number) => (count > 0 ? formatNumber(count) : undefined);
 

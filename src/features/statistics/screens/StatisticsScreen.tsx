@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { countImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 
 import { JournalGate } from '../../../components/JournalGate';
@@ -23,7 +23,7 @@ export function StatisticsScreen({ navigation }: RootScreenProps<'Statistics'>) 
   const { hasPremium } = useSession();
   const isJournalReady = useJournalStatus() === 'ready';
   const { visitCount, spotCount, prefectureCount } = useProgress();
-  const goshuinCount = sumBy(useVisits(), ({ goshuin }) => goshuin.length);
+  const goshuinCount = countImages(useVisits(), 'goshuin');
 
   const skeleton = (
     <Skeleton>

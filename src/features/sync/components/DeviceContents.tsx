@@ -1,3 +1,4 @@
+import { countImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +14,7 @@ export function DeviceContents() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const visits = useVisits();
-  const formatTotal = (list: 'goshuin' | 'photos') =>
-    formatNumber(visits.reduce((sum, visit) => sum + visit[list].length, 0));
+  const formatTotal = (list: 'goshuin' | 'photos') => formatNumber(countImages(visits, list));
 
   return (
     <View style={styles.section}>

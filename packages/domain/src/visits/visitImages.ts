@@ -1,0 +1,7 @@
+import type { VisitContent } from './visit';
+
+type ImageLists = Pick<VisitContent, 'photos' | 'goshuin'>;
+
+export function countImages(visits: readonly ImageLists[], listName: keyof ImageLists): number {
+  return visits.reduce((count, visit) => count + visit[listName].length, 0);
+}
