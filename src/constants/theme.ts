@@ -15,7 +15,7 @@ export const FIXED_COLORS = {
   ink: '#181611',
   inkSecondary: '#6B6350',
   vermilion: '#C23B22',
-  scrim: 'rgba(15, 24, 40, 0.62)',
+  scrim: 'rgba(5, 9, 18, 0.64)',
   viewerBackground: '#000000',
   avatars: ['#3D5A8A', '#3F6F4E', '#A5432D', '#6B4E8A', '#85650A', '#2F6A73'],
 } as const;

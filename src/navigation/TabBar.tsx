@@ -96,10 +96,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 52, paddingTop: SPACING.sm },
-  label: { fontSize: 10.5, lineHeight: 15, letterSpacing: -0.1 },
-  recordTarget: { marginTop: -SPACING.lg, paddingHorizontal: 2 },
+  label: { fontSize: 10, lineHeight: 15, letterSpacing: -0.1 },
+  recordTarget: { marginTop: -SPACING.lg },
   recordButton: {
     width: RECORD_BUTTON_SIZE,
     height: RECORD_BUTTON_SIZE,

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { FIXED_COLORS, type ThemeColors } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BUILDING_PATHS } from './buildingPaths';
+
+const MAX_HEIGHT = 150;
+/** Leaves room on a short phone for the message and its action. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.19;
 
 /** Each motif is drawn in a 200 x 150 box and stands on y = 128. */
 const MOTIFS = {
@@ -131,8 +136,10 @@ export type EmptyPictureName = keyof typeof MOTIFS;
 
 export function EmptyPicture({ name }: { name: EmptyPictureName }) {
   const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
   return (
-    <Svg aria-hidden width={200} height={150} viewBox="0 0 200 150">
+    <Svg aria-hidden width={200} height={height} viewBox="0 0 200 150">
       <Circle cx={100} cy={72} r={66} fill={colors.accentSurface} />
       <Circle cx={146} cy={30} r={13} fill={colors.accent} />
       <Ellipse cx={100} cy={131} rx={84} ry={10} fill={colors.border} />

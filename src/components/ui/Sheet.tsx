@@ -56,6 +56,9 @@ export function SheetPanel({
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
 
+  // The outline separates the panel from the scrim in the dark theme.
+  const panelColors = { backgroundColor: colors.background, boxShadow: `0px 0px 0px 1px ${colors.border}` };
+
   useEffect(() => {
     offset.set(withTiming(0, SLIDE_TIMING));
   }, [offset]);
@@ -79,14 +82,14 @@ export function SheetPanel({
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, hasOwnList && styles.fill, { backgroundColor: colors.background }, panelStyle]}
+        style={[styles.panel, hasOwnList && styles.fill, panelColors, panelStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
             {!!title && (
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.fill}>
+                <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />

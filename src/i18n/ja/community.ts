@@ -20,7 +20,7 @@ export const community: JapaneseMessages<typeof english> = {
     prefecture: '都道府県',
     year: '年',
     yearLabel: '{{year}}年',
-    apply: 'この条件で表示',
+    apply: '表示する',
   },
   safetyMenu: '報告・ブロック',
   report: {

@@ -21,6 +21,6 @@ export const timeline: JapaneseMessages<typeof english> = {
     field: '神社・お寺・お城の名前',
     promptTitle: '場所から記録を探す',
     prompt: '名前で検索すると、その場所の\n写真や御朱印、メモを見られます。',
-    noVisits: 'この場所の記録はまだありません。\n最初の記録を残してみませんか。',
+    noVisits: 'この場所の最初の記録を\n残してみませんか。',
   },
 };
