@@ -1,4 +1,4 @@
-import { type ColorName, DARK_COLORS, LIGHT_COLORS } from './theme';
+import { DARK_COLORS, LIGHT_COLORS, type ColorName } from './theme';
 
 const WCAG_AA_CONTRAST = 4.5;
 
@@ -18,7 +18,7 @@ const TEXT_ON_BACKGROUND: [ColorName, ColorName][] = [
 ];
 
 function getLuminance(hexColor: string): number {
-  const [red, green, blue] = [1, 3, 5]
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5]
     .map((index) => parseInt(hexColor.slice(index, index + 2), 16) / 255)
     .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;

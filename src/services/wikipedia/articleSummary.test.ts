@@ -30,7 +30,7 @@ it('known fault 19: names the app and a contact in the User-Agent', async () => 
   const { mock, summary } = await fetchFromMock('善通寺');
   await summary;
 
-  expect(mock.requests[0].userAgent).toBe('Meguricho/1.0 (support@example.com)');
+  expect(mock.requests[0]?.userAgent).toBe('Meguricho/1.0 (support@example.com)');
 });
 
 it('known fault 19: rejects on a server failure instead of reporting no article', async () => {
@@ -49,7 +49,7 @@ it('keeps a slash, question mark or hash inside the title segment', async () => 
   const { mock, summary } = await fetchFromMock('a/b?c#d');
   await summary;
 
-  expect(mock.requests[0].path).toBe('/api/rest_v1/page/summary/a%2Fb%3Fc%23d');
+  expect(mock.requests[0]?.path).toBe('/api/rest_v1/page/summary/a%2Fb%3Fc%23d');
 });
 
 it('known fault 20: follows a redirect', async () => {
