@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { ROW_STYLE } from '../../constants/lists';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/createFormatter';
 import { CategoryIcon } from '../art/CategoryIcon';
@@ -84,13 +84,7 @@ export function SpotRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   text: { flex: 1 },
   status: { alignItems: 'flex-end', gap: 2 },
 });

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
+import { ROW_STYLE } from '../../constants/lists';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { RowGroup } from './RowGroup';
@@ -67,12 +68,6 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: SPACING.md },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   lines: { flex: 1, gap: SPACING.sm },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { ROW_STYLE } from '../../constants/lists';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import type { JournalVisit } from '../../hooks/useJournal';
@@ -45,12 +45,6 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   text: { flex: 1 },
 });

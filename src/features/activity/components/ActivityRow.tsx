@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { VisitThumbnail } from '../../../components/visits/VisitThumbnail';
+import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
@@ -51,13 +52,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: L
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   text: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

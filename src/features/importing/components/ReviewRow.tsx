@@ -10,6 +10,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
@@ -96,13 +97,7 @@ function RowTags({ item: { row, resolution, group, isSameDayRepeat } }: { item: 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   text: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -9,6 +9,7 @@ import { BadgeSeal } from '../../../components/art/BadgeSeal';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
@@ -53,13 +54,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  row: ROW_STYLE,
   body: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   name: { flex: 1 },
