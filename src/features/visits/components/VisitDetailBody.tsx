@@ -4,9 +4,7 @@ import type { Visit } from '@meguricho/domain/visits/visit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LikeButton } from '../../../components/community/LikeButton';
 import { UserLink } from '../../../components/community/UserLink';
-import { ImageViewer } from '../../../components/ImageViewer';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -17,6 +15,8 @@ import { useSpot } from '../../../hooks/useSpot';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { SyncState } from '../../../services/journal/journalState';
 import { GoshuinSection } from './GoshuinSection';
+import { ImageViewer } from './ImageViewer';
+import { LikeButton } from './LikeButton';
 import { PhotoPager } from './PhotoPager';
 import { SpotSection } from './SpotSection';
 import { VisitActions } from './VisitActions';

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FIXED_COLORS, SPACING } from '../constants/theme';
-import { DARK_THEME, ThemeContext } from '../hooks/useTheme';
-import { getPagerProps } from './ui/getPagerProps';
-import { IconButton } from './ui/IconButton';
-import { Overlay } from './ui/Overlay';
-import { Text } from './ui/Text';
-import { VisitImageView } from './visits/VisitImageView';
-import { ZoomableView } from './ZoomableView';
+import { getPagerProps } from '../../../components/ui/getPagerProps';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Overlay } from '../../../components/ui/Overlay';
+import { Text } from '../../../components/ui/Text';
+import { VisitImageView } from '../../../components/visits/VisitImageView';
+import { ZoomableView } from '../../../components/ZoomableView';
+import { FIXED_COLORS, SPACING } from '../../../constants/theme';
+import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 
 interface ImageViewerProps {
   images: readonly VisitImage[];
