@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeStrip } from '../../../components/badges/BadgeStrip';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournalStatus } from '../../../hooks/useJournal';
 import { useEarnedBadgeCodes, useProgress } from '../../../hooks/useProgress';
+import { BadgeStrip } from './BadgeStrip';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
 

@@ -2,13 +2,13 @@ import type { User } from '@meguricho/domain/users/user';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BadgeStrip } from '../../../components/badges/BadgeStrip';
 import { VisitCardList } from '../../../components/community/VisitCardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { usePublicVisits } from '../../../hooks/usePublicVisits';
+import { BadgeStrip } from './BadgeStrip';
 import { FollowButton } from './FollowButton';
 import { ProfileSummary } from './ProfileSummary';
 import { UnblockButton } from './UnblockButton';

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useUser } from '../../../hooks/useUser';
 import { subscribeToUser } from '../../../services/community/users';
+import { useUser } from './useUser';
 
 /** Like `useUser`, and follows the counts that the server recomputes after a follow or a block. */
 export function useLiveUser(userId: string) {

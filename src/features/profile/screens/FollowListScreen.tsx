@@ -7,11 +7,11 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { SPACING } from '../../../constants/theme';
-import { useUser } from '../../../hooks/useUser';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { FollowButton } from '../components/FollowButton';
 import { UserRow } from '../components/UserRow';
 import { useFollowList } from '../hooks/useFollowList';
+import { useUser } from '../hooks/useUser';
 
 export function FollowListScreen({ route, navigation }: RootScreenProps<'FollowList'>) {
   const { userId, relation } = route.params;

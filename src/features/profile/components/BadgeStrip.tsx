@@ -5,15 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useBadgeGoals } from '../../hooks/useBadgeGoals';
-import { useColumnCount } from '../../hooks/useColumnCount';
-import { Card } from '../ui/Card';
-import { SectionHeader } from '../ui/SectionHeader';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
-import { BadgeTile } from './BadgeTile';
-import { formatRemaining } from './formatRemaining';
+import { BadgeTile } from '../../../components/badges/BadgeTile';
+import { formatRemaining } from '../../../components/badges/formatRemaining';
+import { Card } from '../../../components/ui/Card';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
+import { useBadgeGoals } from '../../../hooks/useBadgeGoals';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 
 const MIN_TILE_WIDTH = 80;
 const SEAL_SIZE = 58;

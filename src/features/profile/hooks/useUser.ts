@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { fetchUser } from '../services/community/users';
-import { getLoadStatus } from './getLoadStatus';
+import { queryKeys } from '../../../constants/queryKeys';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { getLoadStatus } from '../../../hooks/getLoadStatus';
+import { fetchUser } from '../../../services/community/users';
 
 /** `user` is null with status `ready` for a deleted or unknown user. */
 export function useUser(userId: string) {
