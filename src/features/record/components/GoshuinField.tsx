@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StampBookPicker } from '../../../components/goshuin/StampBookPicker';
 import { Card } from '../../../components/ui/Card';
 import { Chip, ChipGroup } from '../../../components/ui/Chip';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -14,6 +13,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { AddImageTiles } from './AddImageTiles';
 import { PendingImageTiles } from './ImageTiles';
+import { StampBookPicker } from './StampBookPicker';
 
 const TYPE_ICONS = { handwritten: 'brush', preprinted: 'document-text' } as const;
 

@@ -7,8 +7,8 @@ import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/useCatalog';
-import { useDefaultStampBookId } from '../../../hooks/useDefaultStampBookId';
 import { removeVisitImages, storeVisitImage } from '../../../services/images/visitImageFiles';
+import { useDefaultStampBookId } from './useDefaultStampBookId';
 import { USER_CHANGE, type VisitForm } from './useVisitForm';
 
 export type ImageField = 'photos' | 'goshuin';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetDefaultStampBookId } from '../../hooks/useDefaultStampBookId';
-import { useStampBooks } from '../../hooks/useStampBooks';
-import { Chip } from '../ui/Chip';
-import { StampBookSheet } from './StampBookSheet';
+import { StampBookSheet } from '../../../components/goshuin/StampBookSheet';
+import { Chip } from '../../../components/ui/Chip';
+import { useStampBooks } from '../../../hooks/useStampBooks';
+import { useSetDefaultStampBookId } from '../hooks/useDefaultStampBookId';
 
 interface StampBookPickerProps {
   stampBookId: string | null;

@@ -2,11 +2,11 @@ import { getDefaultStampBookId } from '@meguricho/domain/goshuin/stampBooks';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { readLastStampBookId, writeLastStampBookId } from '../services/goshuin/lastStampBook';
-import { useOwnedDocuments, useVisits } from './useJournal';
+import { queryKeys } from '../../../constants/queryKeys';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useSession } from '../../../contexts/SessionContext';
+import { useOwnedDocuments, useVisits } from '../../../hooks/useJournal';
+import { readLastStampBookId, writeLastStampBookId } from '../../../services/goshuin/lastStampBook';
 
 /** Returns the book that a new goshuin goes into: the one used last. */
 export function useDefaultStampBookId(): string | null {
