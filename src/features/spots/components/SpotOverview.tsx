@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SpotMiniMap } from '../../../components/map/SpotMiniMap';
 import { RouteProgressList } from '../../../components/routes/RouteProgressList';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -16,6 +15,7 @@ import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useVisits } from '../../../hooks/useJournal';
+import { SpotMiniMap } from './SpotMiniMap';
 import { SpotSummaryCard } from './SpotSummaryCard';
 
 const FIRST_VISIT_COUNT = 3;

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormat } from '../../hooks/useFormat';
-import { SpotMarker } from './SpotMarker';
-import { ThemedMapView } from './ThemedMapView';
+import { SpotMarker } from '../../../components/map/SpotMarker';
+import { ThemedMapView } from '../../../components/map/ThemedMapView';
+import { useFormat } from '../../../hooks/useFormat';
 
 /** About 1.5 km. */
 const SPAN_DEGREES = 0.015;
