@@ -11,8 +11,9 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useBlocks } from '../../../hooks/useBlocks';
 import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
+import { BlockedProfile } from '../components/BlockedProfile';
 import { ProfileSkeleton } from '../components/ProfileSkeleton';
-import { BlockedProfile, PublicProfile } from '../components/UserProfileContent';
+import { PublicProfile } from '../components/PublicProfile';
 import { useLiveUser } from '../hooks/useLiveUser';
 
 export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {

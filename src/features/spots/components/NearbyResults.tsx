@@ -13,7 +13,8 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useNearbySpots } from '../../../hooks/useNearbySpots';
 import { useProgress } from '../../../hooks/useProgress';
-import { type CollectionView, SpotCollection } from './SpotCollection';
+import { SpotCollection } from './SpotCollection';
+import type { CollectionView } from './ViewToggle';
 
 const RADIUS_KILOMETERS = NEARBY_RADIUS_METERS / 1000;
 

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClusteredSpotMap } from '../../../components/map/ClusteredSpotMap';
 import { SpotRow } from '../../../components/spots/SpotRow';
-import { Button } from '../../../components/ui/Button';
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { Icon } from '../../../components/ui/Icon';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
@@ -17,28 +16,7 @@ import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useProgress } from '../../../hooks/useProgress';
 import { useBookmarkedSpotIds } from '../hooks/useBookmarks';
 import { useOpenSpot } from '../hooks/useOpenSpot';
-
-export type CollectionView = 'list' | 'map';
-
-export function ViewToggle({
-  view,
-  onChange,
-}: {
-  view: CollectionView;
-  onChange: (view: CollectionView) => void;
-}) {
-  const { t } = useTranslation();
-  const otherView = view === 'list' ? 'map' : 'list';
-  return (
-    <Button
-      variant="outline"
-      isCompact
-      icon={`${otherView}-outline`}
-      label={t(`spots.view.${otherView}`)}
-      onPress={() => onChange(otherView)}
-    />
-  );
-}
+import type { CollectionView } from './ViewToggle';
 
 interface SpotCollectionProps {
   view: CollectionView;

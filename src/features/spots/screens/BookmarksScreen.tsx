@@ -11,7 +11,8 @@ import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import type { RootScreenProps } from '../../../navigation/routeParams';
-import { type CollectionView, SpotCollection, ViewToggle } from '../components/SpotCollection';
+import { SpotCollection } from '../components/SpotCollection';
+import { ViewToggle, type CollectionView } from '../components/ViewToggle';
 import { useBookmarkedSpotIds } from '../hooks/useBookmarks';
 
 export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {

@@ -13,7 +13,7 @@ import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { LocationFallback } from '../components/LocationFallback';
 import { NearbyResults } from '../components/NearbyResults';
-import { type CollectionView, ViewToggle } from '../components/SpotCollection';
+import { ViewToggle, type CollectionView } from '../components/ViewToggle';
 
 export function NearbyScreen({ navigation }: RootScreenProps<'Nearby'>) {
   const { t } = useTranslation();

@@ -1,17 +1,15 @@
 import type { User } from '@meguricho/domain/users/user';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { VisitCardList } from '../../../components/community/VisitCardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
-import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { usePublicVisits } from '../../../hooks/usePublicVisits';
 import { BadgeStrip } from './BadgeStrip';
 import { FollowButton } from './FollowButton';
 import { ProfileSummary } from './ProfileSummary';
-import { UnblockButton } from './UnblockButton';
 
 export function PublicProfile({ user }: { user: User }) {
   const { t } = useTranslation();
@@ -37,21 +35,6 @@ export function PublicProfile({ user }: { user: User }) {
         />
       }
     />
-  );
-}
-
-export function BlockedProfile({ user }: { user: User }) {
-  const { t } = useTranslation();
-  return (
-    <ScrollView contentContainerStyle={useListContentStyle()}>
-      <ProfileSummary user={user} />
-      <EmptyState
-        picture="clouds"
-        title={t('profile.blocked.profileTitle', { name: user.displayName })}
-        message={t('profile.blocked.profileMessage')}
-      />
-      <UnblockButton user={user} />
-    </ScrollView>
   );
 }
 
