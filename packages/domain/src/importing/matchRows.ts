@@ -7,7 +7,7 @@ import { parsePrefectureText } from './prefectureText';
 import type { SpreadsheetRow } from './readSpreadsheet';
 import { getPossibleDates, readSpreadsheetDate, type DateOrder, type DateReadings } from './spreadsheetDate';
 
-export interface PlaceMatch {
+export interface SpotMatch {
   /** Null when the row names no prefecture, or none that exists. */
   prefectureCode: number | null;
   hasUnknownPrefecture: boolean;
@@ -18,16 +18,16 @@ export interface PlaceMatch {
   candidates: readonly Spot[];
 }
 
-export interface MatchedRow extends SpreadsheetRow, PlaceMatch {
+export interface MatchedRow extends SpreadsheetRow, SpotMatch {
   dateReadings: DateReadings;
 }
 
 /** Returns a function that reads a row's date and looks up its place, once for each distinct place. */
 export function createRowMatcher(catalog: Catalog, today: CalendarDate): (row: SpreadsheetRow) => MatchedRow {
   const matchSpotName = createSpotNameMatcher(catalog);
-  const matchesByPlace = new Map<string, PlaceMatch>();
+  const matchesByPlace = new Map<string, SpotMatch>();
 
-  function matchPlace({ place, prefecture, spotId }: SpreadsheetRow): PlaceMatch {
+  function matchSpot({ place, prefecture, spotId }: SpreadsheetRow): SpotMatch {
     const prefectureCode = parsePrefectureText(prefecture);
     const hasUnknownPrefecture = prefectureCode === null && /[^\s\-ー－?？]/.test(prefecture);
     const noMatch = { prefectureCode, hasUnknownPrefecture, spot: null, hasNamesakes: false, candidates: [] };
@@ -42,9 +42,9 @@ export function createRowMatcher(catalog: Catalog, today: CalendarDate): (row: S
 
   return (row) => {
     const placeKey = JSON.stringify([row.place, row.prefecture, row.spotId]);
-    const placeMatch = matchesByPlace.get(placeKey) ?? matchPlace(row);
-    matchesByPlace.set(placeKey, placeMatch);
-    return { ...row, ...placeMatch, dateReadings: readSpreadsheetDate(row.date, today) };
+    const spotMatch = matchesByPlace.get(placeKey) ?? matchSpot(row);
+    matchesByPlace.set(placeKey, spotMatch);
+    return { ...row, ...spotMatch, dateReadings: readSpreadsheetDate(row.date, today) };
   };
 }
 

@@ -6,7 +6,7 @@ import type { Visit, VisitImage } from '../visits/visit';
 import { formatVisitsCsv } from './exportCsv';
 
 const EXPORT_FORMAT_VERSION = 1;
-const MAX_PLACE_NAME_LENGTH = 40;
+const MAX_FILE_NAME_PART_LENGTH = 40;
 
 export interface ExportSource {
   profile: Pick<User, 'displayName'>;
@@ -31,9 +31,9 @@ export interface ExportPlan {
 }
 
 /** Keeps only the characters that every file system accepts. */
-function toFileNamePart(placeName: string): string {
-  return [...placeName]
-    .slice(0, MAX_PLACE_NAME_LENGTH)
+function toFileNamePart(spotName: string): string {
+  return [...spotName]
+    .slice(0, MAX_FILE_NAME_PART_LENGTH)
     .join('')
     .replace(/[\\/:*?"<>|.\s]|[^ -\uFFFF]/g, '_');
 }

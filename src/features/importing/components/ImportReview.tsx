@@ -29,8 +29,8 @@ import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useImportReview } from '../hooks/useImportReview';
 import { DateOrderCard } from './DateOrderCard';
 import { ImportFooter } from './ImportFooter';
-import { PlaceChooserSheet } from './PlaceChooserSheet';
 import { ReviewRow } from './ReviewRow';
+import { SpotChooserSheet } from './SpotChooserSheet';
 
 interface ImportReviewProps {
   fileName: string;
@@ -131,7 +131,7 @@ export function ImportReview({ fileName, rows, onChangeFile }: ImportReviewProps
         keyExtractor={({ row }) => String(row.rowNumber)}
         renderItem={({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === groupItems.length - 1}>
-            <ReviewRow item={item} onChoosePlace={setOpenItem} />
+            <ReviewRow item={item} onChooseSpot={setOpenItem} />
           </CardListItem>
         )}
         ListHeaderComponent={listHeader}
@@ -139,7 +139,7 @@ export function ImportReview({ fileName, rows, onChangeFile }: ImportReviewProps
         contentContainerStyle={contentStyle}
       />
       {openItem && (
-        <PlaceChooserSheet
+        <SpotChooserSheet
           item={openItem}
           items={review.items}
           onChoose={review.chooseSpot}

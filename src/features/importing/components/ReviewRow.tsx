@@ -17,21 +17,21 @@ import { joinDetails } from '../../../i18n/createFormatter';
 
 interface ReviewRowProps {
   item: ReviewItem;
-  onChoosePlace: (item: ReviewItem) => void;
+  onChooseSpot: (item: ReviewItem) => void;
 }
 
-export const ReviewRow = memo(function ReviewRow({ item, onChoosePlace }: ReviewRowProps) {
+export const ReviewRow = memo(function ReviewRow({ item, onChooseSpot }: ReviewRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { row, resolution, group } = item;
   const { spot } = row;
 
   const isInvalid = resolution.status === 'invalid';
-  const canChoosePlace = group === 'undecided' || group === 'ready' || group === 'excluded';
-  const Row = canChoosePlace ? Touchable : View;
+  const canChooseSpot = group === 'undecided' || group === 'ready' || group === 'excluded';
+  const Row = canChooseSpot ? Touchable : View;
 
   return (
-    <Row accessible onPress={() => onChoosePlace(item)} style={styles.row}>
+    <Row accessible onPress={() => onChooseSpot(item)} style={styles.row}>
       <IconTile size={44} background={isInvalid ? 'sealSurface' : 'accentSurface'}>
         {isInvalid && <Icon name="alert" size={24} color="seal" />}
         {!isInvalid &&
@@ -69,7 +69,7 @@ export const ReviewRow = memo(function ReviewRow({ item, onChoosePlace }: Review
         )}
         <RowTags item={item} />
       </View>
-      {canChoosePlace && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {canChooseSpot && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
 });

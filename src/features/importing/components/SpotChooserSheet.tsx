@@ -18,7 +18,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { joinDetails } from '../../../i18n/createFormatter';
 
-interface PlaceChooserSheetProps {
+interface SpotChooserSheetProps {
   item: ReviewItem;
   items: readonly ReviewItem[];
   /** A null `spot` leaves the rows out. */
@@ -26,7 +26,7 @@ interface PlaceChooserSheetProps {
   onClose: () => void;
 }
 
-export function PlaceChooserSheet({ item, items, onChoose, onClose }: PlaceChooserSheetProps) {
+export function SpotChooserSheet({ item, items, onChoose, onClose }: SpotChooserSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const contentStyle = useListContentStyle();
@@ -41,7 +41,7 @@ export function PlaceChooserSheet({ item, items, onChoose, onClose }: PlaceChoos
   );
   const candidates = row.spot && row.candidates.length === 0 ? [row.spot] : row.candidates;
 
-  function choose(spot: Spot | null) {
+  function chooseSpot(spot: Spot | null) {
     onChoose(
       (isForAllRows ? rowsWithName : [item]).map((chosen) => chosen.row.rowNumber),
       spot,
@@ -87,7 +87,7 @@ export function PlaceChooserSheet({ item, items, onChoose, onClose }: PlaceChoos
               />
               <RowGroup>
                 {candidates.map((spot) => (
-                  <SpotRow key={spot.id} spot={spot} onPress={() => choose(spot)} />
+                  <SpotRow key={spot.id} spot={spot} onPress={() => chooseSpot(spot)} />
                 ))}
               </RowGroup>
             </>
@@ -98,11 +98,11 @@ export function PlaceChooserSheet({ item, items, onChoose, onClose }: PlaceChoos
             variant="outline"
             icon="remove-circle-outline"
             label={t('importing.chooser.exclude')}
-            onPress={() => choose(null)}
+            onPress={() => chooseSpot(null)}
           />
         </ScrollView>
       ) : (
-        <SpotSearchList query={query} origin={null} onSelect={choose} />
+        <SpotSearchList query={query} origin={null} onSelect={chooseSpot} />
       )}
     </Sheet>
   );
