@@ -30,7 +30,7 @@ export const GoshuinTile = memo(function GoshuinTile({
   const format = useFormat();
   const { colors } = useTheme();
   const { goshuin, visit } = entry;
-  const { placeName, typeLabel } = useEntryLabels(entry);
+  const { spotName, typeLabel } = useEntryLabels(entry);
   const caption = joinDetails(format.formatShortDate(visit.visitDate), typeLabel);
   const isSelecting = isSelected !== undefined;
 
@@ -39,7 +39,7 @@ export const GoshuinTile = memo(function GoshuinTile({
       testID="goshuin-tile"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={joinDetails(placeName, caption)}
+      aria-label={joinDetails(spotName, caption)}
       onPress={() => onPress(entry)}
       onLongPress={() => onLongPress(entry)}
       style={styles.tile}
@@ -56,7 +56,7 @@ export const GoshuinTile = memo(function GoshuinTile({
       <View style={styles.caption}>
         <View style={styles.text}>
           <Text variant="name" maxFontSizeMultiplier={1.4} numberOfLines={2}>
-            {placeName}
+            {spotName}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary">
             {caption}

@@ -17,21 +17,21 @@ export function PageCaption({ entry }: { entry: AlbumEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { placeName, typeLabel } = useEntryLabels(entry);
+  const { spotName, typeLabel } = useEntryLabels(entry);
   const { id: visitId, visitDate, prefectureCode } = entry.visit;
   const details = joinDetails(format.getPrefectureName(prefectureCode), typeLabel);
   const dates = joinDetails(format.formatDate(visitDate), formatEraDate(visitDate));
 
   return (
     <Touchable
-      aria-label={joinDetails(placeName, details, dates)}
+      aria-label={joinDetails(spotName, details, dates)}
       accessibilityHint={t('goshuin.reader.openVisit')}
       onPress={() => navigation.navigate('VisitDetail', { visitId })}
       style={styles.caption}
     >
       <View style={styles.nameRow}>
         <Text variant="heading" numberOfLines={1} style={styles.name}>
-          {placeName}
+          {spotName}
         </Text>
         <Icon name="chevron-forward" size={16} color="accentText" />
       </View>

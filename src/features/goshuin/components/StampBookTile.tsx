@@ -12,7 +12,7 @@ import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { StampBookCover } from './StampBookCover';
 
-export interface ShelfItem {
+export interface StampBookItem {
   /** Null for the goshuin that are in no book. */
   stampBook: StampBook | null;
   /** Oldest first. */
@@ -36,7 +36,7 @@ export function StampBookTile({
   stampBook,
   pages,
   onEdit,
-}: ShelfItem & { onEdit: (stampBook: StampBook) => void }) {
+}: StampBookItem & { onEdit: (stampBook: StampBook) => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = stampBook?.name ?? t('goshuin.books.none');

@@ -17,9 +17,9 @@ export function useAlbum() {
   // The chosen book can be deleted while the album is open.
   const filter = useMemo(() => {
     const { stampBookId } = chosenFilter;
-    const isOffered =
+    const isSelectable =
       stampBookId === NO_STAMP_BOOK ? stampBooks.length > 0 : stampBooks.some(({ id }) => id === stampBookId);
-    return isOffered ? chosenFilter : { ...chosenFilter, stampBookId: null };
+    return isSelectable ? chosenFilter : { ...chosenFilter, stampBookId: null };
   }, [chosenFilter, stampBooks]);
 
   const entries = useMemo(() => listAlbumEntries(visits, stampBooks), [visits, stampBooks]);

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 
-export function useEntryLabels({ goshuin, visit }: AlbumEntry): { placeName: string; typeLabel: string } {
+export function useEntryLabels({ goshuin, visit }: AlbumEntry): { spotName: string; typeLabel: string } {
   const { t } = useTranslation();
   const format = useFormat();
   const spot = useCatalog().getSpot(visit.spotId);
   return {
-    placeName: format.getVisitTitle(visit, spot),
+    spotName: format.getVisitTitle(visit, spot),
     typeLabel:
       getStampKind(visit) === 'castleStamp'
         ? t('goshuin.castleStamp')

@@ -13,7 +13,7 @@ import { useStampBooks } from '../../../hooks/useStampBooks';
 import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PAGE_ASPECT_RATIO, PAGE_RADIUS } from '../components/pageDimensions';
-import { PageTurner } from '../components/PageTurner';
+import { StampBookPager } from '../components/StampBookPager';
 import { usePagesByStampBook } from '../hooks/usePagesByStampBook';
 
 export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'StampBookReader'>) {
@@ -23,7 +23,7 @@ export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'St
   const pages = usePagesByStampBook()[stampBookId ?? NO_STAMP_BOOK];
 
   function renderContent() {
-    if (pages) return <PageTurner pages={pages} />;
+    if (pages) return <StampBookPager pages={pages} />;
     if (stampBookId !== null && !stampBook)
       return <NotAvailableState message={t('goshuin.reader.missingMessage')} />;
     return (

@@ -18,7 +18,7 @@ import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useStampBooks } from '../../../hooks/useStampBooks';
 import { EditStampBookSheet } from '../components/EditStampBookSheet';
 import { MIN_PAGE_WIDTH } from '../components/pageDimensions';
-import { StampBookTile, type ShelfItem } from '../components/StampBookTile';
+import { StampBookTile, type StampBookItem } from '../components/StampBookTile';
 import { TileRow } from '../components/TileRow';
 import { TileSkeleton } from '../components/TileSkeleton';
 import { usePagesByStampBook } from '../hooks/usePagesByStampBook';
@@ -33,7 +33,7 @@ export function StampBooksScreen() {
   const [editedBook, setEditedBook] = useState<StampBook | null>(null);
 
   const items = [...stampBooks, null]
-    .map((stampBook): ShelfItem => ({
+    .map((stampBook): StampBookItem => ({
       stampBook,
       pages: pagesByStampBook[stampBook?.id ?? NO_STAMP_BOOK] ?? [],
     }))
@@ -41,7 +41,7 @@ export function StampBooksScreen() {
   const createAction = { label: t('goshuin.books.create'), onPress: () => setIsCreating(true) };
   const closeCreateSheet = () => setIsCreating(false);
 
-  function renderRow({ item: rowItems }: { item: ShelfItem[] }) {
+  function renderRow({ item: rowItems }: { item: StampBookItem[] }) {
     return (
       <TileRow
         columnCount={columnCount}

@@ -15,7 +15,7 @@ import { SPACING } from '../../../constants/theme';
 import { PageCaption } from './PageCaption';
 
 /** Turns `pages` as a Japanese book does: the next page lies to the left. */
-export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
+export function StampBookPager({ pages }: { pages: readonly AlbumEntry[] }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -28,7 +28,8 @@ export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
   // The list can bounce past either end, and a page can be deleted while its visit is open.
   const pageIndex = Math.max(0, Math.min(scrolledIndex, pages.length - 1));
   const currentPage = pages[pageIndex];
-  const turnToPage = (index: number) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+  const scrollToPage = (index: number) =>
+    listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
 
   function renderPage({ item: { goshuin, visit } }: { item: AlbumEntry }) {
     return (
@@ -67,7 +68,7 @@ export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
           icon="arrow-back"
           label={t('goshuin.reader.next')}
           isDisabled={isZoomed || pageIndex === pages.length - 1}
-          onPress={() => turnToPage(pageIndex + 1)}
+          onPress={() => scrollToPage(pageIndex + 1)}
         />
         <View style={styles.position}>
           <Text
@@ -84,7 +85,7 @@ export function PageTurner({ pages }: { pages: readonly AlbumEntry[] }) {
           icon="arrow-forward"
           label={t('goshuin.reader.previous')}
           isDisabled={isZoomed || pageIndex === 0}
-          onPress={() => turnToPage(pageIndex - 1)}
+          onPress={() => scrollToPage(pageIndex - 1)}
         />
       </View>
     </View>
