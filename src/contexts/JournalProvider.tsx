@@ -17,7 +17,7 @@ function useComputedAchievements(journal: Journal): Achievements {
   const { profile, hasPremium } = useSession();
   const { routes } = useCatalog();
   const visits = useStore(journal.store, (state) => state.visits);
-  const keptBadgeCodes = useStore(journal.store, (state) => state.earnedBadgeCodes);
+  const storedBadgeCodes = useStore(journal.store, (state) => state.earnedBadgeCodes);
 
   const progress = useMemo(() => computeProgress(visits), [visits]);
   const qualifyingBadgeCodes = useMemo(() => {
@@ -31,15 +31,15 @@ function useComputedAchievements(journal: Journal): Achievements {
   }, [progress, routes, hasPremium]);
 
   useEffect(() => {
-    void journal.keepBadgeCodes(qualifyingBadgeCodes);
+    void journal.persistBadgeCodes(qualifyingBadgeCodes);
   }, [journal, qualifyingBadgeCodes]);
 
   return useMemo(
     () => ({
       progress,
-      earnedBadgeCodes: new Set([...profile.badgeCodes, ...keptBadgeCodes, ...qualifyingBadgeCodes]),
+      earnedBadgeCodes: new Set([...profile.badgeCodes, ...storedBadgeCodes, ...qualifyingBadgeCodes]),
     }),
-    [progress, profile.badgeCodes, keptBadgeCodes, qualifyingBadgeCodes],
+    [progress, profile.badgeCodes, storedBadgeCodes, qualifyingBadgeCodes],
   );
 }
 

@@ -36,8 +36,8 @@ export function useSpot(spotId: string): SpotState {
 }
 
 /** Returns a stable function that stores a spot on the device. It rejects when storage fails. */
-export function useKeepSpot(): (spot: Spot) => Promise<void> {
-  return useCatalogStore().keepSpot;
+export function usePersistSpot(): (spot: Spot) => Promise<void> {
+  return useCatalogStore().persistSpot;
 }
 
 /** Downloads and keeps those of `spotIds` that are not on the device. They then appear in `useCatalog()`. */

@@ -124,7 +124,7 @@ describe('a kept spot', () => {
   it('known fault 23: is not shown to the next account', async () => {
     const { store, relaunchOffline } = await createDevice();
 
-    await store.keepSpot(spot);
+    await store.persistSpot(spot);
 
     expect((await relaunchOffline('another-user')).getSpot(spot.id)).toBeUndefined();
   });

@@ -75,7 +75,7 @@ export function createCatalogStore(
   }
 
   /** Stores `spot` for offline use, unless the device already has a copy. */
-  async function keepSpot(spot: Spot): Promise<void> {
+  async function persistSpot(spot: Spot): Promise<void> {
     await restore();
     if (!spotsById.has(spot.id)) await saveContent({ spots: [spot], routes: [] });
   }
@@ -95,10 +95,10 @@ export function createCatalogStore(
     const spot = (await fetchSpotsByIds(firestore, [spotId])).get(spotId);
     if (!spot) return null;
 
-    const keptSpot = spotsById.get(spotId);
-    if (keptSpot && !isEqual(keptSpot, spot)) await saveContent({ spots: [spot], routes: [] });
+    const storedSpot = spotsById.get(spotId);
+    if (storedSpot && !isEqual(storedSpot, spot)) await saveContent({ spots: [spot], routes: [] });
     return spot;
   }
 
-  return { state, restore, syncChanges, keepSpot, loadSpots, refreshSpot };
+  return { state, restore, syncChanges, persistSpot, loadSpots, refreshSpot };
 }

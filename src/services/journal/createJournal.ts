@@ -17,7 +17,7 @@ export interface Journal extends JournalCommands {
   /** Opens the journal, also after an error or `dispose`, and syncs. Never rejects; see `storageStatus`. */
   reload: () => Promise<void>;
   /** Keeps badges that were earned on this device, whatever happens to the visits. Never rejects. */
-  keepBadgeCodes: (badgeCodes: readonly string[]) => Promise<void>;
+  persistBadgeCodes: (badgeCodes: readonly string[]) => Promise<void>;
   /** Once this resolves, the journal writes nothing more to the device and starts no request. */
   dispose: () => Promise<void>;
 }
@@ -75,7 +75,7 @@ export function createJournal(dependencies: JournalDependencies): Journal {
     return requestSync();
   }
 
-  async function keepBadgeCodes(badgeCodes: readonly string[]) {
+  async function persistBadgeCodes(badgeCodes: readonly string[]) {
     const { rows, put } = tables.earnedBadgeCodes;
     const newCodes = badgeCodes.filter((badgeCode) => !rows.has(badgeCode));
     // A failure loses nothing: the server awards the same badges when the visits sync.
@@ -93,7 +93,7 @@ export function createJournal(dependencies: JournalDependencies): Journal {
       database.open();
       return syncNow();
     },
-    keepBadgeCodes,
+    persistBadgeCodes,
     dispose: database.close,
   };
 }

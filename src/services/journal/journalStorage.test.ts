@@ -144,7 +144,7 @@ describe('opening', () => {
 
   it('keeps earned badges across a restart', async () => {
     const { phone } = await createJournalFixture();
-    await phone.journal.keepBadgeCodes(['prefecture:37']);
+    await phone.journal.persistBadgeCodes(['prefecture:37']);
 
     phone.restart();
     await settle();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournal, useOwnedDocuments } from '../../../hooks/useJournal';
-import { useKeepSpot } from '../../../hooks/useSpot';
+import { usePersistSpot } from '../../../hooks/useSpot';
 
 /** Returns the bookmarked spot ids, newest first. */
 export function useBookmarkedSpotIds(): ReadonlySet<string> {
@@ -17,7 +17,7 @@ export function useBookmark(spot: Spot) {
   const { t } = useTranslation();
   const { uid } = useSession();
   const journal = useJournal();
-  const keepSpot = useKeepSpot();
+  const persistSpot = usePersistSpot();
   const isBookmarked = useBookmarkedSpotIds().has(spot.id);
 
   async function toggleBookmark() {
@@ -26,7 +26,7 @@ export function useBookmark(spot: Spot) {
       if (isBookmarked) {
         await journal.removeDocument('bookmarks', id);
       } else {
-        await keepSpot(spot);
+        await persistSpot(spot);
         await journal.putDocument('bookmarks', { id, spotId: spot.id, createdAt: Date.now() });
         showToast('success', t('spots.bookmarked'));
       }

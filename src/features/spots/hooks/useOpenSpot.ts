@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
-import { useKeepSpot } from '../../../hooks/useSpot';
+import { usePersistSpot } from '../../../hooks/useSpot';
 
 /** Returns a function that opens a spot and keeps it on the device, so that it opens offline afterwards. */
 export function useOpenSpot(): (spot: Spot) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const keepSpot = useKeepSpot();
+  const persistSpot = usePersistSpot();
 
   return (spot) => {
-    keepSpot(spot).catch(() => showToast('error', t('common.saveFailed')));
+    persistSpot(spot).catch(() => showToast('error', t('common.saveFailed')));
     navigation.navigate('SpotDetail', { spotId: spot.id });
   };
 }
