@@ -19,8 +19,8 @@ export async function createActivityOnce(
   const blockRefs = subject.actorId
     ? [firestore.collection('blocks').doc(`${userId}_${subject.actorId}`)]
     : [];
-  const obstacles = await transaction.getAll(activityRef, ...blockRefs);
-  if (obstacles.some((document) => document.exists)) return;
+  const snapshots = await transaction.getAll(activityRef, ...blockRefs);
+  if (snapshots.some((document) => document.exists)) return;
 
   transaction.create(activityRef, {
     ...activitySubjectSchema.parse(subject),
