@@ -58,7 +58,7 @@ function fetchCircle(
   );
 }
 
-async function fetchOutwards(
+async function fetchWithGrowingRadius(
   firestore: Firestore,
   origin: Coordinates,
   { radiiMeters, sufficientCount, limitPerRange }: RadialSearch,
@@ -83,7 +83,7 @@ export async function fetchNearbySpots(firestore: Firestore, origin: Coordinates
   const isComplete = pages.every((page) => page.length < NEARBY_PROBE_LIMIT);
   return isComplete
     ? removeDuplicates(pages.flat())
-    : fetchOutwards(firestore, origin, NEARBY_SEARCH, [IS_NOT_BUNDLED]);
+    : fetchWithGrowingRadius(firestore, origin, NEARBY_SEARCH, [IS_NOT_BUNDLED]);
 }
 
 /** Reads the unbundled spots that have one of `tokens`: the most popular and, for a common name, the nearest. */
@@ -103,6 +103,6 @@ export async function fetchSpotsByTokens(
 
   return removeDuplicates([
     ...popularSpots,
-    ...(await fetchOutwards(firestore, origin, COMMON_NAME_SEARCH, filters)),
+    ...(await fetchWithGrowingRadius(firestore, origin, COMMON_NAME_SEARCH, filters)),
   ]);
 }
