@@ -27,7 +27,7 @@ export function RoutesScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
 
   const searchQuery = useDeferredValue(query.trim());
-  const isNarrowed = searchQuery !== '' || filter.region !== null || filter.kind !== null;
+  const isFiltered = searchQuery !== '' || filter.region !== null || filter.kind !== null;
   const routes = useMemo(() => {
     const matchingRoutes = searchQuery
       ? searchRoutes(catalog.routes, searchQuery)
@@ -49,7 +49,7 @@ export function RoutesScreen() {
       <JournalGate skeleton={<SkeletonRows rowCount={8} />}>
         <RouteList
           routes={routes}
-          ListHeaderComponent={isNarrowed ? null : <RouteHighlights location={location} />}
+          ListHeaderComponent={isFiltered ? null : <RouteHighlights location={location} />}
           ListEmptyComponent={
             <EmptyState
               picture="search"
