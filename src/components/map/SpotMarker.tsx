@@ -11,13 +11,13 @@ import { Text } from '../ui/Text';
 /** Solid once visited, outlined before, and with a tab when bookmarked. */
 export function SpotMarker({ category, variant }: { category: SpotCategory; variant: SpotPin['variant'] }) {
   const { colors } = useTheme();
-  const [fill, ink] =
+  const [fill, foreground] =
     variant === 'visited' ? [colors[category], colors.surface] : [colors.surface, colors[category]];
 
   return (
     <View collapsable={false} style={styles.target}>
-      <View style={[styles.pin, { backgroundColor: fill, borderColor: ink }]}>
-        <CategoryIcon category={category} size={19} fill={ink} />
+      <View style={[styles.pin, { backgroundColor: fill, borderColor: foreground }]}>
+        <CategoryIcon category={category} size={19} fill={foreground} />
       </View>
       {variant === 'bookmarked' && (
         <View style={[styles.bookmark, { backgroundColor: colors.accent }]}>
