@@ -1,6 +1,6 @@
 import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
-import { type User, userSchema } from '@meguricho/domain/users/user';
-import { doc, type DocumentSnapshot, onSnapshot } from 'firebase/firestore';
+import { userSchema, type User } from '@meguricho/domain/users/user';
+import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 
 import type { AppServices } from '../AppServices';
 import { signOutIfDeleted } from '../auth/accountDeletion';
@@ -20,19 +20,19 @@ export function watchProfile(
   let status: ProfileState['status'] = 'loading';
   let isSubscribed = true;
 
-  function report(state: ProfileState) {
+  function reportState(state: ProfileState) {
     status = state.status;
     if (isSubscribed) listener(state);
   }
 
   /** A failure matters only while there is nothing else to show. */
   function reportFailure() {
-    if (status === 'loading') report({ status: 'error' });
+    if (status === 'loading') reportState({ status: 'error' });
   }
 
   async function loadStoredProfile() {
     const profile = await readStoredValue(keyValueStore, profileKey, userSchema);
-    if (profile && (status === 'loading' || status === 'error')) report({ status: 'ready', profile });
+    if (profile && (status === 'loading' || status === 'error')) reportState({ status: 'ready', profile });
   }
 
   async function handleSnapshot(snapshot: DocumentSnapshot) {
@@ -41,13 +41,13 @@ export function watchProfile(
 
     const profile = parseSnapshot(userSchema, snapshot);
     if (profile) {
-      report({ status: 'ready', profile });
+      reportState({ status: 'ready', profile });
       await writeStoredValue(keyValueStore, profileKey, profile);
     } else if (snapshot.exists()) {
       reportFailure();
     } else {
       const isDeleted = await signOutIfDeleted(services, uid);
-      if (!isDeleted && status !== 'ready') report({ status: 'missing' });
+      if (!isDeleted && status !== 'ready') reportState({ status: 'missing' });
     }
   }
 
