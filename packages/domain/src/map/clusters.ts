@@ -27,11 +27,11 @@ export interface PinCluster extends Coordinates {
 
 /** Returns at most `MAX_MARKER_COUNT` clusters, which hold the pins in and around `viewport`. */
 export function clusterPins(pins: readonly SpotPin[], viewport: Viewport): PinCluster[] {
-  const latReach = viewport.latDelta * (0.5 + OVERSCAN);
-  const lngReach = viewport.lngDelta * (0.5 + OVERSCAN);
+  const maxLatOffset = viewport.latDelta * (0.5 + OVERSCAN);
+  const maxLngOffset = viewport.lngDelta * (0.5 + OVERSCAN);
   const visiblePins = pins.filter(
     ({ spot }) =>
-      Math.abs(spot.lat - viewport.lat) <= latReach && Math.abs(spot.lng - viewport.lng) <= lngReach,
+      Math.abs(spot.lat - viewport.lat) <= maxLatOffset && Math.abs(spot.lng - viewport.lng) <= maxLngOffset,
   );
 
   // A tall, narrow viewport is widened to fit the screen.
