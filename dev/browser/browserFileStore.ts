@@ -46,6 +46,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     removeDirectory: (directoryPath) => removeFiles(listPaths(directoryPath)),
 
     removeTemporaryFiles: async () => temporaryFiles.clear(),
+    clearCache: async () => temporaryFiles.clear(),
 
     async readBytes(uri) {
       if (uri === MISSING_FILE_URI) throw new Error('The file does not exist');

@@ -80,7 +80,7 @@ describe('faults', () => {
     app.phone.setNetwork('offline');
     await app.saveVisit({ photos: [await app.addPhoto(), await app.addPhoto()] });
 
-    app.phone.fileStore.clearCache();
+    await app.phone.fileStore.clearCache();
     app.phone.setNetwork('online');
     await app.restart();
 

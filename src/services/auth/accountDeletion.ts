@@ -1,15 +1,19 @@
 import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import { z } from 'zod';
 
 import type { AppServices } from '../AppServices';
 import { getUserDirectory } from '../files/filePaths';
-import { runWithTimeout } from '../runWithTimeout';
-import { getDeviceKey, getUserKeyPrefix } from '../storage/storedValues';
+import { NETWORK_TIMEOUT_MS, runWithTimeout } from '../runWithTimeout';
+import { getDeviceKey, getUserKeyPrefix, listStoredUids } from '../storage/storedValues';
 import { signOutAccount } from './account';
 
 /** Holds the uid of a deleted account until its data is gone from the device. */
 const DELETED_UID_KEY = getDeviceKey('deletedUid');
 
-type DeletionServices = Pick<AppServices, 'auth' | 'firestore' | 'keyValueStore' | 'fileStore'>;
+const deletionCheckSchema = z.object({ isDeleted: z.boolean() });
+
+type DeletionServices = Pick<AppServices, 'auth' | 'firestore' | 'functions' | 'keyValueStore' | 'fileStore'>;
 
 async function signOutDeletedAccount(services: DeletionServices, uid: string): Promise<void> {
   try {
@@ -38,18 +42,48 @@ export async function signOutIfDeleted(services: DeletionServices, uid: string):
   return request.exists();
 }
 
-/**
- * Removes a deleted account's values and files, and returns whether there was such an account.
- * Call it after sign-out, when nothing writes to them any more.
- */
-export async function clearDeletedAccount({ keyValueStore, fileStore }: DeletionServices): Promise<boolean> {
-  const uid = await keyValueStore.getItem(DELETED_UID_KEY);
-  if (uid === null) return false;
+/** Resolves to false when the server is unreachable, because the data may be the only copy. */
+async function isDeletedOnServer({ functions }: DeletionServices, uid: string): Promise<boolean> {
+  const checkDeletion = httpsCallable(functions, 'checkAccountDeletion', { timeout: NETWORK_TIMEOUT_MS });
+  try {
+    const { data } = await runWithTimeout(checkDeletion({ uid }));
+    return deletionCheckSchema.parse(data).isDeleted;
+  } catch {
+    return false;
+  }
+}
 
+/** The values go last: they are how the next run finds an account whose clearing was interrupted. */
+async function clearAccountData({ keyValueStore, fileStore }: DeletionServices, uid: string): Promise<void> {
+  await fileStore.removeDirectory(getUserDirectory(uid));
+  await fileStore.clearCache();
   const keys = await keyValueStore.getAllKeys();
   await keyValueStore.multiRemove(keys.filter((key) => key.startsWith(getUserKeyPrefix(uid))));
-  await fileStore.removeDirectory(getUserDirectory(uid));
-  await fileStore.removeTemporaryFiles();
-  await keyValueStore.removeItem(DELETED_UID_KEY);
+}
+
+/**
+ * Removes the values and files of the account that was signed out as deleted, and returns whether there was one.
+ * Call it after sign-out, when nothing writes to them any more.
+ */
+export async function clearDeletedAccount(services: DeletionServices): Promise<boolean> {
+  const uid = await services.keyValueStore.getItem(DELETED_UID_KEY);
+  if (uid === null) return false;
+
+  await clearAccountData(services, uid);
+  await services.keyValueStore.removeItem(DELETED_UID_KEY);
   return true;
+}
+
+/**
+ * Clears the accounts that were deleted while this phone was offline or signed out, and returns whether there were
+ * any. Firebase Auth ends such a session exactly as it does after a password change, so the server is asked.
+ */
+export async function clearRemotelyDeletedAccounts(services: DeletionServices): Promise<boolean> {
+  let hasCleared = false;
+  for (const uid of await listStoredUids(services.keyValueStore)) {
+    if (!(await isDeletedOnServer(services, uid))) continue;
+    await clearAccountData(services, uid);
+    hasCleared = true;
+  }
+  return hasCleared;
 }

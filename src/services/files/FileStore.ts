@@ -24,4 +24,6 @@ export interface FileStore {
   createTemporaryFile: (fileName: string) => Promise<FileWriter>;
   /** Removes every file that `createTemporaryFile` made. */
   removeTemporaryFiles: () => Promise<void>;
+  /** Also removes the copies that the camera, the pickers and the image encoder leave in the cache directory. */
+  clearCache: () => Promise<void>;
 }

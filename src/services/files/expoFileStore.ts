@@ -63,4 +63,9 @@ export const expoFileStore: FileStore = {
   },
 
   removeTemporaryFiles: async () => removeIfPresent(new Directory(Paths.cache, TEMPORARY_DIRECTORY)),
+
+  async clearCache() {
+    // iOS keeps entries of its own there, which the app is not allowed to delete.
+    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
+  },
 };

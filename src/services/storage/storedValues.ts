@@ -2,9 +2,18 @@ import type { z } from 'zod';
 
 import type { KeyValueStore } from './KeyValueStore';
 
-/** Every key that holds an account's data starts with this prefix. `v1` is the storage format version. */
+/** `v1` is the storage format version. */
+const USERS_KEY_PREFIX = 'v1/users/';
+
+/** Every key that holds an account's data starts with this prefix. */
 export function getUserKeyPrefix(uid: string): string {
-  return `v1/users/${uid}/`;
+  return `${USERS_KEY_PREFIX}${uid}/`;
+}
+
+/** Returns the uid of each account that has data on the device. */
+export async function listStoredUids(store: KeyValueStore): Promise<string[]> {
+  const userKeys = (await store.getAllKeys()).filter((key) => key.startsWith(USERS_KEY_PREFIX));
+  return [...new Set(userKeys.flatMap((key) => key.slice(USERS_KEY_PREFIX.length).split('/', 1)))];
 }
 
 export function getUserKey(uid: string, name: string): string {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
-import { clearDeletedAccount } from '../../../services/auth/accountDeletion';
+import { clearDeletedAccount, clearRemotelyDeletedAccounts } from '../../../services/auth/accountDeletion';
 
 /** Clears the phone once a deleted account is signed out. An interrupted run is repeated at the next launch. */
 export function useDeletedAccountCleanup(): void {
@@ -13,7 +13,9 @@ export function useDeletedAccountCleanup(): void {
 
   useEffect(() => {
     async function clearPhone() {
-      if (!(await clearDeletedAccount(services))) return;
+      const hasCleared =
+        (await clearDeletedAccount(services)) || (await clearRemotelyDeletedAccounts(services));
+      if (!hasCleared) return;
       showToast('success', t('account.deleted'));
       await Image.clearDiskCache();
     }
