@@ -1,11 +1,14 @@
 import './support/isolatedProject';
 
 import type { Spot } from '@meguricho/domain/catalog/spot';
+import { Timestamp } from 'firebase-admin/firestore';
 
+import { firestore } from '../../functions/src/firebase';
 import { readMedia } from '../../functions/src/media/readMedia';
+import { removeUnusedMedia } from '../../functions/src/media/removeUnusedMedia';
 import { buildImage } from '../support/builders';
-import { deleteDocument, deliverInOrder, writeDocument } from './support/documentEvents';
-import { findDocuments, seedMedia, seedSpot, seedUser, writeVisit } from './support/serverData';
+import { deleteDocument, deliverInOrder, runTrigger, writeDocument } from './support/documentEvents';
+import { findDocuments, readFields, seedMedia, seedSpot, seedUser, writeVisit } from './support/serverData';
 
 let userId: string;
 let spot: Spot;
@@ -114,5 +117,59 @@ describe('an avatar', () => {
     await deliverInOrder(writeAvatar(null));
 
     expect(await isStored(mediaId)).toBe(true);
+  });
+});
+
+describe('the daily check of uploads', () => {
+  async function seedDueMedia(path?: string) {
+    const mediaId = await seedMedia(userId, path);
+    await firestore.doc(`media/${mediaId}`).update({ usageCheckAt: Timestamp.fromMillis(0) });
+    return mediaId;
+  }
+
+  it('deletes an old upload that nothing refers to', async () => {
+    await seedDueMedia();
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await findDocuments('mediaChunks', 'userId', userId)).toEqual([]);
+  });
+
+  it('keeps a recent upload, which a pending visit can need', async () => {
+    const mediaId = await seedMedia(userId);
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await isStored(mediaId)).toBe(true);
+  });
+
+  it('keeps an old upload that was sent again', async () => {
+    const mediaId = await seedDueMedia('photo.jpg');
+    await seedMedia(userId, 'photo.jpg');
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await isStored(mediaId)).toBe(true);
+  });
+
+  it('keeps photos, goshuin, thumbnails and the avatar', async () => {
+    await writeVisit(userId, spot, {
+      photos: [{ mediaId: await seedDueMedia(), thumbnailMediaId: await seedDueMedia() }],
+      goshuin: [{ mediaId: await seedDueMedia(), thumbnailMediaId: await seedDueMedia() }],
+    });
+    await writeDocument(`users/${userId}`, { avatarMediaId: await seedDueMedia() });
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await findDocuments('media', 'userId', userId)).toHaveLength(5);
+  });
+
+  it('checks an image that is in use only once', async () => {
+    const mediaId = await seedDueMedia();
+    await writeVisit(userId, spot, { photos: [{ mediaId }] });
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await readFields(`media/${mediaId}`)).not.toHaveProperty('usageCheckAt');
   });
 });

@@ -1,4 +1,5 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { UNUSED_UPLOAD_RETENTION_MS } from '@meguricho/domain/media/uploadLifetime';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { runAccountTransaction } from '../accountDeletion/runAccountTransaction';
 import { computeSha256 } from '../computeSha256';
@@ -32,12 +33,15 @@ export async function storeMedia(userId: string, path: string, bytes: Buffer): P
   validateImage(bytes);
   const mediaId = computeSha256(`${userId}/${path}`);
   const mediaRef = getMediaRef(mediaId);
-  const uploadedAt = FieldValue.serverTimestamp();
+  const uploadTimes = {
+    uploadedAt: FieldValue.serverTimestamp(),
+    usageCheckAt: Timestamp.fromMillis(Date.now() + UNUSED_UPLOAD_RETENTION_MS),
+  };
 
   const isStored = await runUploadTransaction(userId, async (transaction) => {
     const { exists } = await transaction.get(mediaRef);
     // The update tells a delayed clean-up that the image is needed again.
-    if (exists) transaction.update(mediaRef, { uploadedAt });
+    if (exists) transaction.update(mediaRef, uploadTimes);
     else await chargeUploadQuota(transaction, userId, bytes.length);
     return exists;
   });
@@ -49,7 +53,7 @@ export async function storeMedia(userId: string, path: string, bytes: Buffer): P
       const offset = index * CHUNK_BYTE_COUNT;
       transaction.set(chunkRef, { userId, bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT) });
       if (index === chunkCount - 1) {
-        transaction.set(mediaRef, { userId, chunkCount, byteCount: bytes.length, uploadedAt });
+        transaction.set(mediaRef, { userId, chunkCount, byteCount: bytes.length, ...uploadTimes });
       }
     });
   }

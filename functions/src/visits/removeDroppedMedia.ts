@@ -9,7 +9,7 @@ const imageMediaSchema = z
   .catch({});
 const imageListSchema = z.array(imageMediaSchema).catch([]);
 
-function getVisitMediaIds(visit: DocumentSnapshot): string[] {
+export function getVisitMediaIds(visit: DocumentSnapshot): string[] {
   return [...imageListSchema.parse(visit.get('photos')), ...imageListSchema.parse(visit.get('goshuin'))]
     .flatMap((image) => [image.mediaId, image.thumbnailMediaId])
     .filter((mediaId) => mediaId !== undefined);

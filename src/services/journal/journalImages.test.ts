@@ -1,3 +1,5 @@
+import { UNUSED_UPLOAD_RETENTION_MS } from '@meguricho/domain/media/uploadLifetime';
+
 import {
   createJournalFixture,
   createPhotos,
@@ -34,6 +36,20 @@ describe('uploads', () => {
 
     expect(phone.uploadedPaths.filter((path) => path.includes(photos[0]!.id))).toHaveLength(2);
     expect(getOutbox(phone)).toEqual([]);
+  });
+
+  it('sends an upload again once the server may have deleted it as unused', async () => {
+    const { server, phone, saveVisit } = await createJournalFixture();
+    phone.faults.getUploadFault = () => (server.media.size < 2 ? 'none' : 'fail');
+    await saveVisit({ photos: createPhotos(phone, 2) });
+    await settle();
+    jest.setSystemTime(Date.now() + UNUSED_UPLOAD_RETENTION_MS);
+    server.media.clear();
+
+    phone.faults.getUploadFault = () => 'none';
+    await syncPhones(phone);
+
+    expect(server.media.size).toBe(4);
   });
 
   it('known fault 5: keeps the user’s photo order whatever the retries', async () => {

@@ -26,8 +26,8 @@ const entrySchema = z.object({ queuedAt: z.number(), refusal: refusalSchema.null
 
 const visitEntryFields = {
   visitId: z.string(),
-  /** Finished uploads by media path. */
-  uploads: z.record(z.string(), storedMediaSchema),
+  /** Finished uploads by media path. `uploadedAt` is in epoch milliseconds, by this phone's clock. */
+  uploads: z.record(z.string(), storedMediaSchema.extend({ uploadedAt: z.number() })),
 };
 
 const saveEntrySchema = entrySchema.extend({

@@ -10,7 +10,7 @@ export interface ImageUpload {
   mediaPath: string;
 }
 
-export function listImages({ photos, goshuin }: VisitContent): VisitImage[] {
+export function listImages({ photos, goshuin }: Pick<VisitContent, 'photos' | 'goshuin'>): VisitImage[] {
   return [...goshuin, ...photos];
 }
 
@@ -47,7 +47,8 @@ export function attachUploads(visit: SyncedVisit, uploads: SaveEntry['uploads'])
     const full = uploads[getMediaPath(visit.id, image.id, 'full')];
     const thumbnail = uploads[getMediaPath(visit.id, image.id, 'thumbnail')];
     if (!full || !thumbnail) throw new Error(`Image ${image.id} of visit ${visit.id} is not uploaded`);
-    return { ...image, ...full, thumbnailMediaId: thumbnail.mediaId, thumbnailUrl: thumbnail.url };
+    const { mediaId, url } = full;
+    return { ...image, mediaId, url, thumbnailMediaId: thumbnail.mediaId, thumbnailUrl: thumbnail.url };
   }
 
   return { ...visit, photos: visit.photos.map(attachMedia), goshuin: visit.goshuin.map(attachMedia) };

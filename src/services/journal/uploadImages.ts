@@ -1,3 +1,4 @@
+import { isUploadReusable } from '@meguricho/domain/media/uploadLifetime';
 import type { StoredMedia } from '@meguricho/domain/visits/visit';
 import pRetry, { AbortError } from 'p-retry';
 
@@ -20,7 +21,10 @@ function countImages(uploads: readonly ImageUpload[]): number {
 
 export function getUploadPlan(tables: JournalTables, entry: SaveEntry) {
   const uploads = listUploads(applyEntry(entry, tables.visits.rows.get(entry.visitId)));
-  const remainingUploads = uploads.filter(({ mediaPath }) => !entry.uploads[mediaPath]);
+  const remainingUploads = uploads.filter(({ mediaPath }) => {
+    const finishedUpload = entry.uploads[mediaPath];
+    return !finishedUpload || !isUploadReusable(finishedUpload.uploadedAt, Date.now());
+  });
   const totalCount = countImages(uploads);
   return {
     nextUpload: remainingUploads[0],
@@ -62,7 +66,7 @@ export async function uploadAndRecordFile(
   upload: ImageUpload,
 ) {
   const { tables, update } = environment.database;
-  const media = await uploadFile(environment, upload);
+  const media = { ...(await uploadFile(environment, upload)), uploadedAt: Date.now() };
   await update(async () => {
     const entry = tables.visitOutbox.rows.get(visitId);
     if (!entry) return;
