@@ -21,8 +21,9 @@ service cloud.firestore {
       return exists(getPath('deletionRequests', uid));
     }
 
+    // An ID token stays valid for up to an hour after its account is deleted or disabled.
     function canWriteAs(uid) {
-      return isUser(uid) && !isDeletionRequested(uid);
+      return isUser(uid) && !isDeletionRequested(uid) && !exists(getPath('disabledUsers', uid));
     }
 
     // Ownership by id also covers a missing document, without revealing whether another user's exists.
@@ -354,6 +355,6 @@ service cloud.firestore {
         && isValidSpotRequest(request.resource.data);
     }
 
-    // media, mediaChunks, mediaQuotas and subscriptions have no rule: only the server reads and writes them.
+    // media, mediaChunks, mediaQuotas, subscriptions and disabledUsers have no rule: no client reads or writes them.
   }
 }

@@ -3,6 +3,7 @@ import './support/isolatedProject';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { checkAccountDeletion } from '../../functions/src/accountDeletion/checkAccountDeletion';
 import { finishPendingDeletions } from '../../functions/src/accountDeletion/deletionTriggers';
 import { createSpotRequestActivity } from '../../functions/src/activities/createSpotRequestActivity';
 import { auth, firestore } from '../../functions/src/firebase';
@@ -71,6 +72,7 @@ async function populateAccount(): Promise<DeliverEvent[]> {
   for (const collection of ['bookmarks', 'stampBooks', 'routeCircuits']) {
     await firestore.collection(collection).add({ userId });
   }
+  await firestore.doc(`disabledUsers/${userId}`).set({ reason: 'spam' });
   await firestore.collection('moderationReports').add({ userId, targetUserId: otherId });
   await firestore.collection('moderationReports').add({ userId: otherId, targetUserId: userId });
   const spotRequest = await firestore
@@ -141,6 +143,25 @@ it('releases the subscription for a new account', async () => {
   await deliverInOrder(requestDeletion());
 
   expect(await grantPremium(otherId, subscription)).toBe(subscription.expiresAt);
+});
+
+describe('checkAccountDeletion', () => {
+  // The callable reads no field of a request besides `data`.
+  const checkDeletion = (uid: unknown) => checkAccountDeletion.run({ data: { uid } } as never);
+
+  it('tells a signed-out caller that an account is deleted', async () => {
+    await deliverInOrder(requestDeletion());
+
+    expect(await checkDeletion(userId)).toEqual({ isDeleted: true });
+  });
+
+  it('does not report an account that only lacks a profile', async () => {
+    expect(await checkDeletion(randomUUID())).toEqual({ isDeleted: false });
+  });
+
+  it.each(['', 'a/b/c', 42])('refuses the uid %j', async (uid) => {
+    await expect(checkDeletion(uid)).rejects.toMatchObject({ code: 'invalid-argument' });
+  });
 });
 
 describe('the daily job', () => {

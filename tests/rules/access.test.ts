@@ -46,6 +46,7 @@ const READERS: Record<string, Audience> = {
   mediaChunks: 'nobody',
   mediaQuotas: 'nobody',
   subscriptions: 'nobody',
+  disabledUsers: 'nobody',
   unknownCollection: 'nobody',
 };
 
@@ -224,4 +225,15 @@ describe('a user who requested deletion', () => {
 
     await assertCannotWrite(user, buildDocument(collection, user.uid));
   });
+});
+
+describe('a disabled user whose token has not expired', () => {
+  it.each(CLIENT_COLLECTIONS.filter((collection) => collection !== 'deletionRequests'))(
+    'cannot write %s',
+    async (collection) => {
+      await seedDocument(`disabledUsers/${user.uid}`, { reason: 'spam' });
+
+      await assertFails(createDocument(user, collection));
+    },
+  );
 });

@@ -3,7 +3,7 @@ import { deleteMatchingDocuments } from '../firestore/deleteMatchingDocuments';
 import { hasErrorCode } from '../hasErrorCode';
 
 /** Collections whose document id is a uid. They go first: no badge is awarded once they are deleted. */
-const COLLECTIONS_KEYED_BY_UID = ['users', 'progress', 'mediaQuotas'];
+const COLLECTIONS_KEYED_BY_UID = ['users', 'progress', 'mediaQuotas', 'disabledUsers'];
 
 /** Every other field that holds a uid, by collection. What other users can see comes first. */
 const UID_FIELDS = {
