@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteAccount } from '../../src/services/auth/accountDeletion';
+import { storeVisitImage } from '../../src/services/images/visitImageFiles';
 import { readDocument } from '../support/admin';
+import { backgroundAndForegroundApp } from '../support/appState';
 import { getSpot } from '../support/catalogSpots';
 import { openDeepLink } from '../support/deepLinks';
 import { fillField, pressButton, pressDialogButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
+import { addFirstImages, openZentsujiForm } from '../support/recordVisit';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../support/testPhone';
 import { createTestUser, type Plan } from '../support/testUsers';
 
@@ -55,6 +58,39 @@ describe('Premium', () => {
     await openFromProfile(/^Premium/, { services: { billing: null } });
 
     expect(await screen.findByText(/isn’t on sale yet/)).toBeOnTheScreen();
+  });
+
+  it('returns from the photo limit to the same draft, with room for 20 photos', async () => {
+    const phone = await launchApp({ user: await createTestUser() });
+    await openZentsujiForm();
+    await addFirstImages(phone, 'Photos', 4);
+    await pressButton('Photos: add from library');
+    await pressDialogButton('See Premium');
+
+    await subscribe();
+    await pressButton('Done');
+
+    expect(await screen.findByText('4/20')).toBeOnTheScreen();
+  });
+
+  it('completes a purchase that was paid offline as soon as the connection returns', async () => {
+    const { phone } = await openFromProfile(/^Premium/);
+    phone.setNetwork('offline');
+    await subscribe();
+    await screen.findByText(/We couldn’t confirm your purchase yet/);
+
+    phone.setNetwork('online');
+
+    expect(await screen.findByText('You’re a Premium member')).toBeOnTheScreen();
+  });
+
+  it('picks up a renewal in the foreground when the store had none at launch', async () => {
+    const { phone } = await openFromProfile(/^Premium/, { plan: 'lapsed' });
+    await phone.billing.purchase();
+
+    await backgroundAndForegroundApp();
+
+    expect(await screen.findByText('You’re a Premium member')).toBeOnTheScreen();
   });
 
   it('picks up a renewal from the store when the paid period has ended', async () => {
@@ -164,12 +200,37 @@ describe('Delete account', () => {
     expect(getStoredKeysOf(phone, user.uid)).toEqual([]);
   });
 
+  it('removes the photos from the phone, with the copies that the picker left in the cache', async () => {
+    const { user, phone } = await openFromProfile('Delete account');
+    for (const { uri } of phone.imageLibrary.queueImages(1)) await storeVisitImage(phone, user.uid, uri);
+
+    await confirmDeletion();
+
+    await screen.findByText('Your account is being deleted.');
+    expect([...phone.fileStore.files.keys()]).toEqual([]);
+  });
+
   it('says that it needs a connection when there is none', async () => {
     const { phone } = await openFromProfile('Delete account');
 
     phone.setNetwork('offline');
 
     expect(await screen.findByText(/Deleting your account needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('clears a phone that was offline until the deletion had ended its session', async () => {
+    const { user, phone } = await openFromProfile('Settings');
+    phone.setNetwork('offline');
+    await deleteAccount((await createTestPhone({ user })).services, user.uid);
+    await waitFor(async () =>
+      expect(await readDocument(`deletionRequests/${user.uid}`)).toMatchObject({ status: 'done' }),
+    );
+
+    phone.setNetwork('online');
+    await relaunchApp(phone);
+
+    await screen.findByText('Your account is being deleted.');
+    expect(getStoredKeysOf(phone, user.uid)).toEqual([]);
   });
 
   it('signs out and clears another phone of the same account', async () => {

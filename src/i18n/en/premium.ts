@@ -27,7 +27,7 @@ export const premium = {
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     nothingToRestore: 'This store account has no subscription to restore.',
     unverified:
-      'We couldn’t confirm your purchase yet. It will be completed the next time you open the app, or with Restore purchase.',
+      'We couldn’t confirm your purchase yet. There’s no need to pay again: it will be completed when you’re next online, or with Restore purchase.',
     invalidReceipt: 'The store’s receipt couldn’t be verified. Try Restore purchase.',
     otherAccount: 'This subscription belongs to another Meguricho account. Sign in with that one to use it.',
     expired: 'That subscription has ended.',

@@ -9,6 +9,8 @@ import type { Billing } from '../../../services/billing/Billing';
 import { purchasePremium, restorePremium } from '../../../services/billing/purchases';
 import { runWithTimeout } from '../../../services/runWithTimeout';
 
+export const PURCHASE_MUTATION_KEY = ['purchase'];
+
 const ACTIONS = { purchase: purchasePremium, restore: restorePremium };
 
 export function usePurchase(billing: Billing) {
@@ -21,6 +23,7 @@ export function usePurchase(billing: Billing) {
     queryFn: () => runWithTimeout(billing.getOffer()),
   });
   const mutation = useMutation({
+    mutationKey: PURCHASE_MUTATION_KEY,
     mutationFn: (action: keyof typeof ACTIONS) => ACTIONS[action]({ billing, functions, keyValueStore, uid }),
     onSuccess(outcome) {
       if (outcome === 'activated') showToast('success', t('premium.outcome.activated'));
