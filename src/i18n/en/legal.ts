@@ -24,7 +24,7 @@ export const legal = {
       },
       ending: {
         heading: 'Leaving',
-        body: 'You can export your book and delete your account at any time in Settings.',
+        body: 'You can export your journal and delete your account at any time in Settings.',
       },
       contact: { heading: 'Contact', body: '{{supportEmail}}' },
     },
@@ -63,7 +63,7 @@ export const legal = {
       },
       visible: {
         heading: 'What other users see',
-        body: 'Your name, picture, rank, badges, counts, follows, Premium status and public visits. Private visits are shown only to you, but they count towards the totals and badges on your profile.',
+        body: 'Your name, picture, rank, badges, counts, follows, Premium status and public visits. Private visits are shown only to you, but they count towards the totals and badges on your profile. Someone who saw a visit while it was public may have kept its photos, or a link to them that works until you remove the photo.',
       },
       location: {
         heading: 'Location',
@@ -75,7 +75,7 @@ export const legal = {
       },
       control: {
         heading: 'Export and deletion',
-        body: 'Export everything or delete your account in Settings. Deletion is complete within 30 days; only a record that it was requested remains.',
+        body: 'Export your book or delete your account in Settings. Deletion is complete within 30 days. Only a record that it was requested remains, and any places added to the catalogue at your request, without your name.',
       },
       contact: { heading: 'Contact', body: '{{supportEmail}}' },
     },
