@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteAccount } from '../../src/services/auth/accountDeletion';
-import { storeVisitImage } from '../../src/services/images/visitImageFiles';
+import { storeVisitImage } from '../../src/services/images/storeVisitImage';
 import { readDocument } from '../support/admin';
 import { backgroundAndForegroundApp } from '../support/appState';
 import { getSpot } from '../support/catalogSpots';

@@ -5,7 +5,7 @@ import { createMemoryFileStore } from '../../../tests/support/memoryFileStore';
 import { getImagePath } from '../files/filePaths';
 import { expoImageLibrary } from './expoImageLibrary';
 import { JPEG_ENCODINGS } from './jpegEncodings';
-import { storeVisitImage } from './visitImageFiles';
+import { storeVisitImage } from './storeVisitImage';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createImageReconciler, removeImageFiles } from './imageFiles';
+import { removeImageFiles } from '../images/removeImageFiles';
+import { createImageReconciler } from './imageFiles';
 import { createJournalCommands, type JournalCommands } from './journalCommands';
 import { createJournalDatabase } from './journalDatabase';
 import type { JournalDependencies } from './JournalEnvironment';
@@ -45,7 +46,7 @@ function createCoalescedRunner(task: () => Promise<unknown>): () => Promise<void
 export function createJournal(dependencies: JournalDependencies): Journal {
   const database = createJournalDatabase({
     ...dependencies,
-    onImagesOrphaned: (imageIds) => removeImageFiles(dependencies, imageIds),
+    onImagesOrphaned: (imageIds) => removeImageFiles(dependencies.fileStore, dependencies.uid, imageIds),
   });
   const environment = { ...dependencies, database };
   const { store, tables } = database;

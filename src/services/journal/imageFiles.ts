@@ -9,16 +9,6 @@ import { listImages } from './pendingVisits';
 const DOWNLOAD_CONCURRENCY = 4;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-/** Never rejects: a file that is left behind costs only space. */
-export async function removeImageFiles({ uid, fileStore }: JournalDependencies, imageIds: readonly string[]) {
-  await Promise.allSettled(
-    imageIds.flatMap((imageId) => [
-      fileStore.removeFile(getImagePath(uid, imageId, 'full')),
-      fileStore.removeFile(getImagePath(uid, imageId, 'thumbnail')),
-    ]),
-  );
-}
-
 /**
  * Copies an image under a new id, without its media. The thumbnail stands in for a full-size file that is no
  * longer on the device. Returns null when neither is.

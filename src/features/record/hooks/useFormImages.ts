@@ -7,7 +7,8 @@ import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/useCatalog';
-import { removeVisitImages, storeVisitImage } from '../../../services/images/visitImageFiles';
+import { removeImageFiles } from '../../../services/images/removeImageFiles';
+import { storeVisitImage } from '../../../services/images/storeVisitImage';
 import { useDefaultStampBookId } from './useDefaultStampBookId';
 import { USER_CHANGE, type VisitForm } from './useVisitForm';
 
@@ -42,8 +43,8 @@ export function useFormImages(form: VisitForm, original: VisitContent | null): F
 
   function removeFiles(images: readonly VisitImage[]) {
     const originalIds = original ? getFormImages(original).map(({ id }) => id) : [];
-    const addedImages = images.filter(({ id }) => !originalIds.includes(id));
-    void removeVisitImages(services.fileStore, uid, addedImages);
+    const addedIds = images.map(({ id }) => id).filter((id) => !originalIds.includes(id));
+    void removeImageFiles(services.fileStore, uid, addedIds);
   }
 
   function appendImage(field: ImageField, image: VisitImage) {

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../AppServices';
 import { getImagePath } from '../files/filePaths';
-import type { FileStore } from '../files/FileStore';
 import { JPEG_ENCODINGS } from './jpegEncodings';
+import { removeImageFiles } from './removeImageFiles';
 
 /** Re-encodes an image into the document directory: the OS can clear the picker's file at any time. */
 export async function storeVisitImage(
@@ -20,21 +20,8 @@ export async function storeVisitImage(
     await fileStore.copyFile(full.uri, getImagePath(uid, image.id, 'full'));
     await fileStore.copyFile(thumbnail.uri, getImagePath(uid, image.id, 'thumbnail'));
   } catch (error) {
-    await removeVisitImages(fileStore, uid, [image]);
+    await removeImageFiles(fileStore, uid, [image.id]);
     throw error;
   }
   return image;
-}
-
-/** Never rejects: a file that cannot be removed only takes up space. */
-export async function removeVisitImages(
-  fileStore: FileStore,
-  uid: string,
-  images: readonly VisitImage[],
-): Promise<void> {
-  const paths = images.flatMap(({ id }) => [
-    getImagePath(uid, id, 'full'),
-    getImagePath(uid, id, 'thumbnail'),
-  ]);
-  await Promise.allSettled(paths.map((path) => fileStore.removeFile(path)));
 }
