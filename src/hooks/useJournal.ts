@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -5,15 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useJournalContext } from '../contexts/JournalContext';
 import { useSession } from '../contexts/SessionContext';
 import type { Journal } from '../services/journal/createJournal';
-import type {
-  JournalState,
-  JournalStatus,
-  JournalVisit,
-  UploadProgress,
-} from '../services/journal/journalState';
+import type { JournalState, JournalStatus, UploadProgress } from '../services/journal/journalState';
 import type { OutboxEntry } from '../services/journal/outboxEntries';
-
-export type { JournalVisit };
 
 export interface SyncStatus {
   pendingCount: number;

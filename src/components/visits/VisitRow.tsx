@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ROW_STYLE } from '../../constants/lists';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
-import type { JournalVisit } from '../../hooks/useJournal';
 import { joinDetails } from '../../i18n/createFormatter';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

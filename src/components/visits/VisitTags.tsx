@@ -1,8 +1,8 @@
+import type { SyncState } from '@meguricho/domain/visits/journalVisit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { SyncState } from '../../services/journal/journalState';
 import { Tag } from '../ui/Tag';
 
 interface VisitTagsProps {

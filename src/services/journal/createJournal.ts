@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { removeImageFiles } from '../images/removeImageFiles';
@@ -5,7 +6,7 @@ import { createImageReconciler } from './imageFiles';
 import { createJournalCommands, type JournalCommands } from './journalCommands';
 import { createJournalDatabase } from './journalDatabase';
 import type { JournalDependencies } from './JournalEnvironment';
-import { isVisitDeleted, type JournalState, type JournalVisit } from './journalState';
+import { isVisitDeleted, type JournalState } from './journalState';
 import { runSync } from './runSync';
 
 export interface Journal extends JournalCommands {

@@ -1,14 +1,12 @@
 import { compareNewestFirst } from '@meguricho/domain/visits/compareNewestFirst';
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
-import type { Visit } from '@meguricho/domain/visits/visit';
 
 import type { JournalTables } from './journalTables';
 import { isSaveEntry, type OutboxEntry } from './outboxEntries';
 import { applyEntry } from './pendingVisits';
 import { mergeDocumentRecord } from './writeRules';
 
-export type SyncState = 'synced' | 'pending' | 'refused';
-export type JournalVisit = Visit & { syncState: SyncState };
 export type JournalStatus = 'loading' | 'ready' | 'error';
 
 export type OwnedDocumentLists = { [Collection in OwnedCollection]: OwnedDocument<Collection>[] };

@@ -3,7 +3,7 @@ import type { StoredMedia } from '@meguricho/domain/visits/visit';
 import pRetry, { AbortError } from 'p-retry';
 
 import { getImagePath } from '../files/filePaths';
-import { MediaRefusedError } from '../media/MediaStore';
+import { MediaRefusedError, UPLOAD_TIMEOUT_MS } from '../media/MediaStore';
 import { runWithTimeout } from '../runWithTimeout';
 import type { JournalEnvironment } from './JournalEnvironment';
 import { RefusalError } from './JournalRemote';
@@ -13,7 +13,6 @@ import { applyEntry, listUploads, type ImageUpload } from './pendingVisits';
 
 const UPLOAD_RETRY_COUNT = 3;
 const UPLOAD_RETRY_DELAY_MS = 500;
-const UPLOAD_TIMEOUT_MS = 90_000;
 
 function countImages(uploads: readonly ImageUpload[]): number {
   return new Set(uploads.map(({ imageId }) => imageId)).size;

@@ -4,10 +4,7 @@ import { z } from 'zod';
 
 import type { FileStore } from '../files/FileStore';
 import { NETWORK_TIMEOUT_MS, runWithTimeout } from '../runWithTimeout';
-import { MediaRefusedError, type MediaStore } from './MediaStore';
-
-/** Enough for a 1 MB photo at 100 kbit/s. */
-const UPLOAD_TIMEOUT_MS = 90_000;
+import { MediaRefusedError, UPLOAD_TIMEOUT_MS, type MediaStore } from './MediaStore';
 
 /** Content Too Large and Unsupported Media Type. */
 const REFUSAL_STATUSES = [413, 415];

@@ -1,5 +1,8 @@
 import type { StoredMedia } from '@meguricho/domain/visits/visit';
 
+/** Enough for a 1 MB photo at 100 kbit/s. */
+export const UPLOAD_TIMEOUT_MS = 90_000;
+
 export interface MediaStore {
   /** Uploading the same `path` again returns the same `mediaId`, so a retry leaves no copy. */
   upload: (localUri: string, path: string) => Promise<StoredMedia>;

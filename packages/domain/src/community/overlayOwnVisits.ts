@@ -1,13 +1,12 @@
 import type { User } from '../users/user';
 import { compareNewestFirst } from '../visits/compareNewestFirst';
+import type { JournalVisit } from '../visits/journalVisit';
 import type { Visit } from '../visits/visit';
 import type { PublicVisit } from './publicVisit';
 import { isVisitInScope, type VisitScope } from './visitScope';
 
-type OwnVisit = Visit & { syncState: 'synced' | 'pending' | 'refused' };
-
 /** `syncState` is present on the viewer's own visits. */
-export type CardVisit = PublicVisit & Partial<Pick<OwnVisit, 'syncState'>>;
+export type CardVisit = PublicVisit & Partial<Pick<JournalVisit, 'syncState'>>;
 
 interface LoadedVisits {
   /** Newest first. */
@@ -22,7 +21,7 @@ interface LoadedVisits {
  */
 export function overlayOwnVisits(
   loaded: LoadedVisits,
-  ownVisits: readonly OwnVisit[],
+  ownVisits: readonly JournalVisit[],
   viewer: User,
   scope: VisitScope,
 ): CardVisit[] {

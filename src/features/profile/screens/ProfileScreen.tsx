@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
@@ -10,7 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
-import { useJournal, useJournalStatus, useVisits, type JournalVisit } from '../../../hooks/useJournal';
+import { useJournal, useJournalStatus, useVisits } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { OwnProfileHeader } from '../components/OwnProfileHeader';
 

@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
-import type { JournalVisit } from '../../../hooks/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 
 interface JournalSearchResultsProps {

@@ -1,3 +1,4 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { showToast } from '../../../components/ui/Toast';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { useSession } from '../../../contexts/SessionContext';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useJournal, useOutbox, type JournalVisit } from '../../../hooks/useJournal';
+import { useJournal, useOutbox } from '../../../hooks/useJournal';
 import { getEntryKey } from '../../../services/journal/outboxEntries';
 import { VisitDetailBody } from './VisitDetailBody';
 

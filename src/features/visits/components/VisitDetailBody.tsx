@@ -1,5 +1,6 @@
 import { formatEraDate } from '@meguricho/domain/dates/japaneseEra';
 import type { User } from '@meguricho/domain/users/user';
+import type { SyncState } from '@meguricho/domain/visits/journalVisit';
 import type { Visit } from '@meguricho/domain/visits/visit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,6 @@ import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSpot } from '../../../hooks/useSpot';
 import { joinDetails } from '../../../i18n/createFormatter';
-import type { SyncState } from '../../../services/journal/journalState';
 import { GoshuinSection } from './GoshuinSection';
 import { ImageViewer } from './ImageViewer';
 import { LikeButton } from './LikeButton';

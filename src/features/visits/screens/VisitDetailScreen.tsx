@@ -1,6 +1,7 @@
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useState } from 'react';
 
-import { useVisit, type JournalVisit } from '../../../hooks/useJournal';
+import { useVisit } from '../../../hooks/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { OwnVisitDetail } from '../components/OwnVisitDetail';
 import { PublicVisitDetail } from '../components/PublicVisitDetail';
