@@ -1,7 +1,10 @@
 // The functions that need no vendor, and so are the same in every entry point.
 export { checkAccountDeletion } from './accountDeletion/checkAccountDeletion';
 export { finishPendingDeletions, onDeletionRequestCreated } from './accountDeletion/deletionTriggers';
-export * from './catalog';
+export { onRouteSiteWritten } from './catalog/onRouteSiteWritten';
+export { onRouteWritten } from './catalog/onRouteWritten';
+export { onSpotRequestUpdated } from './catalog/onSpotRequestUpdated';
+export { onSpotWritten } from './catalog/onSpotWritten';
 export { onBlockCreated } from './community/onBlockCreated';
 export { onFollowWritten } from './community/onFollowWritten';
 export { onLikeWritten } from './community/onLikeWritten';

@@ -5,7 +5,8 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue, Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 
-import * as triggers from '../../functions/src/catalog';
+import { as } from '../../functions/src/catalog/as';
+import { triggers } from '../../functions/src/catalog/triggers';
 import { firestore } from '../../functions/src/firebase';
 import { runTrigger, type DeliverEvent } from './support/documentEvents';
 import { readActivities, readFields, saveVisit, seedRoute, seedSpot, seedUser } from './support/serverData';
