@@ -67,12 +67,12 @@ function MapSurface({
   function moveDrag({ clientX, clientY }: PointerEvent) {
     const start = dragStart.current;
     if (!start) return;
-    const centre = getCoordinatesAt(
+    const center = getCoordinatesAt(
       createProjection(start.camera, size),
       size.width / 2 - (clientX - start.x),
       size.height / 2 - (clientY - start.y),
     );
-    setUserMove({ viewport, camera: { ...centre, scale: start.camera.scale } });
+    setUserMove({ viewport, camera: { ...center, scale: start.camera.scale } });
   }
 
   function endDrag({ clientX, clientY, nativeEvent }: PointerEvent) {

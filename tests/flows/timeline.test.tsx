@@ -6,7 +6,7 @@ import { BackHandler, RefreshControl } from 'react-native';
 import { adminFirestore, readUserDocuments } from '../support/admin';
 import { getSpot } from '../support/catalogSpots';
 import { openDeepLink } from '../support/deepLinks';
-import { pressTab } from '../support/interactions';
+import { pressButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
 import { seedFollow } from '../support/seedCommunity';
 import { seedVisit } from '../support/seedVisit';
@@ -145,7 +145,7 @@ it('returns from a place’s visits to the search results on Android’s back bu
   await launchApp({ user });
   fireEvent.press(await screen.findByLabelText('Search visits'));
   fireEvent.changeText(await screen.findByLabelText('Shrine, temple or castle'), 'jitsugyo');
-  fireEvent.press(await screen.findByRole('button', { name: /^Jitsugyō-ji/ }));
+  await pressButton(/^Jitsugyō-ji/);
   await screen.findByText('No visits yet');
 
   const [, backListener] = addBackListener.mock.calls.at(-1)!;

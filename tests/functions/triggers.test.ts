@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
 import { createFakeReceipt } from '../../dev/functions/fakeReceipts';
 import { adminFirestore, readDocument, readUserDocuments } from '../support/admin';
 import { buildSpot } from '../support/builders';
+import { seedBlock, seedDocument, seedFollow, seedLike } from '../support/seedCommunity';
 import { seedVisit } from '../support/seedVisit';
 import { createTestPhone } from '../support/testPhone';
 import { createTestUser, type TestUser } from '../support/testUsers';
@@ -23,14 +24,6 @@ beforeEach(async () => {
 
 function waitForFields(path: string, expected: object): Promise<void> {
   return waitUntil(async () => expect(await readDocument(path)).toMatchObject(expected));
-}
-
-function seedDocument(path: string, fields: object): Promise<void> {
-  return setDoc(doc(adminFirestore, path), { ...fields, createdAt: serverTimestamp() });
-}
-
-function seedFollow({ uid: followerId }: TestUser, { uid: followeeId }: TestUser): Promise<void> {
-  return seedDocument(`follows/${followerId}_${followeeId}`, { followerId, followeeId });
 }
 
 it('tombstones a visit that the operator removes, and keeps its badges', async () => {
@@ -65,7 +58,7 @@ it('corrects the follower count after a block', async () => {
   await seedFollow(reader, author);
   await waitForFields(`users/${author.uid}`, { followerCount: 1 });
 
-  await seedDocument(`blocks/${author.uid}_${reader.uid}`, { userId: author.uid, blockedUserId: reader.uid });
+  await seedBlock(author, reader);
 
   await waitForFields(`users/${author.uid}`, { followerCount: 0 });
 });
@@ -76,8 +69,8 @@ it("corrects other users' counts and likes after an account deletion", async () 
     await seedVisit(reader, buildSpot()),
   ];
   await Promise.all([
-    seedDocument(`likes/${reader.uid}_${authorVisitId}`, { userId: reader.uid, visitId: authorVisitId }),
-    seedDocument(`likes/${author.uid}_${readerVisitId}`, { userId: author.uid, visitId: readerVisitId }),
+    seedLike(reader, authorVisitId),
+    seedLike(author, readerVisitId),
     seedFollow(reader, author),
     seedFollow(author, reader),
   ]);

@@ -6,7 +6,7 @@ interface Account {
   uid: string;
 }
 
-function seedDocument(path: string, fields: object): Promise<void> {
+export function seedDocument(path: string, fields: object): Promise<void> {
   return setDoc(doc(adminFirestore, path), { ...fields, createdAt: serverTimestamp() });
 }
 
