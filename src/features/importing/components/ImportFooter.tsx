@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
-import { VisibilityNote } from '../../../components/VisibilityNote';
+import { VisibilityNote } from '../../../components/visits/VisibilityNote';
 
 interface ImportFooterProps {
   readyItems: readonly ReviewItem[];

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PrivacySwitch } from '../../../components/PrivacySwitch';
 import { Notice } from '../../../components/ui/Notice';
 import { Tag } from '../../../components/ui/Tag';
 import { Touchable } from '../../../components/ui/Touchable';
-import { VisibilityNote } from '../../../components/VisibilityNote';
+import { PrivacySwitch } from '../../../components/visits/PrivacySwitch';
+import { VisibilityNote } from '../../../components/visits/VisibilityNote';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import type { VisitEditor } from '../hooks/useVisitEditor';

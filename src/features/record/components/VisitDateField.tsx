@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '../../../components/DateField';
 import { Notice } from '../../../components/ui/Notice';
+import { DateField } from '../../../components/visits/DateField';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVisits } from '../../../hooks/useJournal';
 import type { VisitEditor } from '../hooks/useVisitEditor';

@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '../../../components/DateField';
 import { Button } from '../../../components/ui/Button';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/Toast';
+import { DateField } from '../../../components/visits/DateField';
 import { useJournal } from '../../../hooks/useJournal';
 
 const DIRECTIONS = ['forward', 'reverse'] as const;

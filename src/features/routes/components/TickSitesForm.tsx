@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BulkSummarySheet } from '../../../components/BulkSummarySheet';
-import { DateField } from '../../../components/DateField';
-import { PrivacySwitch } from '../../../components/PrivacySwitch';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { VisibilityNote } from '../../../components/VisibilityNote';
+import { DateField } from '../../../components/visits/DateField';
+import { PrivacySwitch } from '../../../components/visits/PrivacySwitch';
+import { VisibilityNote } from '../../../components/visits/VisibilityNote';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useBulkSave } from '../../../hooks/useBulkSave';

@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
-import { useServices } from '../contexts/ServicesContext';
-import { useFormat } from '../hooks/useFormat';
-import { Card } from './ui/Card';
-import { Icon } from './ui/Icon';
-import { Text } from './ui/Text';
+import { SPACING } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface DateFieldProps {
   value: CalendarDate;

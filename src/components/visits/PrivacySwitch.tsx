@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { FIXED_COLORS, MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
-import { Text } from './ui/Text';
+import { FIXED_COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Text } from '../ui/Text';
 
 interface PrivacySwitchProps {
   isPrivate: boolean;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './ui/Icon';
-import { Text } from './ui/Text';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface VisibilityNoteProps {
   isPrivate?: boolean;
