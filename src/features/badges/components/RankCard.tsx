@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RankSeal } from '../../../components/art/RankSeal';
-import { RankProgress } from '../../../components/RankProgress';
+import { RankProgress } from '../../../components/badges/RankProgress';
 import { NavySurface } from '../../../components/ui/NavySurface';
 import { Text } from '../../../components/ui/Text';
 import { RADIUS, SPACING } from '../../../constants/theme';

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BulkSummarySheet } from '../../../components/BulkSummarySheet';
+import { BulkSummarySheet } from '../../../components/outcome/BulkSummarySheet';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { CardListItem } from '../../../components/ui/CardListItem';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RankProgress } from '../../../components/RankProgress';
+import { RankProgress } from '../../../components/badges/RankProgress';
 import { Avatar } from '../../../components/ui/Avatar';
 import { NavySurface } from '../../../components/ui/NavySurface';
 import { StatCard } from '../../../components/ui/StatCard';

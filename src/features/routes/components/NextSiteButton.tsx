@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { NavigateSheet } from '../../../components/NavigateSheet';
+import { NavigateSheet } from '../../../components/spots/NavigateSheet';
 import { Button } from '../../../components/ui/Button';
 import { SPACING } from '../../../constants/theme';
 

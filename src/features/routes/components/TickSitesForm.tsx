@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BulkSummarySheet } from '../../../components/BulkSummarySheet';
+import { BulkSummarySheet } from '../../../components/outcome/BulkSummarySheet';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';

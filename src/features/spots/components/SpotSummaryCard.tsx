@@ -9,7 +9,7 @@ import { CategoryIcon } from '../../../components/art/CategoryIcon';
 import { CategoryPicture } from '../../../components/art/CategoryPicture';
 import { Seal } from '../../../components/art/Seal';
 import { VISIT_INSCRIPTIONS } from '../../../components/art/sealInscriptions';
-import { NavigateSheet } from '../../../components/NavigateSheet';
+import { NavigateSheet } from '../../../components/spots/NavigateSheet';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NavigateSheet } from '../../../components/NavigateSheet';
 import { ShareCardSheet } from '../../../components/sharing/ShareCardSheet';
+import { NavigateSheet } from '../../../components/spots/NavigateSheet';
 import { Card } from '../../../components/ui/Card';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';

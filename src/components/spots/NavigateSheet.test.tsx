@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { canOpenURL, openURL } from 'expo-linking';
 
-import { buildSpot } from '../../tests/support/builders';
-import { pressButton, pressTab } from '../../tests/support/interactions';
-import { renderWithProviders } from '../../tests/support/renderWithProviders';
-import { readPreferences } from '../services/preferences/preferences';
+import { buildSpot } from '../../../tests/support/builders';
+import { pressButton, pressTab } from '../../../tests/support/interactions';
+import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { readPreferences } from '../../services/preferences/preferences';
 import { NavigateSheet } from './NavigateSheet';
 
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));

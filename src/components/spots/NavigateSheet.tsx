@@ -10,16 +10,16 @@ import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../hooks/useFormat';
-import { useInstalledMapsApps } from '../hooks/useInstalledMapsApps';
-import { usePreferences } from '../hooks/usePreferences';
-import { Button } from './ui/Button';
-import { ListRow } from './ui/ListRow';
-import { Notice } from './ui/Notice';
-import { RowGroup } from './ui/RowGroup';
-import { SegmentedControl } from './ui/SegmentedControl';
-import { Sheet } from './ui/Sheet';
-import { showToast } from './ui/Toast';
+import { useFormat } from '../../hooks/useFormat';
+import { useInstalledMapsApps } from '../../hooks/useInstalledMapsApps';
+import { usePreferences } from '../../hooks/usePreferences';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { RowGroup } from '../ui/RowGroup';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { showToast } from '../ui/Toast';
 
 interface NavigateSheetProps {
   spot: Spot;

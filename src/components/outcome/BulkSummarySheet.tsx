@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BulkSummary } from '../hooks/useBulkSave';
-import { joinDetails } from '../i18n/createFormatter';
-import { OTHER_INSCRIPTIONS } from './art/sealInscriptions';
-import { OutcomeCards } from './outcome/OutcomeCards';
-import { OutcomeHeading } from './outcome/OutcomeHeading';
-import { Button } from './ui/Button';
-import { Notice } from './ui/Notice';
-import { Sheet } from './ui/Sheet';
+import type { BulkSummary } from '../../hooks/useBulkSave';
+import { joinDetails } from '../../i18n/createFormatter';
+import { OTHER_INSCRIPTIONS } from '../art/sealInscriptions';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { OutcomeCards } from './OutcomeCards';
+import { OutcomeHeading } from './OutcomeHeading';
 
 interface BulkSummarySheetProps {
   summary: BulkSummary | null;

@@ -2,8 +2,8 @@ import { getNextRank, getRank } from '@meguricho/domain/progress/rank';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from './ui/ProgressBar';
-import { Text } from './ui/Text';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 
 /** A bar towards the next rank, and how many places are left. */
 export function RankProgress({ spotCount }: { spotCount: number }) {
