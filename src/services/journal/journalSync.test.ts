@@ -105,6 +105,30 @@ describe('one phone', () => {
     expect([firstBatchSize, server.listVisits().length]).toEqual([MAX_CONCURRENT_WRITES, 600]);
   });
 
+  it('creates the visits of one date in the order in which they were saved', async () => {
+    const { server, phone, saveVisits } = await createJournalFixture();
+    jest.spyOn(phone.faults, 'getLatencyMs').mockReturnValueOnce(5000);
+
+    const firstVisitId = await saveVisits(3, { visitDate: '2024-05-03' });
+    await settle();
+
+    expect(server.visitHistory.map(({ id }) => id).indexOf(firstVisitId)).toBe(0);
+  });
+
+  it('does not let a discarded edit commit late', async () => {
+    const { server, phone, saveSyncedVisit } = await createJournalFixture();
+    const visitId = await saveSyncedVisit({ isPrivate: true });
+    failRequestAfter(phone, 1, 'late');
+    await phone.journal.editVisit(visitId, { isPrivate: false });
+    await jest.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS + 1000);
+    phone.setOffline(false);
+
+    await phone.journal.discardEntry(visitId);
+    await settle();
+
+    expect(server.visitHistory.filter(({ isPrivate }) => !isPrivate)).toEqual([]);
+  });
+
   it('stops after the first batch when the server is unreachable', async () => {
     const { phone, saveVisits } = await createJournalFixture();
     const getRequestFault = jest.spyOn(phone.faults, 'getRequestFault').mockReturnValue('offline');

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { JournalEnvironment } from './JournalEnvironment';
 import { listOutboxEntries, type JournalTables } from './journalTables';
 import { getEntryKey, isSaveEntry, type OutboxEntry, type Refusal } from './outboxEntries';
@@ -15,9 +17,17 @@ function compareSendOrder(a: OutboxEntry, b: OutboxEntry): number {
   return Number(a.kind === 'create') - Number(b.kind === 'create') || a.queuedAt - b.queuedAt;
 }
 
+/**
+ * Entries with the same key are sent one at a time. Visits of one date are ordered by the server's `createdAt`,
+ * so concurrent creates could swap them.
+ */
+function getSequenceKey(entry: OutboxEntry): string {
+  return entry.kind === 'create' ? entry.visit.visitDate : getEntryKey(entry);
+}
+
 /** An entry with files to upload is sent alone, so that on a weak signal one visit finishes at a time. */
 function selectBatch(tables: JournalTables, entries: OutboxEntry[]): OutboxEntry[] {
-  const batch = entries.sort(compareSendOrder).slice(0, MAX_CONCURRENT_WRITES);
+  const batch = uniqBy(entries.sort(compareSendOrder), getSequenceKey).slice(0, MAX_CONCURRENT_WRITES);
   const uploadIndex = batch.findIndex(
     (entry) => isSaveEntry(entry) && getUploadPlan(tables, entry).nextUpload,
   );

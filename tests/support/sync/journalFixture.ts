@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
 import type { VisitContent } from '@meguricho/domain/visits/visit';
 
 import { buildImage, buildVisitContent } from '../builders';
@@ -34,12 +35,15 @@ export async function createJournalFixture() {
   const otherPhone = createSimulatedPhone(server);
   await settle();
 
-  /** Saves `count` visits on `phone`, without syncing, and returns the first one's id. */
+  /** Saves `count` visits on `phone`, one a day, without syncing, and returns the first one's id. */
   async function saveVisits(count: number, overrides: Partial<VisitContent> = {}): Promise<string> {
     const firstId = randomUUID();
-    const content = buildVisitContent(server.spots[0], overrides);
     await phone.journal.saveVisits(
-      Array.from({ length: count }, (_, index) => ({ id: index === 0 ? firstId : randomUUID(), content })),
+      Array.from({ length: count }, (_, index) => {
+        const visitDate = toCalendarDate(new Date(2024, 4, 3 - index));
+        const content = buildVisitContent(server.spots[0], { visitDate, ...overrides });
+        return { id: index === 0 ? firstId : randomUUID(), content };
+      }),
     );
     return firstId;
   }
