@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import type { ProfileForm } from '../hooks/account/useProfileForm';
 import { useFormat } from '../hooks/useFormat';
-import type { ProfileForm } from '../hooks/useProfileForm';
 import { FormField } from './FormField';
 import { Avatar } from './ui/Avatar';
 import { Button } from './ui/Button';

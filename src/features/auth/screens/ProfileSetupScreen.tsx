@@ -7,7 +7,7 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useProfileForm } from '../../../hooks/useProfileForm';
+import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { signOutAccount } from '../../../services/auth/account';
 

@@ -7,8 +7,8 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { showToast } from '../../../components/ui/Toast';
 import { useSession } from '../../../contexts/SessionContext';
+import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useProfileForm } from '../../../hooks/useProfileForm';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { type ProfileState, watchProfile } from '../services/profile/watchProfile';
+import { useServices } from '../../contexts/ServicesContext';
+import { watchProfile, type ProfileState } from '../../services/profile/watchProfile';
 
 export function useOwnProfile(uid: string) {
   const services = useServices();

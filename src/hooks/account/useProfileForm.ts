@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useServices } from '../contexts/ServicesContext';
-import { encodeAvatar, type ProfileChanges, saveProfile } from '../services/profile/saveProfile';
+import { useServices } from '../../contexts/ServicesContext';
+import { encodeAvatar, saveProfile, type ProfileChanges } from '../../services/profile/saveProfile';
 
 const profileFormSchema = z.object({ displayName: displayNameSchema });
 

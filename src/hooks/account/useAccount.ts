@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { type Account, watchAccount } from '../services/auth/account';
+import { useServices } from '../../contexts/ServicesContext';
+import { watchAccount, type Account } from '../../services/auth/account';
 
 /** Returns the signed-in account, null when signed out, and undefined until that is known. */
 export function useAccount(): Account | null | undefined {
