@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useSyncStatus } from '../hooks/useJournal';
 import { useSyncNow } from '../hooks/useSyncNow';
 import { useSyncProgressText } from '../hooks/useSyncProgressText';
 import { useTheme } from '../hooks/useTheme';
-import { joinDetails } from '../i18n/createFormatter';
 import { Button } from './ui/Button';
 import { Icon } from './ui/Icon';
+import { IconButton } from './ui/IconButton';
 import { ProgressBar } from './ui/ProgressBar';
 import { TONE_COLORS } from './ui/Tag';
 import { Text } from './ui/Text';
@@ -18,11 +19,14 @@ import { Touchable } from './ui/Touchable';
 
 /** A few writes finish in a moment, and a banner for them would only make the screen jump. */
 const MIN_ANNOUNCED_WRITE_COUNT = 5;
+/** The banner does not scroll away, so it must leave room for the screen. */
+const MAX_FONT_SCALE = 1.5;
 
 /** Shows that the phone is offline, or that changes are uploading, waiting or refused. Opens the sync status. */
 export function SyncBanner() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const route = useRoute();
   const isOnline = useIsOnline();
@@ -38,6 +42,8 @@ export function SyncBanner() {
 
   const { background, foreground } = TONE_COLORS[isRefusalShown ? 'danger' : 'accent'];
   const connectionIcon = isDisconnected ? 'cloud-offline-outline' : 'cloud-upload-outline';
+  const statusText = isRefusalShown ? t('sync.refusedCount', { count: refusedCount }) : progressText;
+  const canSyncNow = isDisconnected && pendingCount > 0;
   const openSyncStatus = () => navigation.navigate('SyncStatus');
 
   return (
@@ -45,18 +51,33 @@ export function SyncBanner() {
       <Touchable onPress={openSyncStatus} style={styles.summary}>
         <Icon name={isRefusalShown ? 'alert-circle-outline' : connectionIcon} size={18} color={foreground} />
         <View style={styles.text}>
-          <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
-            {isRefusalShown
-              ? t('sync.refusedCount', { count: refusedCount })
-              : joinDetails(!isOnline && t('common.offline'), progressText)}
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {isOnline ? statusText : t('common.offline')}
           </Text>
-          {upload && !isDisconnected && <ProgressBar value={upload.uploadedCount} max={upload.totalCount} />}
+          {!isOnline && !!statusText && (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {statusText}
+            </Text>
+          )}
+          {upload && !isDisconnected && (
+            <ProgressBar value={upload.uploadedCount} max={upload.totalCount} style={styles.progress} />
+          )}
         </View>
       </Touchable>
-      {isRefusalShown && (
+      {isRefusalShown && !hasLargeText && (
         <Button variant="link" isCompact label={t('sync.review')} onPress={openSyncStatus} />
       )}
-      {isDisconnected && pendingCount > 0 && (
+      {canSyncNow && hasLargeText && (
+        <IconButton
+          isPlain
+          icon="sync"
+          color="accentText"
+          label={t('sync.syncNow')}
+          isDisabled={isRunning}
+          onPress={syncNow}
+        />
+      )}
+      {canSyncNow && !hasLargeText && (
         <Button variant="link" isCompact label={t('sync.syncNow')} isLoading={isRunning} onPress={syncNow} />
       )}
     </View>
@@ -80,5 +101,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
-  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  text: { flex: 1, paddingVertical: SPACING.xs },
+  progress: { marginVertical: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { NavySurface } from '../ui/NavySurface';
 import { Text } from '../ui/Text';
 
@@ -14,10 +15,11 @@ interface MilestoneCardProps {
 
 /** Announces a new rank or a completed route. */
 export function MilestoneCard({ seal, label, title, detail }: MilestoneCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <NavySurface style={styles.card}>
+    <NavySurface style={[styles.card, !hasLargeText && styles.row]}>
       {seal}
-      <View accessible style={styles.text}>
+      <View accessible style={!hasLargeText && styles.text}>
         <Text variant="overline" color="accentText">
           {label}
         </Text>
@@ -34,11 +36,10 @@ export function MilestoneCard({ seal, label, title, detail }: MilestoneCardProps
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.lg,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useProgress } from '../../hooks/useProgress';
 import { useTheme } from '../../hooks/useTheme';
 import { PrefectureMap } from '../map/PrefectureMap';
@@ -16,6 +17,7 @@ const MAX_NAMED_PREFECTURES = 3;
 export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const format = useFormat();
   const { spotCountByPrefecture } = useProgress();
   const { newPrefectureCodes, prefectureCount } = outcome;
@@ -25,7 +27,7 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
   const unnamedCount = newPrefectureCodes.length - names.length;
 
   return (
-    <Card isFlush style={styles.card}>
+    <Card isFlush style={hasLargeText ? styles.stack : styles.row}>
       <View style={[styles.map, { borderColor: colors.border }]}>
         <PrefectureMap
           spotCountByPrefecture={spotCountByPrefecture}
@@ -33,7 +35,7 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
           highlightedPrefectureCode={onlyCode}
         />
       </View>
-      <View accessible style={styles.text}>
+      <View accessible style={[styles.text, !hasLargeText && styles.textColumn]}>
         <Text variant="overline" color="seal">
           {t('record.result.newPrefecture', { count: newPrefectureCodes.length })}
         </Text>
@@ -50,7 +52,9 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.sm },
+  stack: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.sm },
   map: { width: '38%', borderWidth: 1, borderRadius: RADIUS.tile, overflow: 'hidden' },
-  text: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
+  text: { gap: 2, paddingVertical: SPACING.sm },
+  textColumn: { flex: 1 },
 });

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_STYLE } from '../../constants/lists';
+import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../i18n/createFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { CategoryIcon } from '../art/CategoryIcon';
+import { DetailLine } from '../DetailLine';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -34,6 +36,7 @@ export function SpotRow({
 }: SpotRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const name = format.getName(spot);
   const municipality =
     spot.municipality && format.getName({ name: spot.municipality, nameEn: spot.municipalityEn });
@@ -51,6 +54,16 @@ export function SpotRow({
     distance,
     isVisited && t('spotSearch.visited'),
   ];
+  const status = (isVisited || distance !== null) && (
+    <View style={hasLargeText ? styles.statusLine : styles.statusColumn}>
+      {isVisited && <Icon name="checkmark-circle" color="seal" />}
+      {distance !== null && (
+        <Text variant="captionStrong" color="textSecondary">
+          {distance}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
@@ -59,25 +72,15 @@ export function SpotRow({
       </IconTile>
       <View style={styles.text}>
         <Text variant="name">{name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(format.getSecondaryName(spot), place)}
-        </Text>
+        <DetailLine details={[format.getSecondaryName(spot), place]} />
         {!!detail && (
           <Text variant="caption" color="accentText">
             {detail}
           </Text>
         )}
+        {hasLargeText && status}
       </View>
-      {(isVisited || distance !== null) && (
-        <View style={styles.status}>
-          {isVisited && <Icon name="checkmark-circle" color="seal" />}
-          {distance !== null && (
-            <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.4}>
-              {distance}
-            </Text>
-          )}
-        </View>
-      )}
+      {!hasLargeText && status}
       {trailing}
     </Touchable>
   );
@@ -86,5 +89,6 @@ export function SpotRow({
 const styles = StyleSheet.create({
   row: ROW_STYLE,
   text: { flex: 1 },
-  status: { alignItems: 'flex-end', gap: 2 },
+  statusColumn: { alignItems: 'flex-end', gap: 2 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

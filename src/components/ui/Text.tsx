@@ -14,6 +14,8 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   counterLarge: 1.2,
   heading: 1.6,
+  subheading: 1.6,
+  name: 1.7,
   counter: 1.6,
 };
 

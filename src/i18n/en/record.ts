@@ -44,7 +44,7 @@ export const record = {
     noSpot: 'No place chosen',
     imageCount_one: '{{count}} picture',
     imageCount_other: '{{count}} pictures',
-    restored: 'Carrying on with your draft.',
+    restored: 'Continuing your draft.',
     startNew: 'Record a different visit',
     kept: 'Draft kept for later',
     discard: 'Discard draft',
@@ -74,7 +74,7 @@ export const record = {
     moveLater: 'Move later',
     freeLimitTitle: 'Room for more photos',
     freeLimit:
-      'A free account holds {{limit}} photos a visit. With Premium you can add up to {{premiumLimit}}.',
+      'A free account can add {{limit}} photos to each visit. With Premium you can add up to {{premiumLimit}}.',
     seePremium: 'See Premium',
     notNow: 'Not now',
   },

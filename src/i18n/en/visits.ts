@@ -16,7 +16,7 @@ export const visits = {
     edit: 'Edit visit',
     delete: 'Delete visit',
     reportOrBlock: 'Report or block',
-    pending: 'Saved on this phone. It will sync by itself when there is signal.',
+    pending: 'Saved on this phone. It will sync when you have signal.',
     deleteTitle: 'Delete this visit?',
     deleteMessage: 'Its photos, goshuin and note go with it, on all your phones. You keep your badges.',
     deleted: 'Visit deleted',

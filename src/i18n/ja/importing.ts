@@ -2,7 +2,7 @@ import type { importing as english } from '../en/importing';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const importing: JapaneseMessages<typeof english> = {
-  title: '表から取り込む',
+  title: 'CSVから取り込む',
   reviewTitle: '取り込み内容の確認',
   intro: {
     title: 'これまでの参拝をまとめて',
@@ -79,7 +79,7 @@ export const importing: JapaneseMessages<typeof english> = {
     applyToAll: '同じ名前の{{count, number}}行すべてに適用',
     exclude: '取り込まない',
   },
-  mixedVisibility_other: '非公開の{{count, number}}件は非公開のまま、ほかはすべてのユーザーに公開されます。',
+  mixedVisibility_other: '非公開の{{count, number}}件は非公開のまま、ほかは全員に公開されます。',
   save_other: '{{count, number}}件を取り込む',
   nothingToSave: '取り込む記録がありません',
   leave: {

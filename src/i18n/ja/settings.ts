@@ -15,7 +15,7 @@ export const settings: JapaneseMessages<typeof english> = {
   syncStatus: '同期の状況',
   synced: '同期済み',
   unsyncedCount: '{{count, number}}件が未同期',
-  import: '表から取り込む',
+  import: 'CSVから取り込む',
   export: '記録を書き出す',
   blockedUsers: 'ブロック中のユーザー',
   version: 'バージョン',

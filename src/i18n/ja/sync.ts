@@ -69,7 +69,7 @@ export const sync: JapaneseMessages<typeof english> = {
   },
   stillPublic: 'それまでは、変更前の記録が公開されたままです。',
   fixes: {
-    renew: 'プレミアムを更新',
+    renew: 'プレミアムを再開',
     makePublic: '公開する',
     edit: '記録を編集',
     removeImage: '画像を外す',
@@ -78,7 +78,7 @@ export const sync: JapaneseMessages<typeof english> = {
   },
   confirm: {
     makePublicTitle: 'この記録を公開しますか？',
-    makePublicMessage: '写真・御朱印・メモを、すべての人が見られるようになります。',
+    makePublicMessage: '写真・御朱印・メモを、全員が見られるようになります。',
     removeImageTitle: 'この画像を外しますか？',
     removeImageMessage: '画像はこの端末から削除されます。',
     discardVisitTitle: 'この記録を破棄しますか？',

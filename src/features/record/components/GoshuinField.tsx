@@ -10,6 +10,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { AddImageTiles } from './AddImageTiles';
 import { PendingImageTiles } from './ImageTiles';
@@ -64,9 +65,10 @@ interface GoshuinCardProps {
 function GoshuinCard({ goshuin, name, onChange, onRemove }: GoshuinCardProps) {
   const { t } = useTranslation();
   const { uid } = useSession();
+  const hasLargeText = useHasLargeText();
 
   return (
-    <Card isFlush style={styles.card}>
+    <Card isFlush style={[styles.card, !hasLargeText && styles.cardRow]}>
       <View accessible role="img" aria-label={name}>
         <VisitImageView
           image={goshuin}
@@ -76,7 +78,7 @@ function GoshuinCard({ goshuin, name, onChange, onRemove }: GoshuinCardProps) {
           style={styles.image}
         />
       </View>
-      <View style={styles.options}>
+      <View style={[styles.options, !hasLargeText && styles.optionsColumn]}>
         <ChipGroup>
           {GOSHUIN_TYPES.map((type) => (
             <Chip
@@ -110,15 +112,11 @@ function GoshuinCard({ goshuin, name, onChange, onRemove }: GoshuinCardProps) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    paddingRight: SPACING.xs,
-  },
+  card: { gap: SPACING.md, padding: SPACING.md, paddingRight: SPACING.xs },
+  cardRow: { flexDirection: 'row', alignItems: 'center' },
   image: { width: 80, height: 112, borderRadius: SPACING.sm, backgroundColor: FIXED_COLORS.paper },
-  options: { flex: 1, gap: SPACING.xs },
+  options: { gap: SPACING.xs },
+  optionsColumn: { flex: 1 },
   bookRow: { flexDirection: 'row', alignItems: 'center' },
   book: { flex: 1, alignItems: 'flex-start' },
   pendingTile: { height: 136 },

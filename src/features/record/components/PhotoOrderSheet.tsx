@@ -1,6 +1,6 @@
 import type { VisitImage } from '@meguricho/domain/visits/visit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
@@ -8,6 +8,9 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { RADIUS } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
+
+/** Leaves room for all four actions on a short phone. */
+const PREVIEW_HEIGHT_RATIO = 0.28;
 
 interface PhotoOrderSheetProps {
   photo: VisitImage;
@@ -21,6 +24,7 @@ interface PhotoOrderSheetProps {
 export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }: PhotoOrderSheetProps) {
   const { t } = useTranslation();
   const { uid } = useSession();
+  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
   const index = photos.findIndex(({ id }) => id === photo.id);
 
   function moveTo(targetIndex: number) {
@@ -37,7 +41,7 @@ export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }:
         ownerId={uid}
         size="thumbnail"
         contentFit="contain"
-        style={styles.preview}
+        style={[styles.preview, { height: previewHeight }]}
       />
       <RowGroup>
         {index > 0 && (
@@ -79,4 +83,4 @@ export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }:
   );
 }
 
-const styles = StyleSheet.create({ preview: { width: '100%', height: 240, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({ preview: { width: '100%', borderRadius: RADIUS.tile } });

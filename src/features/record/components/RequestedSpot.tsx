@@ -18,7 +18,7 @@ export function RequestedSpot({ request, onChange }: RequestedSpotProps) {
       <SpotCard
         category={request.category}
         name={request.name}
-        detail={t(`record.request.${request.status}`)}
+        details={[t(`record.request.${request.status}`)]}
         onChange={onChange}
       />
       {isRejected ? (

@@ -54,7 +54,7 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
         footer={
           <>
             {!isOnline && (
-              <Text variant="caption" color="textSecondary" isCentered>
+              <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
                 {t('record.result.offline')}
               </Text>
             )}

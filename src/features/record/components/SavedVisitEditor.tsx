@@ -71,7 +71,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
           <SpotCard
             category={original.category}
             name={t(`common.category.${original.category}`)}
-            detail={format.getPrefectureName(original.prefectureCode)}
+            details={[format.getPrefectureName(original.prefectureCode)]}
             onChange={() => editor.setIsChangingSpot(true)}
           />
         }

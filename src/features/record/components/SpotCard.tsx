@@ -3,19 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '../../../components/art/CategoryIcon';
+import { type Detail, DetailLine } from '../../../components/DetailLine';
 import { Card } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
-export interface SpotSummary {
+interface SpotCardProps {
   category: SpotCategory;
   name: string;
-  detail: string;
+  details: readonly Detail[];
+  onChange: () => void;
 }
 
-export function SpotCard({ category, name, detail, onChange }: SpotSummary & { onChange: () => void }) {
+export function SpotCard({ category, name, details, onChange }: SpotCardProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const changeLabel = (
+    <Text variant="bodyStrong" color="accentText">
+      {t('record.spot.change')}
+    </Text>
+  );
+
   return (
     <Card accessibilityHint={t('record.spot.changeHint')} onPress={onChange} style={styles.card}>
       <IconTile size={48}>
@@ -23,13 +33,10 @@ export function SpotCard({ category, name, detail, onChange }: SpotSummary & { o
       </IconTile>
       <View style={styles.text}>
         <Text variant="subheading">{name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
+        <DetailLine details={details} />
+        {hasLargeText && changeLabel}
       </View>
-      <Text variant="bodyStrong" color="accentText" maxFontSizeMultiplier={1.3}>
-        {t('record.spot.change')}
-      </Text>
+      {!hasLargeText && changeLabel}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
@@ -28,7 +28,13 @@ export function UnplacedDraftCard({ values, isPreparingImage, onDiscard }: Unpla
   return (
     <Card isFlush style={styles.card}>
       {image ? (
-        <VisitImageView image={image} ownerId={uid} size="thumbnail" style={styles.image} />
+        <VisitImageView
+          image={image}
+          ownerId={uid}
+          size="thumbnail"
+          contentFit="contain"
+          style={styles.image}
+        />
       ) : (
         <PendingImageTiles count={isPreparingImage ? 1 : 0} style={styles.image} />
       )}
@@ -51,6 +57,6 @@ export function UnplacedDraftCard({ values, isPreparingImage, onDiscard }: Unpla
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  image: { width: 56, height: 56, borderRadius: RADIUS.tile },
+  image: { width: 56, height: 56, borderRadius: SPACING.xs },
   text: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../i18n/createFormatter';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { GoshuinField } from './GoshuinField';
 import { NoteField } from './NoteField';
@@ -40,11 +39,12 @@ export function VisitFields({ editor, visitId, missingSpot }: VisitFieldsProps) 
         <SpotCard
           category={spot.category}
           name={format.getName(spot)}
-          detail={joinDetails(
-            format.formatSpotSubtitle(spot),
+          details={[
+            format.getSecondaryName(spot),
+            format.getPrefectureName(spot.prefectureCode),
             distanceMeters <= SAME_SITE_METERS &&
               t('record.spot.distance', { distance: format.formatDistance(distanceMeters) }),
-          )}
+          ]}
           onChange={changeSpot}
         />
       ) : (

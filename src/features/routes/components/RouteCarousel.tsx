@@ -7,7 +7,7 @@ import { NavySurface } from '../../../components/ui/NavySurface';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useProgress } from '../../../hooks/useProgress';
 import { RouteDrawing } from './RouteDrawing';
@@ -68,9 +68,6 @@ const styles = StyleSheet.create({
     width: CARD_WIDTH,
     padding: SPACING.xs,
     borderRadius: RADIUS.card,
-    // The top of the gradient is the dark theme's background colour.
-    borderWidth: 1,
-    borderColor: FIXED_COLORS.navyGradient[1],
   },
   text: {
     flex: 1,

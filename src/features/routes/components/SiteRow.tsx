@@ -2,7 +2,7 @@ import type { RouteSite } from '@meguricho/domain/catalog/route';
 import type { CalendarDate } from '@meguricho/domain/dates/calendarDate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -10,12 +10,10 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { NextSiteButton } from './NextSiteButton';
 import { SiteMark } from './SiteMark';
-
-/** With larger text, a column for the date would squeeze the name. */
-const MAX_DATE_COLUMN_FONT_SCALE = 1.3;
 
 interface SiteRowProps {
   site: RouteSite;
@@ -42,7 +40,7 @@ export const SiteRow = memo(function SiteRow({
   const siteLabel = format.formatSiteLabel(site);
   const dateText = visitDate && format.formatShortDate(visitDate);
   const status = dateText ? t('routes.site.visited', { date: dateText }) : t('routes.site.notVisited');
-  const hasDateColumn = useWindowDimensions().fontScale <= MAX_DATE_COLUMN_FONT_SCALE;
+  const hasDateColumn = !useHasLargeText();
   const dateLabel = !!dateText && (
     <Text variant="caption" color="textSecondary">
       {dateText}
