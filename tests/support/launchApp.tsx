@@ -20,24 +20,24 @@ function allowUpdatesOutsideAct(): void {
   registerCleanup(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true }));
 }
 
-async function renderApp(phone: TestPhone): Promise<void> {
+function renderApp(phone: TestPhone): void {
   allowUpdatesOutsideAct();
   connectNetInfo(phone);
   render(<App services={{ ...phone.services, MapView: TestMapView, DatePicker: TestDatePicker }} />);
   registerCleanup(cleanupAsync);
-  await act(() => phone.services.auth.authStateReady());
 }
 
 /** Renders the whole app on `phone`, or on a new phone built from the other options. */
 export async function launchApp(options: TestPhoneOptions | { phone: TestPhone } = {}): Promise<TestPhone> {
   const phone = 'phone' in options ? options.phone : await createTestPhone(options);
-  await renderApp(phone);
+  renderApp(phone);
+  await act(() => phone.services.auth.authStateReady());
   return phone;
 }
 
-/** A cold start: only what the app stored survives. */
+/** A cold start: only what the app stored survives. As on a phone, the app renders before Firebase Auth is ready. */
 export async function relaunchApp(phone: TestPhone): Promise<void> {
   screen.unmount();
-  await phone.restart();
-  await renderApp(phone);
+  await phone.restartProcess();
+  renderApp(phone);
 }

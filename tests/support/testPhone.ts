@@ -74,8 +74,10 @@ function startAppProcess(
   };
 
   async function kill(): Promise<void> {
-    isKilled = true;
     network.resetConnections();
+    // deleteApp() waits for Auth to initialise, which needs the storage and starts a 55-minute refresh timer.
+    await firebase.auth.authStateReady();
+    isKilled = true;
     await deleteApp(firebase.auth.app);
   }
 
@@ -93,7 +95,11 @@ export async function createTestPhone({ user, fakes, services: overrides }: Test
   };
 
   let appProcess = startAppProcess(device, network, ports);
-  registerCleanup(() => appProcess.kill());
+  registerCleanup(() => {
+    // A request that hangs would hold up `kill`.
+    network.setMode('offline');
+    return appProcess.kill();
+  });
   if (user) await signInWithEmailAndPassword(appProcess.services.auth, user.email, user.password);
 
   const phone = {
@@ -105,10 +111,15 @@ export async function createTestPhone({ user, fakes, services: overrides }: Test
     setFakes: (changes: Partial<FakeSettings>) => device.fakeSettings.setState(changes),
 
     /** Kills the app and starts it again with the same storage, session and network mode. */
-    async restart(): Promise<void> {
+    async restartProcess(): Promise<void> {
       await appProcess.kill();
       appProcess = startAppProcess(device, network, ports);
       phone.services = { ...appProcess.services, ...overrides };
+    },
+
+    /** Like `restartProcess`, and waits until Firebase Auth has restored the session. */
+    async restart(): Promise<void> {
+      await phone.restartProcess();
       await phone.services.auth.authStateReady();
     },
   };
