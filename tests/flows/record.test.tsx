@@ -301,6 +301,17 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half written');
   });
 
+  it('does not move an open draft to a spot whose page is opened above it', async () => {
+    await launchWithForm();
+    await fillField('Note', 'Half written');
+
+    await openDeepLink(getDeepLink('spots', getSpot('tokushima-ryozen-ji').id));
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Record a visit' })).at(-1)!);
+
+    await screen.findByText('Ryōzen-ji');
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  });
+
   it('deletes the files of a discarded draft', async () => {
     const { user, phone } = await launchWithForm();
     await addFirstImages(phone, 'Photos', 1);

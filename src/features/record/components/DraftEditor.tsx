@@ -30,6 +30,8 @@ interface DraftEditorProps {
   /** From the screen's parameters. Nearby and the request screen return the chosen spot this way. */
   incomingSpotId: string | null;
   onOpenDraft: (draft: VisitDraft) => void;
+  /** Called instead of taking `incomingSpotId` when this draft already has another spot. */
+  onOpenIncomingDraft: () => void;
   onStartNewDraft: () => void;
   onSaved: (result: VisitResult) => void;
 }
@@ -38,6 +40,7 @@ export function DraftEditor({
   draft,
   incomingSpotId,
   onOpenDraft,
+  onOpenIncomingDraft,
   onStartNewDraft,
   onSaved,
 }: DraftEditorProps) {
@@ -51,6 +54,7 @@ export function DraftEditor({
 
   const request = useSpotRequests().requests.find(({ id }) => id === spotId);
   useLoadSpots(request?.status === 'approved' ? [request.id] : []);
+  const isChoosingSpot = editor.isChangingSpot || !(spot ?? request);
 
   const { isResumed, hasAutosaveFailed, forgetDraft, leaveDraft } = useDraftAutosave({
     draft,
@@ -60,8 +64,13 @@ export function DraftEditor({
   });
 
   const takeIncomingSpot = useEffectEvent((nextSpotId: string) => {
-    editor.setSpotId(nextSpotId);
-    navigation.setParams({ spotId: undefined, spotRequestId: undefined });
+    if (isChoosingSpot || nextSpotId === spotId) {
+      editor.setSpotId(nextSpotId);
+      navigation.setParams({ spotId: undefined, spotRequestId: undefined });
+    } else {
+      leaveDraft();
+      onOpenIncomingDraft();
+    }
   });
   useEffect(() => {
     if (incomingSpotId) takeIncomingSpot(incomingSpotId);
@@ -98,7 +107,7 @@ export function DraftEditor({
     onStartNewDraft();
   }
 
-  if (editor.isChangingSpot || !(spot ?? request)) {
+  if (isChoosingSpot) {
     return (
       <DraftSpotStep draftId={draft.id} editor={editor} onOpenDraft={openDraft} onDiscard={discardDraft} />
     );

@@ -39,6 +39,7 @@ export function RecordFlow({ incomingSpotId }: { incomingSpotId: string | null }
       draft={draft}
       incomingSpotId={incomingSpotId}
       onOpenDraft={setDraft}
+      onOpenIncomingDraft={() => setDraft(findOrCreateDraft())}
       onStartNewDraft={startNewDraft}
       onSaved={setResult}
     />
