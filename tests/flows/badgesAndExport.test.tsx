@@ -9,6 +9,7 @@ import { getSpot } from '../support/catalogSpots';
 import { waitForChartTimers } from '../support/chartTimers';
 import { fillField, pressButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
+import { openZentsujiForm, saveVisit } from '../support/recordVisit';
 import { seedVisit } from '../support/seedVisit';
 import type { TestPhone } from '../support/testPhone';
 import { createTestUser } from '../support/testUsers';
@@ -65,6 +66,20 @@ describe('Export', () => {
     );
     await updateDoc(doc(adminFirestore, 'users', user.uid), { visitCount: 3 });
     await launchApp({ user });
+
+    await openExport();
+
+    expect(await screen.findByText(/^2 visits haven’t reached this phone/)).toBeOnTheScreen();
+  });
+
+  it('warns about those visits also while another one is pending', async () => {
+    const user = await createTestUser();
+    await updateDoc(doc(adminFirestore, 'users', user.uid), { visitCount: 2 });
+    const phone = await launchApp({ user });
+    await openZentsujiForm();
+    phone.setNetwork('offline');
+    await saveVisit();
+    await pressButton('Done');
 
     await openExport();
 

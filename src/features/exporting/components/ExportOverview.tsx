@@ -6,24 +6,24 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useSession } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useJournal, useSyncStatus } from '../../../hooks/useJournal';
+import { useJournal, useOutbox } from '../../../hooks/useJournal';
 import { ExportContents } from './ExportContents';
 
 export function ExportOverview({ source, hasFailed }: { source: ExportSource; hasFailed: boolean }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { syncNow } = useJournal();
-  const { pendingCount } = useSyncStatus();
-  const absentVisitCount = useSession().profile.visitCount - source.visits.length;
-  // An unsent delete also leaves the server's count higher.
-  const hasAbsentVisits = absentVisitCount > 0 && pendingCount === 0;
+  const outbox = useOutbox();
+  const countUnsent = (kind: 'create' | 'delete') => outbox.filter((entry) => entry.kind === kind).length;
+  const expectedVisitCount = useSession().profile.visitCount + countUnsent('create') - countUnsent('delete');
+  const absentVisitCount = expectedVisitCount - source.visits.length;
 
   return (
     <>
       {hasFailed && (
         <Notice tone="danger" title={t('exporting.failedTitle')} message={t('exporting.failedMessage')} />
       )}
-      {hasAbsentVisits && (
+      {absentVisitCount > 0 && (
         <Notice
           message={t('exporting.absentVisits', { count: absentVisitCount })}
           action={{ label: t('sync.syncNow'), onPress: syncNow }}
