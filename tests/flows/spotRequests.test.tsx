@@ -80,6 +80,19 @@ it('sends a request that was made without signal, after a restart', async () => 
   expect(await waitForRequest(user.uid)).toMatchObject({ name, prefectureCode: 37, status: 'pending' });
 });
 
+it('starts a waiting draft for a request that was made from Nearby', async () => {
+  await launchApp({ user: await createTestUser() });
+  await pressTab('Map');
+  await pressButton('Nearby');
+  await fillField('Search by name', createSpotName());
+  await pressButton(/Request this place/);
+  await pressMyLocation();
+
+  await pressButton('Send request');
+
+  expect(await screen.findByRole('button', { name: 'Keep as a draft' })).toBeOnTheScreen();
+});
+
 it('asks for a pin, and suggests the prefecture from the one placed on the map', async () => {
   await launchApp({ user: await createTestUser(), fakes: { locationPermission: 'denied' } });
   await openRequestForm(createSpotName());

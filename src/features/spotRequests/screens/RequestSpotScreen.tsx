@@ -31,7 +31,8 @@ const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
 export function RequestSpotScreen({ navigation, route: { params } }: RootScreenProps<'RequestSpot'>) {
   const { t } = useTranslation();
-  const submission = useSubmitSpotRequest(params.spotRequestId);
+  const { spotRequestId } = params;
+  const submission = useSubmitSpotRequest(spotRequestId);
   const [existingSpot, setExistingSpot] = useState<Spot | null>(null);
   const { control, formState, handleSubmit, unregister, setValue } = useForm<SpotRequestForm>({
     resolver: zodResolver(spotRequestFormSchema),
@@ -44,9 +45,9 @@ export function RequestSpotScreen({ navigation, route: { params } }: RootScreenP
   // Leaving waits for the render in which the discard guard is off.
   useDiscardGuard(formState.isDirty && !submission.isSuccess && !existingSpot);
   useEffect(() => {
-    if (existingSpot) navigation.popTo('Record', { spotId: existingSpot.id }, { merge: true });
-    else if (submission.isSuccess) navigation.goBack();
-  }, [existingSpot, navigation, submission.isSuccess]);
+    if (existingSpot) navigation.popTo('Record', { spotId: existingSpot.id });
+    else if (submission.isSuccess) navigation.popTo('Record', { spotRequestId });
+  }, [existingSpot, navigation, spotRequestId, submission.isSuccess]);
 
   function placePin(coordinates: Coordinates) {
     setValue('pin', coordinates, USER_CHANGE);
