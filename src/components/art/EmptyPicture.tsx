@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { BUILDING_PATHS } from './buildingPaths';
 
 const MAX_HEIGHT = 150;
-/** Leaves room on a short phone for the message and its action. */
+/** Leaves room for the message and its action on a short phone or with large text. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.19;
 
 /** Each motif is drawn in a 200 x 150 box and stands on y = 128. */
@@ -136,8 +136,8 @@ export type EmptyPictureName = keyof typeof MOTIFS;
 
 export function EmptyPicture({ name }: { name: EmptyPictureName }) {
   const { colors } = useTheme();
-  const { height: windowHeight } = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, (windowHeight * MAX_WINDOW_HEIGHT_FRACTION) / fontScale);
   return (
     <Svg aria-hidden width={200} height={height} viewBox="0 0 200 150">
       <Circle cx={100} cy={72} r={66} fill={colors.accentSurface} />

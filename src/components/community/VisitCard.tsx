@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOpenCommunityScreen } from '../../hooks/useOpenCommunityScreen';
 import { joinDetails } from '../../i18n/createFormatter';
 import { CategoryIcon } from '../art/CategoryIcon';
@@ -21,6 +22,8 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }
   const format = useFormat();
   const { openVisit } = useOpenCommunityScreen();
   const spot = useCatalog().getSpot(visit.spotId) ?? visit.spot;
+  const hasLargeText = useHasLargeText();
+  const goshuinClearance = hasLargeText ? styles.belowGoshuin : styles.besideGoshuin;
   const { syncState = 'synced' } = visit;
 
   return (
@@ -28,9 +31,9 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }
       <Touchable onPress={() => openVisit(visit)}>
         <VisitCardPicture visit={visit} />
         <View style={styles.text}>
-          <View style={[styles.nameRow, visit.goshuin.length > 0 && styles.besideGoshuin]}>
+          <View style={[styles.nameRow, visit.goshuin.length > 0 && goshuinClearance]}>
             <CategoryIcon category={visit.category} size={20} />
-            <Text variant="subheading" numberOfLines={2} style={styles.name}>
+            <Text variant="subheading" style={styles.name}>
               {format.getVisitTitle(visit, spot)}
             </Text>
           </View>
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
   text: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   besideGoshuin: { paddingRight: GOSHUIN_MAX_WIDTH + SPACING.sm },
+  belowGoshuin: { paddingTop: SPACING.lg },
   name: { flex: 1 },
   note: { marginTop: SPACING.xs },
   footer: {

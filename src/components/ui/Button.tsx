@@ -69,6 +69,7 @@ export function Button({
         variant={isCompact ? 'captionStrong' : 'button'}
         color={labelColor}
         isCentered
+        maxFontSizeMultiplier={isCompact ? 1.6 : 1.8}
         style={styles.label}
       >
         {label}

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderRadius: RADIUS.full,
     borderWidth: 1,
   },

@@ -16,6 +16,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Input
+      maxFontSizeMultiplier={1.3}
       role="searchbox"
       aria-label={label}
       placeholder={label}
