@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { doc, setDoc } from 'firebase/firestore';
 
 import { POSITIONS } from '../../dev/fakes/fakeSettings';
-import { readUserDocuments } from '../support/admin';
+import { adminFirestore, readUserDocuments } from '../support/admin';
+import { buildSpot } from '../support/builders';
 import { getSpot } from '../support/catalogSpots';
 import { openDeepLink } from '../support/deepLinks';
 import { pressButton, pressTab } from '../support/interactions';
@@ -55,6 +57,39 @@ describe('Spot detail', () => {
     await openSpot(spotId);
 
     expect(await screen.findByText('Not available')).toBeOnTheScreen();
+  });
+});
+
+describe('a spot that the app does not bundle', () => {
+  async function seedSpot() {
+    // Far from every other test's position, because the spot stays in the shared emulator.
+    const spot = buildSpot({ name: '岬の観音堂', lat: 45.4, lng: 141.0, prefectureCode: 1 });
+    const { id, ...fields } = spot;
+    await setDoc(doc(adminFirestore, 'spots', id), { ...fields, isBundled: false });
+    return spot;
+  }
+
+  it('can be recorded after it was opened from a link', async () => {
+    await openSpot((await seedSpot()).id);
+    await screen.findByText('岬の観音堂');
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Record a visit' }).at(-1)!);
+
+    expect(await screen.findByRole('button', { name: 'Save visit' })).toBeOnTheScreen();
+  });
+
+  it('is named offline on a second phone that downloaded a visit to it', async () => {
+    const user = await createTestUser({ plan: 'premium' });
+    await seedVisit(user, await seedSpot(), { isPrivate: true });
+    const phone = await launchApp({ user });
+    await pressTab('Profile');
+    await screen.findByText('岬の観音堂');
+
+    phone.setNetwork('offline');
+    await relaunchApp(phone);
+    await pressTab('Profile');
+
+    expect(await screen.findByText('岬の観音堂')).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { usePublicVisits } from '../../../hooks/usePublicVisits';
-import { useSpot } from '../../../hooks/useSpot';
+import { useLoadSpots, useSpot } from '../../../hooks/useSpot';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { BookmarkButton } from '../components/BookmarkButton';
 import { SpotOverview } from '../components/SpotOverview';
@@ -16,6 +16,8 @@ export function SpotDetailScreen({ navigation, route }: RootScreenProps<'SpotDet
   const { t } = useTranslation();
   const { spotId } = route.params;
   const { spot, ...spotState } = useSpot(spotId);
+  // A link or another user's visit can open a spot that is not on the device, and Record reads only the device.
+  useLoadSpots([spotId]);
   const publicVisits = usePublicVisits({ spotId });
 
   if (!spot) {
