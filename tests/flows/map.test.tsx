@@ -8,8 +8,6 @@ import { launchApp } from '../support/launchApp';
 import { seedVisit } from '../support/seedVisit';
 import { createTestUser, type TestUser } from '../support/testUsers';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/card.png' }));
-
 async function createUserWithVisits(...spotKeys: string[]): Promise<TestUser> {
   const user = await createTestUser();
   await Promise.all(spotKeys.map((key) => seedVisit(user, getSpot(key))));

@@ -27,9 +27,10 @@ async function openRoutesTab(options: Parameters<typeof launchApp>[0]) {
 }
 
 async function openRoute(user: TestUser, routeKey: string, expectedProgress: string) {
-  await launchApp({ user });
+  const phone = await launchApp({ user });
   await openDeepLink(getDeepLink('routes', getRoute(routeKey).id));
   await screen.findByLabelText(`${expectedProgress} sites visited`);
+  return phone;
 }
 
 describe('Routes tab', () => {
@@ -81,6 +82,21 @@ describe('Route detail', () => {
     await openDeepLink(getDeepLink('routes', 'missing'));
 
     expect(await screen.findByText('Not available')).toBeOnTheScreen();
+  });
+
+  it('shares the progress as an image', async () => {
+    const phone = await openRoute(
+      await createKamakuraPilgrim('free', ['kencho-ji']),
+      'kamakura-gozan',
+      '1 of 5',
+    );
+
+    await pressButton('Share my progress');
+    await pressButton('Share image');
+
+    await waitFor(() =>
+      expect(phone.shareSheet.shareFile).toHaveBeenCalledWith(expect.any(String), 'image/png'),
+    );
   });
 
   it('shows a Premium user the statistics', async () => {

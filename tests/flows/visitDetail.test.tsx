@@ -9,8 +9,6 @@ import { launchApp } from '../support/launchApp';
 import { seedVisit } from '../support/seedVisit';
 import { createTestUser } from '../support/testUsers';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/card.png' }));
-
 const spot = getSpot('kagawa-zentsu-ji');
 
 async function openOwnVisit(overrides: Partial<VisitContent> = {}) {

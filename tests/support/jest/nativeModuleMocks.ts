@@ -28,6 +28,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./netInfo'));
 
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/card.png' }));
+
 // FlashList's own jestSetup.js refers to an export that version 2.0.2 lacks. Its measurements are repeated here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
