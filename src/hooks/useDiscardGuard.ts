@@ -7,8 +7,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
 
   useLeaveGuard(hasUnsavedChanges, {
-    title: t('settings.discardTitle'),
-    confirmLabel: t('settings.discard'),
-    cancelLabel: t('settings.keepEditing'),
+    title: t('common.discardChanges.title'),
+    confirmLabel: t('common.discardChanges.confirm'),
+    cancelLabel: t('common.discardChanges.cancel'),
   });
 }

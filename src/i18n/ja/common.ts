@@ -3,7 +3,6 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const common: JapaneseMessages<typeof english> = {
   appName: 'めぐり帖',
-  add: '追加',
   all: 'すべて',
   back: '戻る',
   cancel: 'キャンセル',
@@ -14,18 +13,17 @@ export const common: JapaneseMessages<typeof english> = {
   done: '完了',
   edit: '編集',
   loading: '読み込み中',
-  more: 'その他',
   openSettings: '設定を開く',
   remove: '削除',
   retry: '再試行',
   save: '保存',
-  search: '検索',
   seeAll: 'すべて見る',
   share: '共有',
   today: '今日',
   offline: 'オフラインです',
   needsConnection: 'インターネット接続が必要です。電波の届く場所でもう一度お試しください。',
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  discardChanges: { title: '変更を破棄しますか？', confirm: '破棄する', cancel: '編集を続ける' },
   error: {
     title: '読み込めませんでした',
     message: '通信状況を確認して、\nもう一度お試しください。',
