@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
 
+import { USER_CHANGE } from '../../../constants/forms';
 import type { VisitEditor } from '../hooks/useVisitEditor';
-import { USER_CHANGE } from '../hooks/useVisitForm';
 import { OtherDrafts } from './OtherDrafts';
 import { PastVisitOptions } from './PastVisitOptions';
 import { SpotChooser } from './SpotChooser';

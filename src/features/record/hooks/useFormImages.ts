@@ -4,13 +4,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
+import { USER_CHANGE } from '../../../constants/forms';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { removeImageFiles } from '../../../services/images/removeImageFiles';
 import { storeVisitImage } from '../../../services/images/storeVisitImage';
 import { useDefaultStampBookId } from './useDefaultStampBookId';
-import { USER_CHANGE, type VisitForm } from './useVisitForm';
+import type { VisitForm } from './useVisitForm';
 
 export type ImageField = 'photos' | 'goshuin';
 

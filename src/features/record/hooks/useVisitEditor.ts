@@ -6,11 +6,12 @@ import { findVisitDateError, type VisitFormValues } from '@meguricho/domain/visi
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { USER_CHANGE } from '../../../constants/forms';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useFormImages, type ImageField } from './useFormImages';
 import { usePickImages } from './usePickImages';
-import { USER_CHANGE, useVisitForm } from './useVisitForm';
+import { useVisitForm } from './useVisitForm';
 
 /** When and where the last picked images were taken. */
 export interface Capture {

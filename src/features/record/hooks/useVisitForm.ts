@@ -8,9 +8,6 @@ import { useSession } from '../../../contexts/SessionContext';
 
 export type VisitForm = UseFormReturn<VisitFormValues>;
 
-/** For `form.setValue`, so that it behaves like the user's input in a registered field. */
-export const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
-
 /** `original` is the saved visit that the form edits, or null for a new visit. */
 export function useVisitForm(defaultValues: VisitFormValues, original: VisitContent | null): VisitForm {
   const { hasPremium } = useSession();

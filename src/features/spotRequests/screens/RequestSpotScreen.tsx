@@ -20,14 +20,13 @@ import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
+import { USER_CHANGE } from '../../../constants/forms';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSubmitSpotRequest } from '../../../hooks/useSpotRequests';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PinField } from '../components/PinField';
 import { PrefectureField } from '../components/PrefectureField';
 import { SimilarSpots } from '../components/SimilarSpots';
-
-const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
 export function RequestSpotScreen({ navigation, route: { params } }: RootScreenProps<'RequestSpot'>) {
   const { t } = useTranslation();
