@@ -56,14 +56,14 @@ export function DraftEditor({
   useLoadSpots(request?.status === 'approved' ? [request.id] : []);
   const isChoosingSpot = editor.isChangingSpot || !(spot ?? request);
 
-  const { isResumed, hasAutosaveFailed, forgetDraft, leaveDraft } = useDraftAutosave({
+  const { isResumed, hasAutosaveFailed, removeStoredDraft, leaveDraft } = useDraftAutosave({
     draft,
     form,
     isWaitingForSpot: request !== undefined,
-    onDraftGone: onStartNewDraft,
+    onDraftRemoved: onStartNewDraft,
   });
 
-  const takeIncomingSpot = useEffectEvent((nextSpotId: string) => {
+  const applyIncomingSpot = useEffectEvent((nextSpotId: string) => {
     if (isChoosingSpot || nextSpotId === spotId) {
       editor.setSpotId(nextSpotId);
       navigation.setParams({ spotId: undefined, spotRequestId: undefined });
@@ -73,14 +73,14 @@ export function DraftEditor({
     }
   });
   useEffect(() => {
-    if (incomingSpotId) takeIncomingSpot(incomingSpotId);
+    if (incomingSpotId) applyIncomingSpot(incomingSpotId);
   }, [incomingSpotId]);
 
-  const { submit, isSubmitting } = useSubmitVisit(form, async (values: VisitFormValues) => {
+  const { submitVisit, isSubmitting } = useSubmitVisit(form, async (values: VisitFormValues) => {
     if (!spot) return;
     const content = { ...values, ...getVisitSpotFields(spot), note: values.note.trim() };
     const outcome = await saveVisits([{ id: draft.id, content }]);
-    forgetDraft();
+    removeStoredDraft();
     onSaved({ spot, visitDate: values.visitDate, outcome });
   });
 
@@ -92,7 +92,7 @@ export function DraftEditor({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    forgetDraft();
+    removeStoredDraft();
     images.discardAddedImages();
     onStartNewDraft();
   }
@@ -125,7 +125,11 @@ export function DraftEditor({
       }
       footer={
         spot ? (
-          <Button label={t('record.save')} isLoading={isSubmitting || images.isPreparing} onPress={submit} />
+          <Button
+            label={t('record.save')}
+            isLoading={isSubmitting || images.isPreparing}
+            onPress={submitVisit}
+          />
         ) : (
           <Button
             variant="primary"

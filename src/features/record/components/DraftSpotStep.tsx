@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 
 import { USER_CHANGE } from '../../../constants/forms';
 import type { VisitEditor } from '../hooks/useVisitEditor';
+import { DraftPreviewCard } from './DraftPreviewCard';
 import { OtherDrafts } from './OtherDrafts';
 import { PastVisitOptions } from './PastVisitOptions';
 import { SpotChooser } from './SpotChooser';
-import { UnplacedDraftCard } from './UnplacedDraftCard';
 
 interface DraftSpotStepProps {
   draftId: string;
@@ -43,7 +43,7 @@ export function DraftSpotStep({ draftId, editor, onOpenDraft, onDiscard }: Draft
       header={
         hasContent &&
         !isChangingSpot && (
-          <UnplacedDraftCard values={values} isPreparingImage={images.isPreparing} onDiscard={onDiscard} />
+          <DraftPreviewCard values={values} isPreparingImage={images.isPreparing} onDiscard={onDiscard} />
         )
       }
       footer={

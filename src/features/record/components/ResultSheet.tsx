@@ -41,7 +41,7 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
   const isOnline = useIsOnline();
   const visitCount = useProgress().visitedSpots.get(spot.id)?.visitCount ?? 1;
 
-  const tally =
+  const ordinalText =
     outcome.newSpotCount > 0
       ? t('record.result.place', { count: outcome.spotCount, ordinal: true })
       : t('record.result.repeat', { count: visitCount, ordinal: true });
@@ -76,7 +76,7 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
               <OutcomeHeading
                 inscription={VISIT_INSCRIPTIONS[spot.category]}
                 title={format.getName(spot)}
-                subtitle={joinDetails(tally, format.formatDate(visitDate))}
+                subtitle={joinDetails(ordinalText, format.formatDate(visitDate))}
               />
               <OutcomeCards
                 outcome={outcome}

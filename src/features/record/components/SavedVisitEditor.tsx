@@ -43,7 +43,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  const { submit, isSubmitting } = useSubmitVisit(form, async ({ spotId, ...values }) => {
+  const { submitVisit, isSubmitting } = useSubmitVisit(form, async ({ spotId, ...values }) => {
     const spotFields = spot && spotId !== original.spotId ? getVisitSpotFields(spot) : {};
     await journal.editVisit(original.id, { ...values, ...spotFields }, original);
     showToast('success', t('record.changesSaved'));
@@ -60,7 +60,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
         <Button
           label={t('record.saveChanges')}
           isLoading={isSubmitting || images.isPreparing}
-          onPress={submit}
+          onPress={submitVisit}
         />
       }
     >

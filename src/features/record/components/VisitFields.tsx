@@ -30,7 +30,7 @@ export function VisitFields({ editor, visitId, missingSpot }: VisitFieldsProps) 
 
   const distanceMeters =
     spot && location.coordinates ? getDistanceMeters(location.coordinates, spot) : Infinity;
-  const isPhotoElsewhere =
+  const isPhotoOutOfRange =
     spot && capture.position && getDistanceMeters(capture.position, spot) > SAME_SITE_METERS;
 
   return (
@@ -50,7 +50,7 @@ export function VisitFields({ editor, visitId, missingSpot }: VisitFieldsProps) 
       ) : (
         missingSpot
       )}
-      {isPhotoElsewhere && (
+      {isPhotoOutOfRange && (
         <Notice
           icon="location-outline"
           message={t('record.capture.position')}

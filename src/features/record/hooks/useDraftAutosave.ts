@@ -13,11 +13,11 @@ interface DraftAutosaveOptions {
   /** A draft for a requested spot is kept even when it has no note or image. */
   isWaitingForSpot: boolean;
   /** Called when another Record screen, opened above this one, saved or discarded the draft. */
-  onDraftGone: () => void;
+  onDraftRemoved: () => void;
 }
 
 /** Stores the draft on every change. When the screen closes, a draft with nothing to lose is removed. */
-export function useDraftAutosave({ draft, form, isWaitingForSpot, onDraftGone }: DraftAutosaveOptions) {
+export function useDraftAutosave({ draft, form, isWaitingForSpot, onDraftRemoved }: DraftAutosaveOptions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getDrafts, putDraft, removeDraft } = useDraftCommands();
@@ -41,24 +41,24 @@ export function useDraftAutosave({ draft, form, isWaitingForSpot, onDraftGone }:
       if (hasBeenFocused.current) {
         const storedDraft = getDrafts().find(({ id }) => id === draft.id);
         if (storedDraft) form.reset(storedDraft.values);
-        else onDraftGone();
+        else onDraftRemoved();
       }
       hasBeenFocused.current = true;
-    }, [draft.id, form, getDrafts, onDraftGone]),
+    }, [draft.id, form, getDrafts, onDraftRemoved]),
   );
 
   /** A failed removal is harmless: the next launch drops a saved draft and shows any other again. */
-  function forgetDraft() {
+  function removeStoredDraft() {
     void Promise.allSettled([removeDraft(draft.id)]);
   }
 
   function leaveDraft() {
     if (isWaitingForSpot || hasEnteredContent(form.getValues())) showToast('info', t('record.draft.kept'));
-    else forgetDraft();
+    else removeStoredDraft();
   }
 
   const onScreenRemove = useEffectEvent(leaveDraft);
   useEffect(() => navigation.addListener('beforeRemove', () => onScreenRemove()), [navigation]);
 
-  return { isResumed, hasAutosaveFailed, forgetDraft, leaveDraft };
+  return { isResumed, hasAutosaveFailed, removeStoredDraft, leaveDraft };
 }

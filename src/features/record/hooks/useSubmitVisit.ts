@@ -20,7 +20,7 @@ export function useSubmitVisit(form: VisitForm, save: (values: VisitFormValues) 
     if (field) showToast('error', t(`record.check.${field}`));
   }
 
-  async function submit() {
+  async function submitVisit() {
     if (isLocked.current) return;
     isLocked.current = true;
     Keyboard.dismiss();
@@ -32,5 +32,5 @@ export function useSubmitVisit(form: VisitForm, save: (values: VisitFormValues) 
     isLocked.current = false;
   }
 
-  return { submit, isSubmitting };
+  return { submitVisit, isSubmitting };
 }

@@ -12,14 +12,14 @@ import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { PendingImageTiles } from './ImageTiles';
 
-interface UnplacedDraftCardProps {
+interface DraftPreviewCardProps {
   values: VisitFormValues;
   isPreparingImage: boolean;
   onDiscard: () => void;
 }
 
 /** Shows what a draft already holds while its spot is still to be chosen. */
-export function UnplacedDraftCard({ values, isPreparingImage, onDiscard }: UnplacedDraftCardProps) {
+export function DraftPreviewCard({ values, isPreparingImage, onDiscard }: DraftPreviewCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { uid } = useSession();
