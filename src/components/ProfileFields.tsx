@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import type { ProfileForm } from '../hooks/account/useProfileForm';
 import { useFormat } from '../hooks/useFormat';
-import { FormField } from './FormField';
 import { Avatar } from './ui/Avatar';
 import { Button } from './ui/Button';
+import { FormField } from './ui/FormField';
 import { Notice } from './ui/Notice';
 
 const AVATAR_SIZE = 112;

@@ -7,15 +7,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormField } from '../../../components/FormField';
 import { Button } from '../../../components/ui/Button';
+import { FormField } from '../../../components/ui/FormField';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import {
-  type EmailCredentials,
   signInWithEmail,
   signUpWithEmail,
+  type EmailCredentials,
 } from '../../../services/auth/authentication';
 import { AuthError } from './AuthError';
 import { EmailField } from './EmailField';

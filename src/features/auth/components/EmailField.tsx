@@ -1,7 +1,7 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/ui/FormField';
 
 interface EmailFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -9,8 +9,8 @@ import { getPagerProps } from '../../../components/ui/getPagerProps';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
+import { ZoomableView } from '../../../components/ui/ZoomableView';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { ZoomableView } from '../../../components/ZoomableView';
 import { SPACING } from '../../../constants/theme';
 import { PageCaption } from './PageCaption';
 

@@ -2,7 +2,7 @@ import { PREFECTURE_COUNT } from '@meguricho/domain/geography/prefectures';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressCounter } from '../../../components/ProgressCounter';
+import { ProgressCounter } from '../../../components/ui/ProgressCounter';
 import { Text } from '../../../components/ui/Text';
 import type { ColorName } from '../../../constants/theme';
 import { useProgress } from '../../../hooks/useProgress';

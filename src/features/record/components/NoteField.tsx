@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@meguricho/domain/visits/visit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/ui/FormField';
 import { useFormat } from '../../../hooks/useFormat';
 import type { VisitForm } from '../hooks/useVisitForm';
 

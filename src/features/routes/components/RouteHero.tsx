@@ -3,8 +3,8 @@ import { countVisitedSites, type SpotIdLookup } from '@meguricho/domain/progress
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressCounter } from '../../../components/ProgressCounter';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { ProgressCounter } from '../../../components/ui/ProgressCounter';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -2,9 +2,9 @@ import type { Route } from '@meguricho/domain/catalog/route';
 import { countVisitedSites } from '@meguricho/domain/progress/progress';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressCounter } from '../../../components/ProgressCounter';
 import { ShareCardFrame } from '../../../components/sharing/ShareCardFrame';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { ProgressCounter } from '../../../components/ui/ProgressCounter';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';

@@ -9,8 +9,8 @@ import { getPagerProps } from '../../../components/ui/getPagerProps';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Overlay } from '../../../components/ui/Overlay';
 import { Text } from '../../../components/ui/Text';
+import { ZoomableView } from '../../../components/ui/ZoomableView';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { ZoomableView } from '../../../components/ZoomableView';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
 import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 

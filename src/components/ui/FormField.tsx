@@ -1,6 +1,6 @@
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './ui/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface FormFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'error' | 'value'> {
   control: Control<Values>;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, TYPOGRAPHY } from '../constants/theme';
-import { Text } from './ui/Text';
+import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
+import { Text } from './Text';
 
 interface ProgressCounterProps {
   value: number;
