@@ -5,7 +5,7 @@ import { usePurchaseRecovery } from '../features/premium/hooks/usePurchaseRecove
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { RoutesScreen } from '../features/routes/screens/RoutesScreen';
 import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
-import { usePushRegistration } from '../hooks/usePushRegistration';
+import { usePushRegistration } from '../hooks/community/usePushRegistration';
 import type { TabParamList } from './routeParams';
 import { TabBar } from './TabBar';
 

@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useLike, type LikeableVisit } from '../../hooks/community/useLike';
 import { useFormat } from '../../hooks/useFormat';
-import { type LikeableVisit, useLike } from '../../hooks/useLike';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

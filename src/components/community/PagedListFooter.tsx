@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import type { PagedList } from '../../hooks/usePages';
+import type { PagedList } from '../../hooks/community/usePages';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

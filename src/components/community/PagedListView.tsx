@@ -5,9 +5,9 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { NO_SCROLL_ANCHOR } from '../../constants/lists';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
+import type { PagedList } from '../../hooks/community/usePages';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
-import type { PagedList } from '../../hooks/usePages';
 import { useTheme } from '../../hooks/useTheme';
 import { ErrorState } from '../ui/ErrorState';
 import { Notice } from '../ui/Notice';

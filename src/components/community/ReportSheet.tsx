@@ -8,9 +8,9 @@ import {
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSendReport, type ReportTarget } from '../../hooks/community/useSendReport';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useFormat } from '../../hooks/useFormat';
-import { useSendReport, type ReportTarget } from '../../hooks/useSendReport';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
 import { ListRow } from '../ui/ListRow';

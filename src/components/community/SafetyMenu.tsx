@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useBlocks, useSetBlock } from '../../hooks/useBlocks';
+import { useBlocks, useSetBlock } from '../../hooks/community/useBlocks';
+import type { ReportTarget } from '../../hooks/community/useSendReport';
 import { useConfirm } from '../../hooks/useConfirm';
-import type { ReportTarget } from '../../hooks/useSendReport';
 import { useTheme } from '../../hooks/useTheme';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import { useOpenCommunityScreen } from '../../hooks/useOpenCommunityScreen';
+import { useOpenCommunityScreen } from '../../hooks/community/useOpenCommunityScreen';
 import { joinDetails } from '../../i18n/createFormatter';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';

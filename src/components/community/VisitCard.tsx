@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useOpenCommunityScreen } from '../../hooks/community/useOpenCommunityScreen';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useOpenCommunityScreen } from '../../hooks/useOpenCommunityScreen';
 import { joinDetails } from '../../i18n/createFormatter';
 import { CategoryIcon } from '../art/CategoryIcon';
 import { Card } from '../ui/Card';

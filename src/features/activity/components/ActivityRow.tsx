@@ -9,10 +9,10 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { VisitThumbnail } from '../../../components/visits/VisitThumbnail';
 import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
+import { useOpenActivity } from '../../../hooks/community/useOpenActivity';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVisit } from '../../../hooks/useJournal';
-import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { ActivityIcon } from './ActivityIcon';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: ListedActivity }) {

@@ -1,12 +1,12 @@
-import { type ListedActivity, listedActivitySchema } from '@meguricho/domain/community/listedActivity';
+import { listedActivitySchema, type ListedActivity } from '@meguricho/domain/community/listedActivity';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useIsActivityVisible } from '../../../hooks/useIsActivityVisible';
-import { getPagedListStatus, type PagedList, usePages } from '../../../hooks/usePages';
+import { useIsActivityVisible } from '../../../hooks/community/useIsActivityVisible';
+import { getPagedListStatus, usePages, type PagedList } from '../../../hooks/community/usePages';
 import { useStoredCopy } from '../../../hooks/useStoredCopy';
 import { fetchActivityPage, markActivitiesRead } from '../../../services/community/activities';
 

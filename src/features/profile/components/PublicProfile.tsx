@@ -6,7 +6,7 @@ import { VisitCardList } from '../../../components/community/VisitCardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
-import { usePublicVisits } from '../../../hooks/usePublicVisits';
+import { usePublicVisits } from '../../../hooks/community/usePublicVisits';
 import { BadgeStrip } from './BadgeStrip';
 import { FollowButton } from './FollowButton';
 import { ProfileSummary } from './ProfileSummary';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
 import { showToast } from '../../../components/ui/Toast';
-import { useSetBlock } from '../../../hooks/useBlocks';
+import { useSetBlock } from '../../../hooks/community/useBlocks';
 import { useConfirm } from '../../../hooks/useConfirm';
 
 export function UnblockButton({ user, isCompact = false }: { user: User; isCompact?: boolean }) {

@@ -4,8 +4,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useBlocks } from '../../../hooks/useBlocks';
-import { getPagedListStatus, type PagedList, usePages } from '../../../hooks/usePages';
+import { useBlocks } from '../../../hooks/community/useBlocks';
+import { getPagedListStatus, usePages, type PagedList } from '../../../hooks/community/usePages';
 import { fetchBlockedUserIds } from '../../../services/community/blocks';
 import { fetchUserList } from '../../../services/community/users';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useRelatedUserIds, useSetRelatedUser } from '../../../hooks/useRelatedUserIds';
-import { useToggle } from '../../../hooks/useToggle';
+import { useRelatedUserIds, useSetRelatedUser } from '../../../hooks/community/useRelatedUserIds';
+import { useToggle } from '../../../hooks/community/useToggle';
 import { setFollow } from '../../../services/community/follows';
 
 export function useFollow(userId: string) {

@@ -2,8 +2,8 @@ import type { User } from '@meguricho/domain/users/user';
 
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useBlocks } from '../../../hooks/useBlocks';
-import { getPagedListStatus, type PagedList, usePages } from '../../../hooks/usePages';
+import { useBlocks } from '../../../hooks/community/useBlocks';
+import { getPagedListStatus, usePages, type PagedList } from '../../../hooks/community/usePages';
 import { fetchFollowPage, type FollowRelation } from '../../../services/community/follows';
 
 export function useFollowList(userId: string, relation: FollowRelation): PagedList<User> {

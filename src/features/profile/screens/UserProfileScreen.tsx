@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../contexts/SessionContext';
-import { useBlocks } from '../../../hooks/useBlocks';
+import { useBlocks } from '../../../hooks/community/useBlocks';
 import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { BlockedProfile } from '../components/BlockedProfile';

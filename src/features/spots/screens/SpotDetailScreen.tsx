@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
-import { usePublicVisits } from '../../../hooks/usePublicVisits';
+import { usePublicVisits } from '../../../hooks/community/usePublicVisits';
 import { useLoadSpots, useSpot } from '../../../hooks/useSpot';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { BookmarkButton } from '../components/BookmarkButton';

@@ -8,7 +8,7 @@ import { SpotRow } from '../../../components/spots/SpotRow';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SPACING } from '../../../constants/theme';
-import { usePublicVisits } from '../../../hooks/usePublicVisits';
+import { usePublicVisits } from '../../../hooks/community/usePublicVisits';
 
 /** Everyone's public visits to `spot`, under a row that opens its page. */
 export function SpotVisitList({ spot }: { spot: Spot }) {

@@ -2,12 +2,12 @@ import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
 import { isVisitFilterActive, type VisitFilter } from '@meguricho/domain/visits/visitFilter';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VisitCardList } from '../../../components/community/VisitCardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import type { PagedList } from '../../../hooks/usePages';
+import type { PagedList } from '../../../hooks/community/usePages';
 import { useFollowingTimeline } from '../hooks/useFollowingTimeline';
 import { useTimeline } from '../hooks/useTimeline';
 

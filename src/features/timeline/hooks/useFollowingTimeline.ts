@@ -2,8 +2,8 @@ import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
 import type { VisitFilter } from '@meguricho/domain/visits/visitFilter';
 import { useMemo } from 'react';
 
-import type { PagedList } from '../../../hooks/usePages';
-import { useRelatedUserIds } from '../../../hooks/useRelatedUserIds';
+import type { PagedList } from '../../../hooks/community/usePages';
+import { useRelatedUserIds } from '../../../hooks/community/useRelatedUserIds';
 import { useTimeline } from './useTimeline';
 
 export function useFollowingTimeline(filter: VisitFilter): {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useIsActivityVisible } from '../../../hooks/useIsActivityVisible';
+import { useIsActivityVisible } from '../../../hooks/community/useIsActivityVisible';
 import { subscribeToLatestActivities } from '../../../services/community/activities';
 
 export function useHasUnreadActivity(): boolean {

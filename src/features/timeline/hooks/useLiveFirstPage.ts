@@ -2,7 +2,7 @@ import type { PublicVisit } from '@meguricho/domain/community/publicVisit';
 import type { VisitScope } from '@meguricho/domain/community/visitScope';
 import { useEffect, useState } from 'react';
 
-import { useVisitViewer } from '../../../hooks/useVisitViewer';
+import { useVisitViewer } from '../../../hooks/community/useVisitViewer';
 import type { Page } from '../../../services/community/paging';
 import { subscribeToFirstPage } from '../../../services/community/subscribeToFirstPage';
 

@@ -5,9 +5,9 @@ import { isVisitFilterActive } from '@meguricho/domain/visits/visitFilter';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
-import type { PagedList } from '../../../hooks/usePages';
+import type { PagedList } from '../../../hooks/community/usePages';
+import { useVisitCards, useVisitPages } from '../../../hooks/community/useVisitPages';
 import { useStoredCopy } from '../../../hooks/useStoredCopy';
-import { useVisitCards, useVisitPages } from '../../../hooks/useVisitPages';
 import { PAGE_SIZE } from '../../../services/community/paging';
 import { useLiveFirstPage } from './useLiveFirstPage';
 

@@ -8,8 +8,8 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../contexts/SessionContext';
+import { usePublicVisit } from '../../../hooks/community/usePublicVisits';
 import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
-import { usePublicVisit } from '../../../hooks/usePublicVisits';
 import { VisitDetailBody } from './VisitDetailBody';
 import { VisitDetailSkeleton } from './VisitDetailSkeleton';
 

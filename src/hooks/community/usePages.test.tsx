@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import type { Page, PageCursor } from '../services/community/paging';
+import type { Page, PageCursor } from '../../services/community/paging';
 import { usePages } from './usePages';
 
 /** Serves one item a page. The cursor's id is the index of the next page. */

@@ -2,12 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { z } from 'zod';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { fetchBlockedUserIds } from '../services/community/blocks';
-import { fetchFolloweeIds } from '../services/community/follows';
-import { useStoredCopy } from './useStoredCopy';
+import { queryKeys } from '../../constants/queryKeys';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import { fetchBlockedUserIds } from '../../services/community/blocks';
+import { fetchFolloweeIds } from '../../services/community/follows';
+import { useStoredCopy } from '../useStoredCopy';
 
 const RELATIONS = {
   followees: { queryKey: queryKeys.followeeIds(), fetchUserIds: fetchFolloweeIds },

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { type ModerationReport, sendModerationReport } from '../services/community/moderationReports';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import { sendModerationReport, type ModerationReport } from '../../services/community/moderationReports';
 
 export type ReportTarget = Pick<ModerationReport, 'targetUserId' | 'visitId'>;
 

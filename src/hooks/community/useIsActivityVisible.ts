@@ -1,8 +1,8 @@
 import type { Activity } from '@meguricho/domain/community/activity';
 import { useMemo } from 'react';
 
+import { useVisits } from '../useJournal';
 import { useBlocks } from './useBlocks';
-import { useVisits } from './useJournal';
 
 /** Returns a predicate that hides blocked users' activities, and likes of visits now private or deleted. */
 export function useIsActivityVisible(): (activity: Activity) => boolean {

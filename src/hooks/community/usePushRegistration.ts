@@ -2,11 +2,11 @@ import { activitySubjectSchema } from '@meguricho/domain/community/activity';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import type { PushMessage } from '../services/push/PushService';
-import { savePushToken } from '../services/push/pushTokens';
-import { useLanguage } from './useLanguage';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import type { PushMessage } from '../../services/push/PushService';
+import { savePushToken } from '../../services/push/pushTokens';
+import { useLanguage } from '../useLanguage';
 import { useOpenActivity } from './useOpenActivity';
 
 /** Registers this phone for push messages and opens the screen of a tapped one. Call it once, inside the navigator. */

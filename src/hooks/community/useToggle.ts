@@ -1,9 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 
-import { showToast } from '../components/ui/Toast';
-import { queryKeys } from '../constants/queryKeys';
-import { flipToggle, type ToggleState } from '../services/community/flipToggle';
+import { showToast } from '../../components/ui/Toast';
+import { queryKeys } from '../../constants/queryKeys';
+import { flipToggle, type ToggleState } from '../../services/community/flipToggle';
 
 interface ToggleOptions {
   kind: 'like' | 'follow';

@@ -1,9 +1,9 @@
 import { getDisplayedLikeCount, type PublicVisit } from '@meguricho/domain/community/publicVisit';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { setLike } from '../services/community/likes';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import { setLike } from '../../services/community/likes';
 import { useToggle } from './useToggle';
 
 export type LikeableVisit = Pick<PublicVisit, 'id' | 'likeCount' | 'isLiked'>;

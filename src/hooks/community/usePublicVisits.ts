@@ -3,9 +3,9 @@ import type { VisitScope } from '@meguricho/domain/community/visitScope';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { queryKeys } from '../constants/queryKeys';
-import { fetchPublicVisit } from '../services/community/publicVisits';
-import { getLoadStatus } from './getLoadStatus';
+import { queryKeys } from '../../constants/queryKeys';
+import { fetchPublicVisit } from '../../services/community/publicVisits';
+import { getLoadStatus } from '../getLoadStatus';
 import { useBlocks } from './useBlocks';
 import type { PagedList } from './usePages';
 import { useVisitCards, useVisitPages } from './useVisitPages';

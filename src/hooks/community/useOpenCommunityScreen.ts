@@ -3,7 +3,7 @@ import type { User } from '@meguricho/domain/users/user';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from '../constants/queryKeys';
+import { queryKeys } from '../../constants/queryKeys';
 
 /** Marks a cache entry as stale, so that the screen reads the server's copy as it opens. */
 const AS_STALE = { updatedAt: 0 };

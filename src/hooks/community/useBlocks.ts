@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { setBlock } from '../services/community/blocks';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import { setBlock } from '../../services/community/blocks';
 import { useRelatedUserIds, useSetRelatedUser } from './useRelatedUserIds';
 
 /** A list waits for `areBlocksLoading` to end, so that it never shows a blocked user for a moment. */

@@ -1,15 +1,15 @@
-import { type CardVisit, overlayOwnVisits } from '@meguricho/domain/community/overlayOwnVisits';
+import { overlayOwnVisits, type CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
 import type { PublicVisit } from '@meguricho/domain/community/publicVisit';
 import { isVisitInScope, type VisitScope } from '@meguricho/domain/community/visitScope';
 import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useSession } from '../contexts/SessionContext';
-import { fetchVisitPage } from '../services/community/publicVisits';
+import { queryKeys } from '../../constants/queryKeys';
+import { useSession } from '../../contexts/SessionContext';
+import { fetchVisitPage } from '../../services/community/publicVisits';
+import { useJournal, useJournalStatus, useVisits } from '../useJournal';
 import { useBlocks } from './useBlocks';
-import { useJournal, useJournalStatus, useVisits } from './useJournal';
-import { getPagedListStatus, type PageControls, type PagedList, usePages } from './usePages';
+import { getPagedListStatus, usePages, type PageControls, type PagedList } from './usePages';
 import { useVisitViewer } from './useVisitViewer';
 
 /** Loads the server's pages of `scope`. A null scope delays the first request. */

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import type { VisitViewer } from '../services/community/publicVisits';
-import { useCatalog } from './useCatalog';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import type { VisitViewer } from '../../services/community/publicVisits';
+import { useCatalog } from '../useCatalog';
 
 export function useVisitViewer(): VisitViewer {
   const { firestore } = useServices();

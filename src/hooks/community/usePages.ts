@@ -1,14 +1,14 @@
 import {
-  type InfiniteData,
-  type QueryKey,
   skipToken,
   useInfiniteQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { Page, PageCursor } from '../services/community/paging';
-import { getLoadStatus, type LoadStatus } from './getLoadStatus';
+import type { Page, PageCursor } from '../../services/community/paging';
+import { getLoadStatus, type LoadStatus } from '../getLoadStatus';
 
 const STALE_TIME_MS = 10 * 60 * 1000;
 
