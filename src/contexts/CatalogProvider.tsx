@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type PropsWithChildren } from 'react';
 
 import { queryKeys } from '../constants/queryKeys';
-import { useSpotRequestSender } from '../hooks/useSpotRequests';
+import { useSpotRequestSender } from '../hooks/catalog/useSpotRequests';
 import { createCatalogStore } from '../services/catalog/catalogStore';
 import { CatalogContext } from './CatalogContext';
 import { useServices } from './ServicesContext';

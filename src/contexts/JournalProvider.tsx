@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useCatalog } from '../hooks/catalog/useCatalog';
+import { useLoadSpots } from '../hooks/catalog/useSpot';
 import { useAutoSync } from '../hooks/useAutoSync';
-import { useCatalog } from '../hooks/useCatalog';
-import { useLoadSpots } from '../hooks/useSpot';
 import { createJournal, type Journal } from '../services/journal/createJournal';
 import { createFirestoreJournalRemote } from '../services/journal/firestoreJournalRemote';
 import { AchievementsContext, JournalContext, type Achievements } from './JournalContext';

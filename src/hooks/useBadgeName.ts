@@ -1,7 +1,7 @@
 import type { Badge } from '@meguricho/domain/progress/badges';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalog } from './useCatalog';
+import { useCatalog } from './catalog/useCatalog';
 import { useFormat } from './useFormat';
 
 export function useBadgeName(badge: Badge): string {

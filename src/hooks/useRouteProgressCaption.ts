@@ -5,7 +5,7 @@ import { findLatestSpotId, findNextSite } from '@meguricho/domain/routes/nextSit
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../i18n/createFormatter';
-import { useCatalog } from './useCatalog';
+import { useCatalog } from './catalog/useCatalog';
 import { useFormat } from './useFormat';
 import { useProgress } from './useProgress';
 import { useRouteCircuits } from './useRouteCircuits';

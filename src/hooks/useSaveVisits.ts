@@ -2,7 +2,7 @@ import { computeSaveOutcome, type SaveOutcome } from '@meguricho/domain/progress
 import type { VisitContent } from '@meguricho/domain/visits/visit';
 
 import { useSession } from '../contexts/SessionContext';
-import { useCatalog } from './useCatalog';
+import { useCatalog } from './catalog/useCatalog';
 import { useJournal } from './useJournal';
 import { useEarnedBadgeCodes, useProgress } from './useProgress';
 

@@ -3,7 +3,7 @@ import { getPrefecture, getShortPrefectureName } from '@meguricho/domain/geograp
 import type { Badge } from '@meguricho/domain/progress/badges';
 
 import type { ColorName } from '../../constants/theme';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { Seal } from './Seal';
 import { COUNT_INSCRIPTIONS, OTHER_INSCRIPTIONS, ROUTE_INSCRIPTIONS } from './sealInscriptions';
 

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenCommunityScreen } from '../../hooks/community/useOpenCommunityScreen';
-import { useCatalog } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinDetails } from '../../i18n/createFormatter';

@@ -3,7 +3,7 @@ import type { Goshuin, Visit } from '@meguricho/domain/visits/visit';
 import { StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { CategoryPicture } from '../art/CategoryPicture';
 import { Text } from '../ui/Text';

@@ -9,12 +9,12 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { NO_SCROLL_ANCHOR } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useSelectSpot } from '../../hooks/catalog/useSelectSpot';
+import { useSpotSearch } from '../../hooks/catalog/useSpotSearch';
 import { useFormat } from '../../hooks/useFormat';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useProgress } from '../../hooks/useProgress';
-import { useSelectSpot } from '../../hooks/useSelectSpot';
-import { useSpotSearch } from '../../hooks/useSpotSearch';
 import { useTheme } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/createFormatter';
 import { Button } from '../ui/Button';

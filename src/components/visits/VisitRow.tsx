@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_STYLE } from '../../constants/lists';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/createFormatter';
 import { Icon } from '../ui/Icon';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import type { VisitViewer } from '../../services/community/publicVisits';
-import { useCatalog } from '../useCatalog';
+import { useCatalog } from '../catalog/useCatalog';
 
 export function useVisitViewer(): VisitViewer {
   const { firestore } = useServices();

@@ -1,7 +1,7 @@
 import type { ExportSource } from '@meguricho/domain/transfer/exportPlan';
 
 import { useSession } from '../../../contexts/SessionContext';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOwnedDocuments, useVisits } from '../../../hooks/useJournal';
 
 /** Returns the journal on this device, pending changes included. */

@@ -1,7 +1,7 @@
 import { getStampKind, type AlbumEntry } from '@meguricho/domain/goshuin/album';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 
 export function useEntryLabels({ goshuin, visit }: AlbumEntry): { spotName: string; typeLabel: string } {

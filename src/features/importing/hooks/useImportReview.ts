@@ -10,9 +10,9 @@ import {
 import { useMemo, useState } from 'react';
 
 import { useSession } from '../../../contexts/SessionContext';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useLoadSpots } from '../../../hooks/catalog/useSpot';
 import { useJournal, useVisits } from '../../../hooks/useJournal';
-import { useLoadSpots } from '../../../hooks/useSpot';
 
 /** Sorts a file's rows by the journal as it is now and by the user's choices so far. */
 export function useImportReview(fileRows: readonly ImportRow[]) {

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { pickSpreadsheet } from '../../../services/files/pickSpreadsheet';
 
 const ROWS_PER_BATCH = 100;

@@ -11,7 +11,7 @@ import { Chip, ChipScroller } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOwnedDocuments } from '../../../hooks/useJournal';
 import { useProgress } from '../../../hooks/useProgress';
 import { SelectedSpotCard } from './SelectedSpotCard';

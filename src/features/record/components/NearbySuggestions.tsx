@@ -6,9 +6,9 @@ import { SpotRow } from '../../../components/spots/SpotRow';
 import type { Action } from '../../../components/ui/Notice';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { useNearbySpots } from '../../../hooks/useNearbySpots';
+import { useNearbySpots } from '../../../hooks/catalog/useNearbySpots';
+import { useSelectSpot } from '../../../hooks/catalog/useSelectSpot';
 import { useProgress } from '../../../hooks/useProgress';
-import { useSelectSpot } from '../../../hooks/useSelectSpot';
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSpotRequests } from '../../../hooks/useSpotRequests';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { useDraftsQuery } from '../hooks/useDrafts';
 

@@ -3,7 +3,7 @@ import { createDraft, findDraftToResume, type VisitDraft } from '@meguricho/doma
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useDraftCommands } from '../hooks/useDrafts';
 import { DraftEditor } from './DraftEditor';
 import { ResultSheet, type VisitResult } from './ResultSheet';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui/Notice';
-import type { useSpotRequests } from '../../../hooks/useSpotRequests';
+import type { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
 import { SpotCard } from './SpotCard';
 
 interface RequestedSpotProps {

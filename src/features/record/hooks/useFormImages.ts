@@ -7,7 +7,7 @@ import { showToast } from '../../../components/ui/Toast';
 import { USER_CHANGE } from '../../../constants/forms';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { removeImageFiles } from '../../../services/images/removeImageFiles';
 import { storeVisitImage } from '../../../services/images/storeVisitImage';
 import { useDefaultStampBookId } from './useDefaultStampBookId';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { USER_CHANGE } from '../../../constants/forms';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useFormImages, type ImageField } from './useFormImages';
 import { usePickImages } from './usePickImages';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useProgress } from '../../../hooks/useProgress';

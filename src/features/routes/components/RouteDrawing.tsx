@@ -7,7 +7,7 @@ import Svg, { Circle, Defs, Path, Polyline, RadialGradient, Stop } from 'react-n
 
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 
 const CENTER = DRAWING_SIZE / 2;

@@ -11,7 +11,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { StatCard } from '../../../components/ui/StatCard';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useProgress } from '../../../hooks/useProgress';
 import { NearbyRoutes } from './NearbyRoutes';

@@ -8,10 +8,10 @@ import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/ui/Skeleton';
 import { RADIUS } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useLoadSpots } from '../../../hooks/catalog/useSpot';
 import { useFormat } from '../../../hooks/useFormat';
 import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
-import { useLoadSpots } from '../../../hooks/useSpot';
 
 interface RouteLoaderProps {
   routeId: string;

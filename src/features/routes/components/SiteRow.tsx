@@ -8,7 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../i18n/createFormatter';

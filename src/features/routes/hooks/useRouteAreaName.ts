@@ -1,6 +1,6 @@
 import type { Route } from '@meguricho/domain/catalog/route';
 
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** Returns the prefecture of a route that stays within one, and otherwise its region. */

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import { RouteFilterChips } from '../components/RouteFilterChips';
 import { RouteHighlights } from '../components/RouteHighlights';

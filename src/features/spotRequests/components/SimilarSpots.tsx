@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { SpotRow } from '../../../components/spots/SpotRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { useNearbySpots } from '../../../hooks/useNearbySpots';
-import { useSelectSpot } from '../../../hooks/useSelectSpot';
+import { useNearbySpots } from '../../../hooks/catalog/useNearbySpots';
+import { useSelectSpot } from '../../../hooks/catalog/useSelectSpot';
 
 interface SimilarSpotsProps {
   pin: Coordinates;

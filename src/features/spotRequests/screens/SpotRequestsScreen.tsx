@@ -8,9 +8,9 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
+import { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useProgress } from '../../../hooks/useProgress';
-import { useSpotRequests } from '../../../hooks/useSpotRequests';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotRequestCard } from '../components/SpotRequestCard';
 

@@ -11,7 +11,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
-import { useNearbySpots } from '../../../hooks/useNearbySpots';
+import { useNearbySpots } from '../../../hooks/catalog/useNearbySpots';
 import { useProgress } from '../../../hooks/useProgress';
 import { SpotCollection } from './SpotCollection';
 import type { CollectionView } from './ViewToggle';

@@ -13,7 +13,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useVisits } from '../../../hooks/useJournal';
 import { SpotMiniMap } from './SpotMiniMap';
 import { SpotSummaryCard } from './SpotSummaryCard';

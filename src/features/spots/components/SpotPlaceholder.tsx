@@ -4,7 +4,7 @@ import { ErrorState } from '../../../components/ui/ErrorState';
 import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS } from '../../../constants/theme';
-import type { SpotState } from '../../../hooks/useSpot';
+import type { SpotState } from '../../../hooks/catalog/useSpot';
 
 export function SpotSkeleton() {
   return (

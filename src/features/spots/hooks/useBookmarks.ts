@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
 import { useSession } from '../../../contexts/SessionContext';
+import { usePersistSpot } from '../../../hooks/catalog/useSpot';
 import { useJournal, useOwnedDocuments } from '../../../hooks/useJournal';
-import { usePersistSpot } from '../../../hooks/useSpot';
 
 /** Returns the bookmarked spot ids, newest first. */
 export function useBookmarkedSpotIds(): ReadonlySet<string> {

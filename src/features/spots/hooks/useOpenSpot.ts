@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
-import { usePersistSpot } from '../../../hooks/useSpot';
+import { usePersistSpot } from '../../../hooks/catalog/useSpot';
 
 /** Returns a function that opens a spot and keeps it on the device, so that it opens offline afterwards. */
 export function useOpenSpot(): (spot: Spot) => void {

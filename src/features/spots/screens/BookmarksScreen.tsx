@@ -8,7 +8,7 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotCollection } from '../components/SpotCollection';

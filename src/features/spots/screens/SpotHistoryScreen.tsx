@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
-import { useSpot } from '../../../hooks/useSpot';
+import { useSpot } from '../../../hooks/catalog/useSpot';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { ArticleView, NoArticleState } from '../components/ArticleView';
 import { SpotPlaceholder } from '../components/SpotPlaceholder';

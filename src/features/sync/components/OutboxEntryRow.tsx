@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { VisitThumbnail } from '../../../components/visits/VisitThumbnail';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { DocumentRecord, OutboxEntry, SaveEntry } from '../../../services/journal/outboxEntries';

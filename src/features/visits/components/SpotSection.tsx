@@ -10,8 +10,8 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
-import type { SpotState } from '../../../hooks/useSpot';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import type { SpotState } from '../../../hooks/catalog/useSpot';
 
 /** Links to the visit's spot and to the routes that it is on. */
 export function SpotSection({ spot, status, retry }: SpotState) {

@@ -8,7 +8,7 @@ import { ShareCardFrame } from '../../../components/sharing/ShareCardFrame';
 import { Text } from '../../../components/ui/Text';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
 

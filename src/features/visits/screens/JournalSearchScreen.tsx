@@ -17,7 +17,7 @@ import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { ActiveFilterChips } from '../../../components/visits/ActiveFilterChips';
 import { VisitFilterSheet } from '../../../components/visits/VisitFilterSheet';
 import { SPACING } from '../../../constants/theme';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useVisits } from '../../../hooks/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { JournalSearchResults } from '../components/JournalSearchResults';

@@ -7,9 +7,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { fetchSpotsByTokens } from '../services/catalog/serverSpotSearch';
+import { queryKeys } from '../../constants/queryKeys';
+import { useServices } from '../../contexts/ServicesContext';
+import { fetchSpotsByTokens } from '../../services/catalog/serverSpotSearch';
 import { useCatalog } from './useCatalog';
 
 const SERVER_SEARCH_DELAY_MS = 350;

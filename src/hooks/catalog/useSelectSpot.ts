@@ -1,7 +1,7 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/ui/Toast';
+import { showToast } from '../../components/ui/Toast';
 import { usePersistSpot } from './useSpot';
 
 /** Returns a press handler that stores a spot on the device and then calls `onSelect`, or reports the failure. */

@@ -1,11 +1,15 @@
 import type { SpotRequest, SpotRequestForm } from '@meguricho/domain/spotRequests/spotRequest';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { useSession } from '../contexts/SessionContext';
-import { queueSpotRequest, readSpotRequests, syncSpotRequests } from '../services/spotRequests/spotRequests';
-import { getLoadStatus, type LoadStatus } from './getLoadStatus';
+import { queryKeys } from '../../constants/queryKeys';
+import { useServices } from '../../contexts/ServicesContext';
+import { useSession } from '../../contexts/SessionContext';
+import {
+  queueSpotRequest,
+  readSpotRequests,
+  syncSpotRequests,
+} from '../../services/spotRequests/spotRequests';
+import { getLoadStatus, type LoadStatus } from '../getLoadStatus';
 
 const RESEND_INTERVAL_MS = 60_000;
 /** The connection can return during an attempt, which then fails with no reconnect event to follow. */

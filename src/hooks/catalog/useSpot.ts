@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useCatalogStore } from '../contexts/CatalogContext';
-import { loadBundledCatalog } from '../services/catalog/bundledCatalog';
+import { queryKeys } from '../../constants/queryKeys';
+import { useCatalogStore } from '../../contexts/CatalogContext';
+import { loadBundledCatalog } from '../../services/catalog/bundledCatalog';
 import { useCatalog } from './useCatalog';
 
 const SPOT_STALE_TIME_MS = 24 * 60 * 60 * 1000;

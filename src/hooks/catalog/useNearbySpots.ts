@@ -5,9 +5,9 @@ import { roundQueryOrigin } from '@meguricho/domain/geography/geohash';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { queryKeys } from '../constants/queryKeys';
-import { useServices } from '../contexts/ServicesContext';
-import { fetchNearbySpots } from '../services/catalog/serverSpotSearch';
+import { queryKeys } from '../../constants/queryKeys';
+import { useServices } from '../../contexts/ServicesContext';
+import { fetchNearbySpots } from '../../services/catalog/serverSpotSearch';
 import { useCatalog } from './useCatalog';
 
 const NEARBY_STALE_TIME_MS = 30 * 60 * 1000;
