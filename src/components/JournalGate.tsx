@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useJournal, useJournalStatus } from '../hooks/useJournal';
+import { useJournal, useJournalStatus } from '../hooks/journal/useJournal';
 import { ErrorState } from './ui/ErrorState';
 import { ScrollableBody } from './ui/ScrollableBody';
 

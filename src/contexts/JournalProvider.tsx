@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useCatalog } from '../hooks/catalog/useCatalog';
 import { useLoadSpots } from '../hooks/catalog/useSpot';
-import { useAutoSync } from '../hooks/useAutoSync';
+import { useAutoSync } from '../hooks/journal/useAutoSync';
 import { createJournal, type Journal } from '../services/journal/createJournal';
 import { createFirestoreJournalRemote } from '../services/journal/firestoreJournalRemote';
 import { AchievementsContext, JournalContext, type Achievements } from './JournalContext';

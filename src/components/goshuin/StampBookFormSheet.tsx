@@ -5,11 +5,11 @@ import {
   type StampBook,
 } from '@meguricho/domain/visits/ownedDocuments';
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useJournal } from '../../hooks/useJournal';
+import { useJournal } from '../../hooks/journal/useJournal';
 import { Button } from '../ui/Button';
 import { Overlay } from '../ui/Overlay';
 import { SheetPanel } from '../ui/Sheet';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStampBooks } from '../../hooks/useStampBooks';
+import { useStampBooks } from '../../hooks/journal/useStampBooks';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Overlay } from '../ui/Overlay';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BulkSummary } from '../../hooks/useBulkSave';
+import type { BulkSummary } from '../../hooks/journal/useBulkSave';
 import { joinDetails } from '../../i18n/createFormatter';
 import { OTHER_INSCRIPTIONS } from '../art/sealInscriptions';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useRefusalFixes } from '../../hooks/useRefusalFixes';
+import { useRefusalFixes } from '../../hooks/journal/useRefusalFixes';
 import { isSaveEntry, type OutboxEntry, type Refusal } from '../../services/journal/outboxEntries';
 import { applyEntry, listImages } from '../../services/journal/pendingVisits';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import type { Activity } from '@meguricho/domain/community/activity';
 import { useMemo } from 'react';
 
-import { useVisits } from '../useJournal';
+import { useVisits } from '../journal/useJournal';
 import { useBlocks } from './useBlocks';
 
 /** Returns a predicate that hides blocked users' activities, and likes of visits now private or deleted. */

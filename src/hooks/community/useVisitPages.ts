@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { queryKeys } from '../../constants/queryKeys';
 import { useSession } from '../../contexts/SessionContext';
 import { fetchVisitPage } from '../../services/community/publicVisits';
-import { useJournal, useJournalStatus, useVisits } from '../useJournal';
+import { useJournal, useJournalStatus, useVisits } from '../journal/useJournal';
 import { useBlocks } from './useBlocks';
 import { getPagedListStatus, usePages, type PageControls, type PagedList } from './usePages';
 import { useVisitViewer } from './useVisitViewer';

@@ -11,8 +11,8 @@ import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOpenActivity } from '../../../hooks/community/useOpenActivity';
+import { useVisit } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisit } from '../../../hooks/useJournal';
 import { ActivityIcon } from './ActivityIcon';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: ListedActivity }) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useJournal } from '../../../hooks/useJournal';
+import { useJournal } from '../../../hooks/journal/useJournal';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import {
   ExportCancelledError,

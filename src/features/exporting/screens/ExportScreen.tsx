@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
-import { useJournalStatus } from '../../../hooks/useJournal';
+import { useJournalStatus } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { ExportOverview } from '../components/ExportOverview';
 import { ExportProgressView } from '../components/ExportProgressView';

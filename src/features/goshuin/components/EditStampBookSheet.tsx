@@ -5,8 +5,8 @@ import { StampBookFormSheet } from '../../../components/goshuin/StampBookFormShe
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { showToast } from '../../../components/ui/Toast';
+import { useJournal } from '../../../hooks/journal/useJournal';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useJournal } from '../../../hooks/useJournal';
 
 /** Renames or deletes a book. Open for as long as it is mounted. */
 export function EditStampBookSheet({ stampBook, onClose }: { stampBook: StampBook; onClose: () => void }) {

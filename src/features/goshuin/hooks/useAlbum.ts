@@ -6,8 +6,8 @@ import {
 } from '@meguricho/domain/goshuin/album';
 import { useMemo, useState } from 'react';
 
-import { useVisits } from '../../../hooks/useJournal';
-import { useStampBooks } from '../../../hooks/useStampBooks';
+import { useVisits } from '../../../hooks/journal/useJournal';
+import { useStampBooks } from '../../../hooks/journal/useStampBooks';
 
 export function useAlbum() {
   const visits = useVisits();

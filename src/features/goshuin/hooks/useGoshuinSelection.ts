@@ -6,7 +6,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
-import { useJournal } from '../../../hooks/useJournal';
+import { useJournal } from '../../../hooks/journal/useJournal';
 
 export function useGoshuinSelection() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { getPagesByStampBook } from '@meguricho/domain/goshuin/stampBooks';
 import { useMemo } from 'react';
 
-import { useOwnedDocuments, useVisits } from '../../../hooks/useJournal';
+import { useOwnedDocuments, useVisits } from '../../../hooks/journal/useJournal';
 
 export function usePagesByStampBook() {
   const visits = useVisits();

@@ -9,7 +9,7 @@ import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
-import { useStampBooks } from '../../../hooks/useStampBooks';
+import { useStampBooks } from '../../../hooks/journal/useStampBooks';
 import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PAGE_ASPECT_RATIO, PAGE_RADIUS } from '../components/pageDimensions';

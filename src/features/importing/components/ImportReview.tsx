@@ -22,7 +22,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
-import { useBulkSave } from '../../../hooks/useBulkSave';
+import { useBulkSave } from '../../../hooks/journal/useBulkSave';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';

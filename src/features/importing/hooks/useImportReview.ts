@@ -12,7 +12,7 @@ import { useMemo, useState } from 'react';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useLoadSpots } from '../../../hooks/catalog/useSpot';
-import { useJournal, useVisits } from '../../../hooks/useJournal';
+import { useJournal, useVisits } from '../../../hooks/journal/useJournal';
 
 /** Sorts a file's rows by the journal as it is now and by the user's choices so far. */
 export function useImportReview(fileRows: readonly ImportRow[]) {

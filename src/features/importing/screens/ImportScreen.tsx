@@ -10,7 +10,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
-import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
+import { useJournal, useJournalStatus } from '../../../hooks/journal/useJournal';
 import { ImportIntro } from '../components/ImportIntro';
 import { ImportReview } from '../components/ImportReview';
 import { useSpreadsheetFile } from '../hooks/useSpreadsheetFile';

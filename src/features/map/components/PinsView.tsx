@@ -12,7 +12,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useOwnedDocuments } from '../../../hooks/useJournal';
+import { useOwnedDocuments } from '../../../hooks/journal/useJournal';
 import { useProgress } from '../../../hooks/useProgress';
 import { SelectedSpotCard } from './SelectedSpotCard';
 

@@ -14,8 +14,8 @@ import { Text } from '../../../components/ui/Text';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisits } from '../../../hooks/useJournal';
 import { useProgress } from '../../../hooks/useProgress';
 
 const MAX_VISIT_ROWS = 20;

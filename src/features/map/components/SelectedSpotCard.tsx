@@ -10,8 +10,8 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisits } from '../../../hooks/useJournal';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 /** The spot's own screen lists all of them. */

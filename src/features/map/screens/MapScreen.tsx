@@ -12,7 +12,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import { useJournalStatus } from '../../../hooks/useJournal';
+import { useJournalStatus } from '../../../hooks/journal/useJournal';
 import { MapShareCard } from '../components/MapShareCard';
 import { PinsView } from '../components/PinsView';
 import { PrefecturesView } from '../components/PrefecturesView';

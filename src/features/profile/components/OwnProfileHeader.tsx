@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
-import { useJournalStatus } from '../../../hooks/useJournal';
+import { useJournalStatus } from '../../../hooks/journal/useJournal';
 import { useEarnedBadgeCodes, useProgress } from '../../../hooks/useProgress';
 import { BadgeStrip } from './BadgeStrip';
 import { ProfileLinks } from './ProfileLinks';

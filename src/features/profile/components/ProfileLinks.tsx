@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useSession } from '../../../contexts/SessionContext';
+import { useOwnedDocuments, useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useOwnedDocuments, useVisits } from '../../../hooks/useJournal';
 
 export function ProfileLinks() {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { buildVisitContent } from '../../../../tests/support/builders';
 import { getSpot } from '../../../../tests/support/catalogSpots';
 import { renderWithProviders } from '../../../../tests/support/renderWithProviders';
 import { AccountProviders } from '../../../contexts/AccountProviders';
-import { useJournal } from '../../../hooks/useJournal';
+import { useJournal } from '../../../hooks/journal/useJournal';
 import { ProfileScreen } from './ProfileScreen';
 
 const TEMPLE = getSpot('tokushima-ryozen-ji');

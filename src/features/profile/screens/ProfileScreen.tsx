@@ -11,7 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
-import { useJournal, useJournalStatus, useVisits } from '../../../hooks/useJournal';
+import { useJournal, useJournalStatus, useVisits } from '../../../hooks/journal/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { OwnProfileHeader } from '../components/OwnProfileHeader';
 

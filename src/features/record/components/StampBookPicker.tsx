@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StampBookSheet } from '../../../components/goshuin/StampBookSheet';
 import { Chip } from '../../../components/ui/Chip';
-import { useStampBooks } from '../../../hooks/useStampBooks';
+import { useStampBooks } from '../../../hooks/journal/useStampBooks';
 import { useSetDefaultStampBookId } from '../hooks/useDefaultStampBookId';
 
 interface StampBookPickerProps {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui/Notice';
 import { DateField } from '../../../components/visits/DateField';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisits } from '../../../hooks/useJournal';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 
 /** The date, with a photo's capture date on offer and a warning about a second visit on the same day. */

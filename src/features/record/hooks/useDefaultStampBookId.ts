@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useOwnedDocuments, useVisits } from '../../../hooks/useJournal';
+import { useOwnedDocuments, useVisits } from '../../../hooks/journal/useJournal';
 import { readLastStampBookId, writeLastStampBookId } from '../../../services/goshuin/lastStampBook';
 
 /** Returns the book that a new goshuin goes into: the one used last. */

@@ -4,7 +4,7 @@ import { JournalGate } from '../../../components/JournalGate';
 import { Header } from '../../../components/ui/Header';
 import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
-import { useVisit } from '../../../hooks/useJournal';
+import { useVisit } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { FormSkeleton } from '../components/FormSkeleton';
 import { SavedVisitEditor } from '../components/SavedVisitEditor';

@@ -10,9 +10,9 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/Toast';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { useJournal } from '../../../hooks/journal/useJournal';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
-import { useJournal } from '../../../hooks/useJournal';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { RouteView } from '../hooks/useRouteView';
 

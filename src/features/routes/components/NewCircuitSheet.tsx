@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/Toast';
 import { DateField } from '../../../components/visits/DateField';
-import { useJournal } from '../../../hooks/useJournal';
+import { useJournal } from '../../../hooks/journal/useJournal';
 
 const DIRECTIONS = ['forward', 'reverse'] as const;
 

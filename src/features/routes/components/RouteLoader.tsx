@@ -10,8 +10,8 @@ import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/ui/Sk
 import { RADIUS } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useLoadSpots } from '../../../hooks/catalog/useSpot';
+import { useJournal, useJournalStatus } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
 
 interface RouteLoaderProps {
   routeId: string;

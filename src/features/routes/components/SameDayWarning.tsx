@@ -6,7 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
-import { useVisits } from '../../../hooks/useJournal';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useTheme } from '../../../hooks/useTheme';
 
 interface SameDayWarningProps {

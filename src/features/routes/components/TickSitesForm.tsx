@@ -17,7 +17,7 @@ import { VisibilityNote } from '../../../components/visits/VisibilityNote';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useBulkSave } from '../../../hooks/useBulkSave';
+import { useBulkSave } from '../../../hooks/journal/useBulkSave';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRouteView } from '../hooks/useRouteView';

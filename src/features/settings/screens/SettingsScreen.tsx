@@ -9,7 +9,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useSession } from '../../../contexts/SessionContext';
-import { useSyncStatus } from '../../../hooks/useJournal';
+import { useSyncStatus } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PreferenceList } from '../components/PreferenceList';
 import { useSignOut } from '../hooks/useSignOut';

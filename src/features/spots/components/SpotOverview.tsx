@@ -14,7 +14,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useVisits } from '../../../hooks/useJournal';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { SpotMiniMap } from './SpotMiniMap';
 import { SpotSummaryCard } from './SpotSummaryCard';
 

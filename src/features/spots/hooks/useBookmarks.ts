@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePersistSpot } from '../../../hooks/catalog/useSpot';
-import { useJournal, useOwnedDocuments } from '../../../hooks/useJournal';
+import { useJournal, useOwnedDocuments } from '../../../hooks/journal/useJournal';
 
 /** Returns the bookmarked spot ids, newest first. */
 export function useBookmarkedSpotIds(): ReadonlySet<string> {

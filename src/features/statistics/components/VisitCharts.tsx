@@ -9,8 +9,8 @@ import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisits } from '../../../hooks/useJournal';
 import { CategoryChart } from './CategoryChart';
 import { ChartCard } from './ChartCard';
 import { VisitBarChart } from './VisitBarChart';

@@ -7,8 +7,8 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { useVisits } from '../../../hooks/useJournal';
 
 export function DeviceContents() {
   const { t } = useTranslation();

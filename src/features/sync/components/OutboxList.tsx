@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
-import { useOutbox } from '../../../hooks/useJournal';
+import { useOutbox } from '../../../hooks/journal/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { getEntryKey, type OutboxEntry } from '../../../services/journal/outboxEntries';
 import { DeviceContents } from './DeviceContents';

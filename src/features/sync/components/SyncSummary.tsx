@@ -6,9 +6,9 @@ import { NavySurface } from '../../../components/ui/NavySurface';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
+import { useSyncStatus } from '../../../hooks/journal/useJournal';
+import { useSyncProgressText } from '../../../hooks/journal/useSyncProgressText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSyncStatus } from '../../../hooks/useJournal';
-import { useSyncProgressText } from '../../../hooks/useSyncProgressText';
 
 interface Summary {
   icon: IconName;

@@ -6,8 +6,8 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS } from '../../../constants/theme';
-import { useJournalStatus } from '../../../hooks/useJournal';
-import { useSyncNow } from '../../../hooks/useSyncNow';
+import { useJournalStatus } from '../../../hooks/journal/useJournal';
+import { useSyncNow } from '../../../hooks/journal/useSyncNow';
 import { OutboxList } from '../components/OutboxList';
 
 function SummarySkeleton() {

@@ -8,7 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
-import { useOwnedDocuments } from '../../../hooks/useJournal';
+import { useOwnedDocuments } from '../../../hooks/journal/useJournal';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 /** A taller image is letterboxed, so that a panorama on its side does not fill several screens. */

@@ -12,8 +12,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { showToast } from '../../../components/ui/Toast';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { useSession } from '../../../contexts/SessionContext';
+import { useJournal, useOutbox } from '../../../hooks/journal/useJournal';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useJournal, useOutbox } from '../../../hooks/useJournal';
 import { getEntryKey } from '../../../services/journal/outboxEntries';
 import { VisitDetailBody } from './VisitDetailBody';
 

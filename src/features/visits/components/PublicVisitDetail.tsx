@@ -9,7 +9,7 @@ import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../contexts/SessionContext';
 import { usePublicVisit } from '../../../hooks/community/usePublicVisits';
-import { useJournal, useJournalStatus } from '../../../hooks/useJournal';
+import { useJournal, useJournalStatus } from '../../../hooks/journal/useJournal';
 import { VisitDetailBody } from './VisitDetailBody';
 import { VisitDetailSkeleton } from './VisitDetailSkeleton';
 

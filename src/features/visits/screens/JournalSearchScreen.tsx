@@ -18,7 +18,7 @@ import { ActiveFilterChips } from '../../../components/visits/ActiveFilterChips'
 import { VisitFilterSheet } from '../../../components/visits/VisitFilterSheet';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useVisits } from '../../../hooks/useJournal';
+import { useVisits } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { JournalSearchResults } from '../components/JournalSearchResults';
 

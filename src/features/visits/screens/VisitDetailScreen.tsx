@@ -1,7 +1,7 @@
 import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { useState } from 'react';
 
-import { useVisit } from '../../../hooks/useJournal';
+import { useVisit } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { OwnVisitDetail } from '../components/OwnVisitDetail';
 import { PublicVisitDetail } from '../components/PublicVisitDetail';

@@ -1,10 +1,10 @@
 import { computeSaveOutcome, type SaveOutcome } from '@meguricho/domain/progress/saveOutcome';
 import type { VisitContent } from '@meguricho/domain/visits/visit';
 
-import { useSession } from '../contexts/SessionContext';
-import { useCatalog } from './catalog/useCatalog';
+import { useSession } from '../../contexts/SessionContext';
+import { useCatalog } from '../catalog/useCatalog';
+import { useEarnedBadgeCodes, useProgress } from '../useProgress';
 import { useJournal } from './useJournal';
-import { useEarnedBadgeCodes, useProgress } from './useProgress';
 
 /** Returns a function that stores new visits on the device and resolves to what they changed. It rejects when storage fails. */
 export function useSaveVisits(): (visits: { id: string; content: VisitContent }[]) => Promise<SaveOutcome> {

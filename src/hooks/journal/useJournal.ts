@@ -3,11 +3,11 @@ import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ow
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useJournalContext } from '../contexts/JournalContext';
-import { useSession } from '../contexts/SessionContext';
-import type { Journal } from '../services/journal/createJournal';
-import type { JournalState, JournalStatus, UploadProgress } from '../services/journal/journalState';
-import type { OutboxEntry } from '../services/journal/outboxEntries';
+import { useJournalContext } from '../../contexts/JournalContext';
+import { useSession } from '../../contexts/SessionContext';
+import type { Journal } from '../../services/journal/createJournal';
+import type { JournalState, JournalStatus, UploadProgress } from '../../services/journal/journalState';
+import type { OutboxEntry } from '../../services/journal/outboxEntries';
 
 export interface SyncStatus {
   pendingCount: number;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '../components/ui/Notice';
-import { showToast } from '../components/ui/Toast';
-import { getEntryKey, type OutboxEntry, type Refusal } from '../services/journal/outboxEntries';
-import { useConfirm } from './useConfirm';
+import type { Action } from '../../components/ui/Notice';
+import { showToast } from '../../components/ui/Toast';
+import { getEntryKey, type OutboxEntry, type Refusal } from '../../services/journal/outboxEntries';
+import { useConfirm } from '../useConfirm';
 import { useJournal } from './useJournal';
 
 type ConfirmedFix = 'makePublic' | 'removeImage' | 'discardVisit' | 'discardChange';

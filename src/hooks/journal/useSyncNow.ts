@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/ui/Toast';
-import { useJournalContext } from '../contexts/JournalContext';
+import { showToast } from '../../components/ui/Toast';
+import { useJournalContext } from '../../contexts/JournalContext';
 
 /** For a "Sync now" button: `isRunning` ignores background syncs, and a failure is reported to the user. */
 export function useSyncNow(): { syncNow: () => Promise<void>; isRunning: boolean } {

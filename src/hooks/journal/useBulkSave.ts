@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/ui/Toast';
+import { showToast } from '../../components/ui/Toast';
 import { useJournal } from './useJournal';
 import { useSaveVisits } from './useSaveVisits';
 

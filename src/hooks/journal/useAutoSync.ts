@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import { useSession } from '../contexts/SessionContext';
-import type { Journal } from '../services/journal/createJournal';
-import { useIsOnline } from './useIsOnline';
-import { useOnForeground } from './useOnForeground';
+import { useSession } from '../../contexts/SessionContext';
+import type { Journal } from '../../services/journal/createJournal';
+import { useIsOnline } from '../useIsOnline';
+import { useOnForeground } from '../useOnForeground';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
