@@ -2,7 +2,7 @@ import type { Badge } from '@meguricho/domain/progress/badges';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useBadgeName } from '../../hooks/useBadgeName';
+import { useBadgeName } from '../../hooks/progress/useBadgeName';
 import { joinDetails } from '../../i18n/createFormatter';
 import { BadgeSeal } from '../art/BadgeSeal';
 import { Text } from '../ui/Text';

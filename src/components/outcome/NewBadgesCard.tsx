@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useBadgeName } from '../../hooks/useBadgeName';
+import { useBadgeName } from '../../hooks/progress/useBadgeName';
 import { BadgeSeal } from '../art/BadgeSeal';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useProgress } from '../../hooks/useProgress';
 import { useTheme } from '../../hooks/useTheme';
 import { PrefectureMap } from '../map/PrefectureMap';
 import { Card } from '../ui/Card';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useSession } from '../../contexts/SessionContext';
+import { useProgress } from '../../hooks/progress/useProgress';
+import { useRouteProgressCaption } from '../../hooks/progress/useRouteProgressCaption';
 import { useFormat } from '../../hooks/useFormat';
-import { useProgress } from '../../hooks/useProgress';
-import { useRouteProgressCaption } from '../../hooks/useRouteProgressCaption';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import type { VisitContent } from '@meguricho/domain/visits/visit';
 
 import { useSession } from '../../contexts/SessionContext';
 import { useCatalog } from '../catalog/useCatalog';
-import { useEarnedBadgeCodes, useProgress } from '../useProgress';
+import { useEarnedBadgeCodes, useProgress } from '../progress/useProgress';
 import { useJournal } from './useJournal';
 
 /** Returns a function that stores new visits on the device and resolves to what they changed. It rejects when storage fails. */

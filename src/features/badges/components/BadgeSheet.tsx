@@ -12,7 +12,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
-import { useBadgeName } from '../../../hooks/useBadgeName';
+import { useBadgeName } from '../../../hooks/progress/useBadgeName';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
 

@@ -7,8 +7,8 @@ import { RankProgress } from '../../../components/badges/RankProgress';
 import { NavySurface } from '../../../components/ui/NavySurface';
 import { Text } from '../../../components/ui/Text';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useColumnCount } from '../../../hooks/useColumnCount';
-import { useProgress } from '../../../hooks/useProgress';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 const MIN_STEP_WIDTH = 114;

@@ -15,7 +15,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
-import { useBadgeGoals } from '../../../hooks/useBadgeGoals';
+import { useBadgeGoals } from '../../../hooks/progress/useBadgeGoals';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import type { RootScreenProps } from '../../../navigation/routeParams';

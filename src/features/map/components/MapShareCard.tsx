@@ -5,8 +5,8 @@ import { PrefectureMap } from '../../../components/map/PrefectureMap';
 import { ShareCardFrame } from '../../../components/sharing/ShareCardFrame';
 import { Text } from '../../../components/ui/Text';
 import { DARK_COLORS, FIXED_COLORS } from '../../../constants/theme';
-import { useProgress } from '../../../hooks/useProgress';
-import { type Theme, ThemeContext } from '../../../hooks/useTheme';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { ThemeContext, type Theme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { PrefectureCounter } from './PrefectureCounter';
 

@@ -13,7 +13,7 @@ import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOwnedDocuments } from '../../../hooks/journal/useJournal';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { SelectedSpotCard } from './SelectedSpotCard';
 
 type PinFilter = 'all' | 'visited' | 'bookmarked';

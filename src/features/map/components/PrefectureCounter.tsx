@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressCounter } from '../../../components/ui/ProgressCounter';
 import { Text } from '../../../components/ui/Text';
 import type { ColorName } from '../../../constants/theme';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/progress/useProgress';
 
 /** Lies over the Pacific, at the bottom right of the map in its parent. */
 export function PrefectureCounter({ color }: { color?: ColorName }) {

@@ -15,7 +15,7 @@ import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SPACING } from '../../../constants/theme';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useMapGesture, type MapGestureOptions } from '../hooks/useMapGesture';
 import { MapLegend } from './MapLegend';
 import { PrefectureCounter } from './PrefectureCounter';

@@ -15,8 +15,8 @@ import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useVisits } from '../../../hooks/journal/useJournal';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
 
 const MAX_VISIT_ROWS = 20;
 const SUGGESTION_COUNT = 4;

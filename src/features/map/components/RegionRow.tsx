@@ -8,8 +8,8 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 interface RegionRowProps extends RegionProgress {

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
-import { useBadgeGoals } from '../../../hooks/useBadgeGoals';
+import { useBadgeGoals } from '../../../hooks/progress/useBadgeGoals';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 
 const MIN_TILE_WIDTH = 80;

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournalStatus } from '../../../hooks/journal/useJournal';
-import { useEarnedBadgeCodes, useProgress } from '../../../hooks/useProgress';
+import { useEarnedBadgeCodes, useProgress } from '../../../hooks/progress/useProgress';
 import { BadgeStrip } from './BadgeStrip';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';

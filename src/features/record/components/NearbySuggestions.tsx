@@ -8,7 +8,7 @@ import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useNearbySpots } from '../../../hooks/catalog/useNearbySpots';
 import { useSelectSpot } from '../../../hooks/catalog/useSelectSpot';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/progress/useProgress';
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -7,9 +7,9 @@ import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
 import { RouteCarousel } from './RouteCarousel';
 
 export function NearbyRoutes({ location: { status, coordinates, retry } }: { location: CurrentLocation }) {

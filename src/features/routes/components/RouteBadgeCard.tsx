@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { BadgeSeal } from '../../../components/art/BadgeSeal';
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { useEarnedBadgeCodes, useProgress } from '../../../hooks/useProgress';
+import { useEarnedBadgeCodes, useProgress } from '../../../hooks/progress/useProgress';
 
 /** Shown once the route is complete. An earned badge stays after a visit is deleted or Premium lapses. */
 export function RouteBadgeCard({ route }: { route: Route }) {

@@ -8,8 +8,8 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
 import { RouteDrawing } from './RouteDrawing';
 
 const CARD_WIDTH = 268;

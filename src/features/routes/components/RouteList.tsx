@@ -15,8 +15,8 @@ import { CardListItem } from '../../../components/ui/CardListItem';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
-import { useProgress } from '../../../hooks/useProgress';
 import { RouteRow } from './RouteRow';
 
 type ListItem =

@@ -12,8 +12,8 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
+import { useEarnedBadgeCodes } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useEarnedBadgeCodes } from '../../../hooks/useProgress';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { useRouteAreaName } from '../hooks/useRouteAreaName';
 

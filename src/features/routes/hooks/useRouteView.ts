@@ -5,8 +5,8 @@ import { findLatestSpotId, findNextSite } from '@meguricho/domain/routes/nextSit
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProgress } from '../../../hooks/useProgress';
-import { useRouteCircuits } from '../../../hooks/useRouteCircuits';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { useRouteCircuits } from '../../../hooks/progress/useRouteCircuits';
 
 /** A circuit's number, the newest circuit, or every visit ever made. */
 export type CircuitChoice = number | 'latest' | 'allTime';

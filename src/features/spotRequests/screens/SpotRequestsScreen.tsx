@@ -9,8 +9,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
-import { useProgress } from '../../../hooks/useProgress';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotRequestCard } from '../components/SpotRequestCard';
 

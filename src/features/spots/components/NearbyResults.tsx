@@ -12,7 +12,7 @@ import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useNearbySpots } from '../../../hooks/catalog/useNearbySpots';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { SpotCollection } from './SpotCollection';
 import type { CollectionView } from './ViewToggle';
 

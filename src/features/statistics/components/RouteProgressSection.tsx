@@ -14,8 +14,8 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { StatCard } from '../../../components/ui/StatCard';
 import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useProgress } from '../../../hooks/useProgress';
 
 /** The routes nearest to completion. The Routes tab has the whole list. */
 export function RouteProgressSection() {

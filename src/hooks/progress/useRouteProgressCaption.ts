@@ -4,9 +4,9 @@ import { countVisitedSites } from '@meguricho/domain/progress/progress';
 import { findLatestSpotId, findNextSite } from '@meguricho/domain/routes/nextSite';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../i18n/createFormatter';
-import { useCatalog } from './catalog/useCatalog';
-import { useFormat } from './useFormat';
+import { joinDetails } from '../../i18n/createFormatter';
+import { useCatalog } from '../catalog/useCatalog';
+import { useFormat } from '../useFormat';
 import { useProgress } from './useProgress';
 import { useRouteCircuits } from './useRouteCircuits';
 

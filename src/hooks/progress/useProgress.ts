@@ -1,6 +1,6 @@
 import type { Progress } from '@meguricho/domain/progress/progress';
 
-import { useAchievements } from '../contexts/JournalContext';
+import { useAchievements } from '../../contexts/JournalContext';
 
 /** Returns the progress of the user's visits on this device, pending ones included. */
 export function useProgress(): Progress {

@@ -2,7 +2,7 @@ import type { Route } from '@meguricho/domain/catalog/route';
 import { computeCircuits, type Circuit } from '@meguricho/domain/routes/circuits';
 import { useMemo } from 'react';
 
-import { useOwnedDocuments, useVisits } from './journal/useJournal';
+import { useOwnedDocuments, useVisits } from '../journal/useJournal';
 
 /** Oldest first. Empty until the user starts a circuit on `route`. */
 export function useRouteCircuits(route: Route): readonly Circuit[] {

@@ -1,7 +1,7 @@
 import { listBadgeGoals } from '@meguricho/domain/progress/badgeGoals';
 import { useMemo } from 'react';
 
-import { useCatalog } from './catalog/useCatalog';
+import { useCatalog } from '../catalog/useCatalog';
 import { useEarnedBadgeCodes, useProgress } from './useProgress';
 
 /** Returns every badge with the signed-in user's progress towards it, by group. */

@@ -1,8 +1,8 @@
 import type { Badge } from '@meguricho/domain/progress/badges';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalog } from './catalog/useCatalog';
-import { useFormat } from './useFormat';
+import { useCatalog } from '../catalog/useCatalog';
+import { useFormat } from '../useFormat';
 
 export function useBadgeName(badge: Badge): string {
   const { t } = useTranslation();
