@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/theme';
+import { useIsOnline } from '../hooks/device/useIsOnline';
 import { useSyncStatus } from '../hooks/journal/useJournal';
 import { useSyncNow } from '../hooks/journal/useSyncNow';
 import { useSyncProgressText } from '../hooks/journal/useSyncProgressText';
 import { useHasLargeText } from '../hooks/useHasLargeText';
-import { useIsOnline } from '../hooks/useIsOnline';
 import { useTheme } from '../hooks/useTheme';
 import { Button } from './ui/Button';
 import { Icon } from './ui/Icon';

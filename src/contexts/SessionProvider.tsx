@@ -1,8 +1,8 @@
-import { type Entitlement, isPremiumActive } from '@meguricho/domain/users/entitlement';
+import { isPremiumActive, type Entitlement } from '@meguricho/domain/users/entitlement';
 import type { User } from '@meguricho/domain/users/user';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import { useOnForeground } from '../hooks/useOnForeground';
+import { useOnForeground } from '../hooks/device/useOnForeground';
 import type { Account } from '../services/auth/account';
 import { SessionContext } from './SessionContext';
 

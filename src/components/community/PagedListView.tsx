@@ -6,7 +6,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { NO_SCROLL_ANCHOR } from '../../constants/lists';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import type { PagedList } from '../../hooks/community/usePages';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useTheme } from '../../hooks/useTheme';
 import { ErrorState } from '../ui/ErrorState';

@@ -10,8 +10,8 @@ import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useInstalledMapsApps } from '../../hooks/device/useInstalledMapsApps';
 import { useFormat } from '../../hooks/useFormat';
-import { useInstalledMapsApps } from '../../hooks/useInstalledMapsApps';
 import { usePreferences } from '../../hooks/usePreferences';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';

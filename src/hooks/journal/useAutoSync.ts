@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useSession } from '../../contexts/SessionContext';
 import type { Journal } from '../../services/journal/createJournal';
-import { useIsOnline } from '../useIsOnline';
-import { useOnForeground } from '../useOnForeground';
+import { useIsOnline } from '../device/useIsOnline';
+import { useOnForeground } from '../device/useOnForeground';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../useIsOnline';
+import { useIsOnline } from '../device/useIsOnline';
 import type { SyncStatus } from './useJournal';
 
 /** Returns one line on the entries that are being sent or are waiting, or null when there is none. */

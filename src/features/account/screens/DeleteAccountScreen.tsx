@@ -11,9 +11,9 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { deleteAccount } from '../../../services/auth/accountDeletion';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../../components/ui/Notice';
 import { SPACING } from '../../../constants/theme';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 
 export function OfflineNotice() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useSession } from '../../../contexts/SessionContext';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useJournal, useOutbox } from '../../../hooks/journal/useJournal';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { ExportContents } from './ExportContents';
 
 export function ExportOverview({ source, hasFailed }: { source: ExportSource; hasFailed: boolean }) {

@@ -8,7 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import type { Billing } from '../../../services/billing/Billing';
 import { usePurchase } from '../hooks/usePurchase';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useOnForeground } from '../../../hooks/useOnForeground';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
+import { useOnForeground } from '../../../hooks/device/useOnForeground';
 import { restorePremium, resumePurchase } from '../../../services/billing/purchases';
 import { PURCHASE_MUTATION_KEY } from './usePurchase';
 

@@ -16,7 +16,7 @@ import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/Toast';
 import { Touchable } from '../../../components/ui/Touchable';
 import { FIXED_COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../constants/theme';
-import { useOnForeground } from '../../../hooks/useOnForeground';
+import { useOnForeground } from '../../../hooks/device/useOnForeground';
 
 const SHUTTER_SIZE = 76;
 

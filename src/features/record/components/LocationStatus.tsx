@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
-import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
+import type { CurrentLocation } from '../../../hooks/device/useCurrentLocation';
 
 /** Says why there are no nearby suggestions yet. */
 export function LocationStatus({ location }: { location: CurrentLocation }) {

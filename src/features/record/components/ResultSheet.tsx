@@ -13,9 +13,9 @@ import { Button } from '../../../components/ui/Button';
 import { BannerContext, Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
 

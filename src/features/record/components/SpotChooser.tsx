@@ -8,7 +8,7 @@ import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import { useAndroidBack } from '../../../hooks/device/useAndroidBack';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { LocationStatus } from './LocationStatus';

@@ -8,7 +8,7 @@ import { useWatch } from 'react-hook-form';
 
 import { USER_CHANGE } from '../../../constants/forms';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import { useFormImages, type ImageField } from './useFormImages';
 import { usePickImages } from './usePickImages';
 import { useVisitForm } from './useVisitForm';

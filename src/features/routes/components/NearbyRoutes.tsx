@@ -7,8 +7,8 @@ import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import type { CurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import { useProgress } from '../../../hooks/progress/useProgress';
-import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
 import { useFormat } from '../../../hooks/useFormat';
 import { RouteCarousel } from './RouteCarousel';
 

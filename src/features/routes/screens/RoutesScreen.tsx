@@ -12,7 +12,7 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import { RouteFilterChips } from '../components/RouteFilterChips';
 import { RouteHighlights } from '../components/RouteHighlights';
 import { RouteList } from '../components/RouteList';

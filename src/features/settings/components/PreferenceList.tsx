@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { useInstalledMapsApps } from '../../../hooks/useInstalledMapsApps';
+import { useInstalledMapsApps } from '../../../hooks/device/useInstalledMapsApps';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { PreferenceRow } from './PreferenceRow';
 

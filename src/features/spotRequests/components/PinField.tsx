@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import { PinMap } from './PinMap';
 import { PinPickerSheet } from './PinPickerSheet';
 

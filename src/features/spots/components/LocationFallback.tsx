@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
-import type { CurrentLocation } from '../../../hooks/useCurrentLocation';
+import type { CurrentLocation } from '../../../hooks/device/useCurrentLocation';
 
 /** What Nearby shows while it has no position. */
 export function LocationFallback({ location: { status, retry } }: { location: CurrentLocation }) {

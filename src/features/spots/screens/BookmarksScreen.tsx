@@ -9,7 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotCollection } from '../components/SpotCollection';
 import { ViewToggle, type CollectionView } from '../components/ViewToggle';

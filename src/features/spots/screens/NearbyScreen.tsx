@@ -9,7 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { LocationFallback } from '../components/LocationFallback';
 import { NearbyResults } from '../components/NearbyResults';

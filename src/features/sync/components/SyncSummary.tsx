@@ -6,9 +6,9 @@ import { NavySurface } from '../../../components/ui/NavySurface';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
+import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useSyncStatus } from '../../../hooks/journal/useJournal';
 import { useSyncProgressText } from '../../../hooks/journal/useSyncProgressText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 
 interface Summary {
   icon: IconName;

@@ -10,8 +10,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACING } from '../../../constants/theme';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { useCurrentLocation } from '../../../hooks/useCurrentLocation';
+import { useAndroidBack } from '../../../hooks/device/useAndroidBack';
+import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
 import { SpotVisitList } from '../components/SpotVisitList';
 
 export function TimelineSearchScreen() {

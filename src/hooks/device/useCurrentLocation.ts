@@ -1,8 +1,8 @@
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import { useCallback, useEffect, useState } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
-import { findLocation, type LocationResult } from '../services/location/findLocation';
+import { useServices } from '../../contexts/ServicesContext';
+import { findLocation, type LocationResult } from '../../services/location/findLocation';
 import { useOnForeground } from './useOnForeground';
 
 export interface CurrentLocation {

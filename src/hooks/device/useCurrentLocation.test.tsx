@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { backgroundAndForegroundApp } from '../../tests/support/appState';
-import { renderWithProviders } from '../../tests/support/renderWithProviders';
-import { POSITION_TIMEOUT_MS } from '../services/location/findLocation';
+import { backgroundAndForegroundApp } from '../../../tests/support/appState';
+import { renderWithProviders } from '../../../tests/support/renderWithProviders';
+import { POSITION_TIMEOUT_MS } from '../../services/location/findLocation';
 import { useCurrentLocation } from './useCurrentLocation';
 
 function LocationStatus({ shouldRequest = false }: { shouldRequest?: boolean }) {
