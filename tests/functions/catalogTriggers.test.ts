@@ -5,17 +5,19 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue, Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 
-import { as } from '../../functions/src/catalog/as';
-import { triggers } from '../../functions/src/catalog/triggers';
+import { onRouteSiteWritten } from '../../functions/src/catalog/onRouteSiteWritten';
+import { onRouteWritten } from '../../functions/src/catalog/onRouteWritten';
+import { onSpotRequestUpdated } from '../../functions/src/catalog/onSpotRequestUpdated';
+import { onSpotWritten } from '../../functions/src/catalog/onSpotWritten';
 import { firestore } from '../../functions/src/firebase';
 import { runTrigger, type DeliverEvent } from './support/documentEvents';
 import { readActivities, readFields, saveVisit, seedRoute, seedSpot, seedUser } from './support/serverData';
 
 const TRIGGERS = {
-  spots: triggers.onSpotWritten,
-  routes: triggers.onRouteWritten,
-  routeSites: triggers.onRouteSiteWritten,
-  spotRequests: triggers.onSpotRequestUpdated,
+  spots: onSpotWritten,
+  routes: onRouteWritten,
+  routeSites: onRouteSiteWritten,
+  spotRequests: onSpotRequestUpdated,
 };
 
 const warn = jest.spyOn(logger, 'warn').mockImplementation();
