@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
 
 import { DeleteAccountScreen } from '../features/account/screens/DeleteAccountScreen';
 import { ActivityScreen } from '../features/activity/screens/ActivityScreen';
@@ -43,6 +45,9 @@ const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
 /** No screen has `getId`: it reorders the stack, after which react-native-screens stops passing touches on. */
 export function RootNavigator() {
+  // The latest link would otherwise open again for the next account, or after a crash that it caused.
+  useEffect(() => clearInitialURL, []);
+
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={LINKING}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
