@@ -4,13 +4,10 @@ import dayjs from 'dayjs';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { getSpot } from '../support/catalogSpots';
-import { waitForChartTimers } from '../support/chartTimers';
 import { pressButton, pressTab } from '../support/interactions';
 import { launchApp } from '../support/launchApp';
 import { seedVisit } from '../support/seedVisit';
 import { createTestUser } from '../support/testUsers';
-
-afterAll(waitForChartTimers);
 
 it('acceptance 11: the monthly chart has 2 non-zero bars for visits in 2 months', async () => {
   const user = await createTestUser({ plan: 'premium' });

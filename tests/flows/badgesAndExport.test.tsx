@@ -6,7 +6,6 @@ import { doc, updateDoc } from 'firebase/firestore';
 import { adminFirestore, readDocument } from '../support/admin';
 import { buildImage } from '../support/builders';
 import { getSpot } from '../support/catalogSpots';
-import { waitForChartTimers } from '../support/chartTimers';
 import { fillField, pressButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
 import { openZentsujiForm, saveVisit } from '../support/recordVisit';
@@ -98,8 +97,6 @@ describe('Export', () => {
 });
 
 describe('Statistics', () => {
-  afterAll(waitForChartTimers);
-
   it('shows a free user what Premium adds instead of the charts', async () => {
     await launchApp({ user: await createTestUser() });
 

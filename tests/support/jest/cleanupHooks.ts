@@ -1,4 +1,6 @@
 import { runCleanups } from '../cleanup';
+import { clearTimersAfterFile } from './clearTimersAfterFile';
 
+clearTimersAfterFile();
 afterEach(() => runCleanups('test'));
 afterAll(() => runCleanups('file'));
