@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useJournal, useJournalStatus } from '../hooks/journal/useJournal';
-import { ErrorState } from './ui/ErrorState';
+import { useJournalStatus } from '../hooks/journal/useJournal';
+import { JournalPlaceholder } from './JournalPlaceholder';
 import { ScrollableBody } from './ui/ScrollableBody';
 
 /**
@@ -9,14 +9,11 @@ import { ScrollableBody } from './ui/ScrollableBody';
  * Its screen must not be `isScrollable`.
  */
 export function JournalGate({ skeleton, children }: { skeleton: ReactNode; children: ReactNode }) {
-  const status = useJournalStatus();
-  const { reload } = useJournal();
-  if (status === 'loading') return <ScrollableBody>{skeleton}</ScrollableBody>;
-  if (status === 'error')
-    return (
-      <ScrollableBody>
-        <ErrorState onRetry={reload} />
-      </ScrollableBody>
-    );
-  return children;
+  if (useJournalStatus() === 'ready') return children;
+
+  return (
+    <ScrollableBody>
+      <JournalPlaceholder skeleton={skeleton} />
+    </ScrollableBody>
+  );
 }

@@ -2,8 +2,8 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@meguricho/domain/importi
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JournalPlaceholder } from '../../../components/JournalPlaceholder';
 import { Button } from '../../../components/ui/Button';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
@@ -30,7 +30,7 @@ export function ImportScreen() {
   if (journalStatus !== 'ready') {
     return (
       <Screen isScrollable header={header}>
-        {journalStatus === 'error' ? <ErrorState onRetry={() => void journal.reload()} /> : <SkeletonRows />}
+        <JournalPlaceholder skeleton={<SkeletonRows />} />
       </Screen>
     );
   }

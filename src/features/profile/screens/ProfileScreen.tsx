@@ -4,14 +4,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JournalPlaceholder } from '../../../components/JournalPlaceholder';
 import { CardListItem } from '../../../components/ui/CardListItem';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { Screen } from '../../../components/ui/Screen';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
-import { useJournal, useJournalStatus, useVisits } from '../../../hooks/journal/useJournal';
+import { useJournalStatus, useVisits } from '../../../hooks/journal/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { OwnProfileHeader } from '../components/OwnProfileHeader';
 
@@ -19,10 +19,8 @@ function NoVisits() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useJournalStatus();
-  const { reload } = useJournal();
 
-  if (status === 'loading') return <SkeletonRows rowCount={3} />;
-  if (status === 'error') return <ErrorState onRetry={reload} />;
+  if (status !== 'ready') return <JournalPlaceholder skeleton={<SkeletonRows rowCount={3} />} />;
   return (
     <EmptyState
       picture="gate"

@@ -2,7 +2,7 @@ import type { Route } from '@meguricho/domain/catalog/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../../components/ui/ErrorState';
+import { JournalPlaceholder } from '../../../components/JournalPlaceholder';
 import { Header } from '../../../components/ui/Header';
 import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
@@ -10,7 +10,7 @@ import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/ui/Sk
 import { RADIUS } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useLoadSpots } from '../../../hooks/catalog/useSpot';
-import { useJournal, useJournalStatus } from '../../../hooks/journal/useJournal';
+import { useJournalStatus } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
 
 interface RouteLoaderProps {
@@ -22,7 +22,6 @@ interface RouteLoaderProps {
 export function RouteLoader({ routeId, children }: RouteLoaderProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const journal = useJournal();
   const journalStatus = useJournalStatus();
   const route = useCatalog().getRoute(routeId);
   // The operator can add a spot that the app does not bundle to a route.
@@ -40,16 +39,16 @@ export function RouteLoader({ routeId, children }: RouteLoaderProps) {
 
   return (
     <Screen isScrollable header={<Header title={format.getName(route)} />}>
-      {journalStatus === 'error' ? (
-        <ErrorState onRetry={journal.reload} />
-      ) : (
-        <>
-          <Skeleton>
-            <SkeletonBlock height={240} radius={RADIUS.card} />
-          </Skeleton>
-          <SkeletonRows />
-        </>
-      )}
+      <JournalPlaceholder
+        skeleton={
+          <>
+            <Skeleton>
+              <SkeletonBlock height={240} radius={RADIUS.card} />
+            </Skeleton>
+            <SkeletonRows />
+          </>
+        }
+      />
     </Screen>
   );
 }
