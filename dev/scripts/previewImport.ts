@@ -1,17 +1,22 @@
-import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
-import { createRowMatcher, resolveRow } from '@meguricho/domain/importing/matchRows';
-import { readSpreadsheet } from '@meguricho/domain/importing/readSpreadsheet';
-import { DATE_ORDERS, findPossibleOrders } from '@meguricho/domain/importing/spreadsheetDate';
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+
+import { toCalendarDate } from '@meguricho/domain/dates/calendarDate';
+import { createRowMatcher, resolveRow } from '@meguricho/domain/importing/matchRows';
+import {
+  MAX_IMPORT_MEGABYTES,
+  MAX_IMPORT_ROWS,
+  readSpreadsheet,
+} from '@meguricho/domain/importing/readSpreadsheet';
+import { DATE_ORDERS, findPossibleOrders } from '@meguricho/domain/importing/spreadsheetDate';
 
 import { loadBundledCatalog } from '../../src/services/catalog/bundledCatalog';
 
 const USAGE = `Usage: npm run -s import:preview -- <file> [--date-order ${DATE_ORDERS.join('|')}]`;
 
 const FILE_ERRORS = {
-  tooLarge: 'the file is larger than 5 MB',
-  tooManyRows: 'the file has more than 10,000 rows',
+  tooLarge: `the file is larger than ${MAX_IMPORT_MEGABYTES} MB`,
+  tooManyRows: `the file has more than ${MAX_IMPORT_ROWS.toLocaleString('en')} rows`,
   noHeader: 'no row has both a place heading and a date heading',
   noRows: 'the file has no rows under its header',
   unclosedQuote: 'a quotation mark is not closed',

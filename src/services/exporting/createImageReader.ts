@@ -2,12 +2,10 @@ import type { ExportImage } from '@meguricho/domain/transfer/exportPlan';
 import type { Visit } from '@meguricho/domain/visits/visit';
 
 import { getImagePath, getUserDirectory } from '../files/filePaths';
-import type { FileStore } from '../files/FileStore';
+import { DOWNLOAD_TIMEOUT_MS, type FileStore } from '../files/FileStore';
 import { listImages } from '../journal/pendingVisits';
 import type { MediaStore } from '../media/MediaStore';
 import { runWithTimeout } from '../runWithTimeout';
-
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export interface ImageReaderOptions {
   fileStore: FileStore;

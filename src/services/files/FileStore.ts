@@ -1,3 +1,6 @@
+/** For one image. `downloadFile` has no timeout of its own. */
+export const DOWNLOAD_TIMEOUT_MS = 60_000;
+
 export interface FileWriter {
   /** URI of the file, for the share sheet. */
   uri: string;

@@ -2,12 +2,12 @@ import type { VisitImage } from '@meguricho/domain/visits/visit';
 import { chunk } from 'es-toolkit/array';
 
 import { getImageDirectory, getImagePath } from '../files/filePaths';
+import { DOWNLOAD_TIMEOUT_MS } from '../files/FileStore';
 import { runWithTimeout } from '../runWithTimeout';
 import type { JournalDependencies, JournalEnvironment } from './JournalEnvironment';
 import { listImages } from './pendingVisits';
 
 const DOWNLOAD_CONCURRENCY = 4;
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /**
  * Copies an image under a new id, without its media. The thumbnail stands in for a full-size file that is no

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { calendarDateSchema, getYear, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import { JAPANESE_ERAS } from '../dates/japaneseEra';
+import { KANJI_DIGITS } from '../search/numerals';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -10,7 +11,6 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
 
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const KANJI_DIGITS = '〇一二三四五六七八九';
 const EXCEL_EPOCH = '1899-12-30';
 
 const TIME_PATTERN = /(?:[\s,]+(?:at |午前|午後)?|(?<=\d)t|(?<=日))\d{1,2}[:時].*$/;

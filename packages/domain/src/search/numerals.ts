@@ -1,4 +1,4 @@
-const KANJI_DIGITS = '〇一二三四五六七八九';
+export const KANJI_DIGITS = '〇一二三四五六七八九';
 const KANJI_NUMBER =
   /(?=[一二三四五六七八九十百])([二三四五六七八九]?百)?([二三四五六七八九]?十)?([一二三四五六七八九])?/g;
 
