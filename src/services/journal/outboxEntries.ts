@@ -7,7 +7,7 @@ import { z } from 'zod';
 export const syncedVisitSchema = visitSchema.extend({ editIds: z.array(z.string()).default([]) });
 export type SyncedVisit = z.infer<typeof syncedVisitSchema>;
 
-export const refusalSchema = z.union([
+const refusalSchema = z.union([
   z.object({
     reason: z.enum([
       'privateNeedsPremium',

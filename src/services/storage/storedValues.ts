@@ -20,7 +20,7 @@ export function getUserKey(uid: string, name: string): string {
   return `${getUserKeyPrefix(uid)}${name}`;
 }
 
-/** Returns a key for data that belongs to the device, such as preferences and the catalogue. */
+/** Returns a key for data that belongs to the device, such as preferences. */
 export function getDeviceKey(name: string): string {
   return `v1/device/${name}`;
 }

@@ -8,8 +8,8 @@ import { seedDocument, type RulesUser } from './rulesEnvironment';
 export const KAGAWA_TEMPLE = buildSpot();
 export const KYOTO_SHRINE = buildSpot({ category: 'shrine', prefectureCode: 26 });
 /** A user with a profile and one public visit, for documents that name someone else. */
-export const AUTHOR_ID = randomUUID();
-export const PUBLIC_VISIT_ID = randomUUID();
+const AUTHOR_ID = randomUUID();
+const PUBLIC_VISIT_ID = randomUUID();
 
 export interface TestDocument {
   path: string;
