@@ -7,10 +7,12 @@ import { openBrowserFileStore } from '../browser/browserFileStore';
 import { browserKeyValueStore } from '../browser/browserKeyValueStore';
 import { BrowserMapView } from '../browser/BrowserMapView';
 import { createBrowserShareSheet } from '../browser/browserShareSheet';
+import { keepHiddenScreensLaidOut } from '../browser/keepHiddenScreensLaidOut';
 import type { PlatformServices } from './PlatformServices';
 
 export async function loadPlatformServices(): Promise<PlatformServices> {
   Dimensions.get('window').fontScale = globalThis.automationOptions?.fontScale ?? 1;
+  keepHiddenScreensLaidOut();
   const fileStore = await openBrowserFileStore();
   return {
     keyValueStore: browserKeyValueStore,

@@ -1,3 +1,5 @@
+import { mock } from 'node:test';
+
 import {
   type AggregateField,
   type AggregateQuerySnapshot,
@@ -20,20 +22,20 @@ function getBilledReadCount(result: unknown): number {
 
 /** Returns the number of reads that Firestore would bill for the Admin SDK calls of `operation`. */
 export async function countDocumentReads(operation: () => Promise<unknown>): Promise<number> {
-  // DocumentReference.get() calls Firestore.getAll().
+  // Node's mocks also work in the benchmark, which runs outside Jest. DocumentReference.get() calls Firestore.getAll().
   const spies = [
-    jest.spyOn(Firestore.prototype, 'getAll'),
-    jest.spyOn(Query.prototype, 'get'),
-    jest.spyOn(Transaction.prototype, 'get'),
-    jest.spyOn(Transaction.prototype, 'getAll'),
+    mock.method(Firestore.prototype, 'getAll'),
+    mock.method(Query.prototype, 'get'),
+    mock.method(Transaction.prototype, 'get'),
+    mock.method(Transaction.prototype, 'getAll'),
   ];
   try {
     await operation();
     const results = await Promise.all(
-      spies.flatMap((spy) => spy.mock.results.map(({ value }): unknown => value)),
+      spies.flatMap((spy) => spy.mock.calls.map(({ result }): unknown => result)),
     );
     return results.reduce<number>((sum, result) => sum + getBilledReadCount(result), 0);
   } finally {
-    for (const spy of spies) spy.mockRestore();
+    for (const spy of spies) spy.mock.restore();
   }
 }
