@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 
 import { renderAsync } from '@resvg/resvg-js';
 import { chunk, uniqBy } from 'es-toolkit/array';
-import { encode } from 'jpeg-js';
+import sharp from 'sharp';
 
 import type { ImageSize } from '../../../src/services/files/filePaths';
 import { JPEG_ENCODINGS } from '../../../src/services/images/jpegEncodings';
@@ -19,22 +19,29 @@ export const DEMO_IMAGE_DIRECTORY = path.join(
 );
 
 const FONT_FILE = require.resolve('@expo-google-fonts/yuji-syuku/400Regular/YujiSyuku_400Regular.ttf');
+const IMAGE_SIZES: readonly ImageSize[] = ['full', 'thumbnail'];
 const IMAGES_PER_BATCH = 8;
 
-async function renderImage(image: DemoImage, size: ImageSize): Promise<void> {
-  const filePath = path.join(DEMO_IMAGE_DIRECTORY, getDemoImageFileName(image, size));
-  if (existsSync(filePath)) return;
+function getFilePath(image: DemoImage, size: ImageSize): string {
+  return path.join(DEMO_IMAGE_DIRECTORY, getDemoImageFileName(image, size));
+}
 
-  const { maxLongEdge, quality } = JPEG_ENCODINGS[size];
-  const zoom = Math.min(1, maxLongEdge / Math.max(image.width, image.height));
+async function renderImage(image: DemoImage): Promise<void> {
+  if (IMAGE_SIZES.every((size) => existsSync(getFilePath(image, size)))) return;
+
   const { pixels, width, height } = await renderAsync(image.svg, {
-    fitTo: { mode: 'zoom', value: zoom },
     font: { fontFiles: [FONT_FILE], defaultFontFamily: BRUSH_FONT_FAMILY, loadSystemFonts: false },
   });
-  // An interrupted run must not leave a truncated file under the name that the next run skips.
-  const partialPath = `${filePath}.${process.pid}.partial`;
-  await writeFile(partialPath, encode({ data: pixels, width, height }, quality * 100).data);
-  await rename(partialPath, filePath);
+  for (const size of IMAGE_SIZES) {
+    const { maxLongEdge, quality } = JPEG_ENCODINGS[size];
+    // An interrupted run must not leave a truncated file under the name that the next run skips.
+    const partialPath = `${getFilePath(image, size)}.${process.pid}.partial`;
+    await sharp(pixels, { raw: { width, height, channels: 4 } })
+      .resize(maxLongEdge, maxLongEdge, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: quality * 100 })
+      .toFile(partialPath);
+    await rename(partialPath, getFilePath(image, size));
+  }
 }
 
 /** Renders every image that the demo data refers to, and skips those already rendered. */
@@ -44,10 +51,5 @@ export async function generateDemoImages(): Promise<void> {
     .map(drawVisitImages)
     .flatMap(({ photos, goshuin }) => [...photos, ...goshuin]);
   const distinctImages = uniqBy(images, ({ hash }) => hash);
-  // resvg renders on other threads while this one encodes.
-  for (const batch of chunk(distinctImages, IMAGES_PER_BATCH)) {
-    await Promise.all(
-      batch.flatMap((image) => [renderImage(image, 'full'), renderImage(image, 'thumbnail')]),
-    );
-  }
+  for (const batch of chunk(distinctImages, IMAGES_PER_BATCH)) await Promise.all(batch.map(renderImage));
 }
