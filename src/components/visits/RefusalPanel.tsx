@@ -1,10 +1,11 @@
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useRefusalFixes } from '../../hooks/journal/useRefusalFixes';
 import { isSaveEntry, type OutboxEntry, type Refusal } from '../../services/journal/outboxEntries';
-import { applyEntry, listImages } from '../../services/journal/pendingVisits';
+import { applyEntry } from '../../services/journal/pendingVisits';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { VisitImageView } from './VisitImageView';

@@ -1,9 +1,9 @@
 import type { ExportImage } from '@meguricho/domain/transfer/exportPlan';
 import type { Visit } from '@meguricho/domain/visits/visit';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 
 import { getImagePath, getUserDirectory } from '../files/filePaths';
 import { DOWNLOAD_TIMEOUT_MS, type FileStore } from '../files/FileStore';
-import { listImages } from '../journal/pendingVisits';
 import type { MediaStore } from '../media/MediaStore';
 import { runWithTimeout } from '../runWithTimeout';
 

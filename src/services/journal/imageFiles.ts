@@ -1,11 +1,11 @@
 import type { VisitImage } from '@meguricho/domain/visits/visit';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { chunk } from 'es-toolkit/array';
 
 import { getImageDirectory, getImagePath } from '../files/filePaths';
 import { DOWNLOAD_TIMEOUT_MS } from '../files/FileStore';
 import { runWithTimeout } from '../runWithTimeout';
 import type { JournalDependencies, JournalEnvironment } from './JournalEnvironment';
-import { listImages } from './pendingVisits';
 
 const DOWNLOAD_CONCURRENCY = 4;
 

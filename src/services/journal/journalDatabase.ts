@@ -1,3 +1,4 @@
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../storage/KeyValueStore';
@@ -14,7 +15,6 @@ import {
   type JournalTables,
 } from './journalTables';
 import { isSaveEntry } from './outboxEntries';
-import { listImages } from './pendingVisits';
 
 export interface JournalDatabase {
   /** Read at any time; write only inside `update`. */

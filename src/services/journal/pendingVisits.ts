@@ -1,5 +1,6 @@
-import type { VisitContent, VisitImage } from '@meguricho/domain/visits/visit';
+import type { VisitImage } from '@meguricho/domain/visits/visit';
 import { applyVisitEdit, type VisitEdit } from '@meguricho/domain/visits/visitEdit';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 
 import type { ImageSize } from '../files/filePaths';
 import type { SaveEntry, SyncedVisit } from './outboxEntries';
@@ -8,10 +9,6 @@ export interface ImageUpload {
   imageId: string;
   size: ImageSize;
   mediaPath: string;
-}
-
-export function listImages({ photos, goshuin }: Pick<VisitContent, 'photos' | 'goshuin'>): VisitImage[] {
-  return [...goshuin, ...photos];
 }
 
 export function getUnappliedEdits({ edits }: SaveEntry, visit: SyncedVisit): VisitEdit[] {

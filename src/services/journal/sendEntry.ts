@@ -1,3 +1,5 @@
+import { listImages } from '@meguricho/domain/visits/visitImages';
+
 import { runWithTimeout } from '../runWithTimeout';
 import type { JournalEnvironment } from './JournalEnvironment';
 import { RefusalError } from './JournalRemote';
@@ -14,7 +16,6 @@ import {
   type SyncedVisit,
   type VisitEntry,
 } from './outboxEntries';
-import { listImages } from './pendingVisits';
 import { getUploadPlan, uploadAndRecordFile } from './uploadImages';
 
 /**

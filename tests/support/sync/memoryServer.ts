@@ -1,4 +1,5 @@
 import { computeProgress } from '@meguricho/domain/progress/progress';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 
 import type { FileStore } from '../../../src/services/files/FileStore';
 import {
@@ -13,7 +14,6 @@ import {
   type DocumentRecord,
   type SyncedVisit,
 } from '../../../src/services/journal/outboxEntries';
-import { listImages } from '../../../src/services/journal/pendingVisits';
 import {
   getPremiumRefusal,
   mergeDocumentRecord,

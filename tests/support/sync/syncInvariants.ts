@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 
 import { computeProgress } from '@meguricho/domain/progress/progress';
 import { visitContentSchema, type Visit, type VisitContent } from '@meguricho/domain/visits/visit';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 
 import { getRecordKey } from '../../../src/services/journal/outboxEntries';
-import { listImages } from '../../../src/services/journal/pendingVisits';
 import type { SimulatedPhone } from './simulatedPhone';
 import type { SyncServer } from './SyncServer';
 import type { UserHistory, VisitHistory, VisitWrite } from './userHistory';

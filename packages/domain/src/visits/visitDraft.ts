@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Catalog } from '../catalog/catalog';
 import type { CalendarDate } from '../dates/calendarDate';
-import { getFormImages, visitFormSchema, type VisitFormValues } from './visitForm';
+import { visitFormSchema, type VisitFormValues } from './visitForm';
+import { listImages } from './visitImages';
 
 export const visitDraftSchema = z.object({
   /** Becomes the visit's id, so saving a draft twice makes one visit. */
@@ -21,7 +22,7 @@ export function createDraft(id: string, spotId: string | null, today: CalendarDa
 
 /** True when dropping the form would lose something that the user wrote or photographed. */
 export function hasEnteredContent(values: VisitFormValues): boolean {
-  return values.note.trim() !== '' || getFormImages(values).length > 0;
+  return values.note.trim() !== '' || listImages(values).length > 0;
 }
 
 /**

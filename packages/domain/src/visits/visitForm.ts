@@ -61,7 +61,3 @@ export function toVisitFormValues({
 }: VisitFormValues): VisitFormValues {
   return { spotId, visitDate, note, isPrivate, photos, goshuin };
 }
-
-export function getFormImages({ photos, goshuin }: Pick<VisitFormValues, 'photos' | 'goshuin'>) {
-  return [...goshuin, ...photos];
-}

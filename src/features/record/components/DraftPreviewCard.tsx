@@ -1,4 +1,5 @@
-import { getFormImages, type VisitFormValues } from '@meguricho/domain/visits/visitForm';
+import type { VisitFormValues } from '@meguricho/domain/visits/visitForm';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +24,7 @@ export function DraftPreviewCard({ values, isPreparingImage, onDiscard }: DraftP
   const { t } = useTranslation();
   const format = useFormat();
   const { uid } = useSession();
-  const [image] = getFormImages(values);
+  const [image] = listImages(values);
 
   return (
     <Card isFlush style={styles.card}>

@@ -1,5 +1,5 @@
 import { hasEnteredContent, type VisitDraft } from '@meguricho/domain/visits/visitDraft';
-import { getFormImages } from '@meguricho/domain/visits/visitForm';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui/ListRow';
@@ -35,7 +35,7 @@ export function OtherDrafts({ openDraftId, onSelect }: OtherDraftsProps) {
         {drafts.map((draft) => {
           const spot = catalog.getSpot(draft.values.spotId ?? '');
           const request = findRequest(draft);
-          const imageCount = getFormImages(draft.values).length;
+          const imageCount = listImages(draft.values).length;
           return (
             <ListRow
               key={draft.id}

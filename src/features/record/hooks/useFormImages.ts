@@ -1,5 +1,5 @@
 import type { VisitContent, VisitImage } from '@meguricho/domain/visits/visit';
-import { getFormImages } from '@meguricho/domain/visits/visitForm';
+import { listImages } from '@meguricho/domain/visits/visitImages';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,7 +43,7 @@ export function useFormImages(form: VisitForm, original: VisitContent | null): F
   }, []);
 
   function removeFiles(images: readonly VisitImage[]) {
-    const originalIds = original ? getFormImages(original).map(({ id }) => id) : [];
+    const originalIds = original ? listImages(original).map(({ id }) => id) : [];
     const addedIds = images.map(({ id }) => id).filter((id) => !originalIds.includes(id));
     void removeImageFiles(services.fileStore, uid, addedIds);
   }
@@ -89,6 +89,6 @@ export function useFormImages(form: VisitForm, original: VisitContent | null): F
     isPreparing: pendingCounts.photos + pendingCounts.goshuin > 0,
     addImages,
     removeImage,
-    discardAddedImages: () => removeFiles(getFormImages(form.getValues())),
+    discardAddedImages: () => removeFiles(listImages(form.getValues())),
   };
 }
