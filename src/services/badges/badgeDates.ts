@@ -1,8 +1,8 @@
 import { parseSnapshots } from '@meguricho/domain/firestore/parseSnapshot';
-import { collection, getDocsFromServer, query, where, type Firestore } from 'firebase/firestore';
+import { collection, query, where, type Firestore } from 'firebase/firestore';
 import { z } from 'zod';
 
-import { runWithTimeout } from '../runWithTimeout';
+import { fetchDocuments } from '../firestore/fetchDocuments';
 
 const userBadgeSchema = z.object({ badgeCode: z.string(), earnedAt: z.number() });
 
@@ -11,10 +11,10 @@ export const badgeDatesSchema = z.record(z.string(), z.number());
 export type BadgeDates = z.infer<typeof badgeDatesSchema>;
 
 export async function fetchBadgeDates(firestore: Firestore, uid: string): Promise<BadgeDates> {
-  const { docs } = await runWithTimeout(
-    getDocsFromServer(query(collection(firestore, 'userBadges'), where('userId', '==', uid))),
+  const snapshots = await fetchDocuments(
+    query(collection(firestore, 'userBadges'), where('userId', '==', uid)),
   );
   return Object.fromEntries(
-    parseSnapshots(userBadgeSchema, docs).map(({ badgeCode, earnedAt }) => [badgeCode, earnedAt]),
+    parseSnapshots(userBadgeSchema, snapshots).map(({ badgeCode, earnedAt }) => [badgeCode, earnedAt]),
   );
 }

@@ -3,7 +3,6 @@ import { parseSnapshots } from '@meguricho/domain/firestore/parseSnapshot';
 import {
   collection,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -14,22 +13,15 @@ import {
   type QueryConstraint,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
-import { z } from 'zod';
 
-import { fetchDocumentsById } from '../community/inQueries';
-import { runWithTimeout } from '../runWithTimeout';
+import type { ChangeCursor } from '../firestore/changeCursor';
+import { getChangeCursor, startAfterCursor } from '../firestore/changeQueries';
+import { fetchDocuments } from '../firestore/fetchDocuments';
+import { fetchDocumentsById } from '../firestore/inQueries';
 
 const CHANGE_PAGE_SIZE = 200;
 
 export type CatalogCollection = 'spots' | 'routes';
-
-/** The last change that was read. A batch gives many documents one `updatedAt`, so the id breaks the tie. */
-export const changeCursorSchema = z.object({
-  seconds: z.int(),
-  nanoseconds: z.int(),
-  documentId: z.string(),
-});
-export type ChangeCursor = z.infer<typeof changeCursorSchema>;
 
 export interface ChangePage {
   documents: QueryDocumentSnapshot[];
@@ -39,10 +31,8 @@ export interface ChangePage {
 }
 
 export async function fetchSpots(firestore: Firestore, ...constraints: QueryConstraint[]): Promise<Spot[]> {
-  const snapshot = await runWithTimeout(
-    getDocsFromServer(query(collection(firestore, 'spots'), ...constraints)),
-  );
-  return parseSnapshots(spotSchema, snapshot.docs);
+  const snapshots = await fetchDocuments(query(collection(firestore, 'spots'), ...constraints));
+  return parseSnapshots(spotSchema, snapshots);
 }
 
 /** The result has no entry for a spot that does not exist. */
@@ -64,22 +54,17 @@ export async function fetchChangePage(
     ...(collectionName === 'spots' ? [where('isBundled', '==', true)] : []),
     orderBy('updatedAt'),
     orderBy(documentId()),
-    cursor
-      ? startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId)
-      : startAfter(new Timestamp(0, 0)),
+    cursor ? startAfterCursor(cursor) : startAfter(new Timestamp(0, 0)),
     limit(CHANGE_PAGE_SIZE),
   );
-  const { docs } = await runWithTimeout(getDocsFromServer(changeQuery));
+  const snapshots = await fetchDocuments(changeQuery);
 
   // A value of another type, typed into the console, sorts after every timestamp until the trigger replaces it.
-  const documents = docs.filter((document) => document.get('updatedAt') instanceof Timestamp);
+  const documents = snapshots.filter((document) => document.get('updatedAt') instanceof Timestamp);
   const lastDocument = documents.at(-1);
-  if (!lastDocument) return { documents, cursor: null, hasMore: false };
-
-  const { seconds, nanoseconds }: Timestamp = lastDocument.get('updatedAt');
   return {
     documents,
-    cursor: { seconds, nanoseconds, documentId: lastDocument.id },
+    cursor: lastDocument ? getChangeCursor(lastDocument, 'updatedAt') : null,
     hasMore: documents.length === CHANGE_PAGE_SIZE,
   };
 }

@@ -2,6 +2,7 @@ import { routeSchema } from '@meguricho/domain/catalog/route';
 import type { CatalogContent } from '@meguricho/domain/catalog/snapshot';
 import { spotSchema } from '@meguricho/domain/catalog/spot';
 
+import { changeCursorSchema, type ChangeCursor } from '../firestore/changeCursor';
 import type { KeyValueStore } from '../storage/KeyValueStore';
 import {
   getUserKey,
@@ -9,7 +10,7 @@ import {
   readStoredValuesByPrefix,
   writeStoredValue,
 } from '../storage/storedValues';
-import { changeCursorSchema, type CatalogCollection, type ChangeCursor } from './catalogQueries';
+import type { CatalogCollection } from './catalogQueries';
 
 /** Stores what the bundled catalogue lacks, one key a document. It is account data: kept spots reveal visits. */
 export function createCatalogStorage(store: KeyValueStore, uid: string) {

@@ -1,8 +1,8 @@
 import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
 
-import { getStringFields } from './getStringFields';
-import { fetchDocuments } from './paging';
-import { setDocumentPresence } from './setDocumentPresence';
+import { fetchDocuments } from '../firestore/fetchDocuments';
+import { getStringFields } from '../firestore/getStringFields';
+import { setDocumentPresence } from '../firestore/setDocumentPresence';
 
 export function setBlock(firestore: Firestore, uid: string, blockedUserId: string, isBlocked: boolean) {
   return setDocumentPresence(doc(firestore, 'blocks', `${uid}_${blockedUserId}`), isBlocked, {

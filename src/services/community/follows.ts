@@ -1,9 +1,10 @@
 import type { User } from '@meguricho/domain/users/user';
 import { collection, doc, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import { getStringFields } from './getStringFields';
-import { fetchDocuments, fetchPageDocuments, getNextCursor, type Page, type PageCursor } from './paging';
-import { setDocumentPresence } from './setDocumentPresence';
+import { fetchDocuments } from '../firestore/fetchDocuments';
+import { getStringFields } from '../firestore/getStringFields';
+import { setDocumentPresence } from '../firestore/setDocumentPresence';
+import { fetchPageDocuments, getNextCursor, type Page, type PageCursor } from './paging';
 import { fetchUserList } from './users';
 
 const RELATION_FIELDS = {

@@ -1,8 +1,8 @@
 import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
 
-import { fetchDocumentsIn } from './inQueries';
-import { getStringFields } from './getStringFields';
-import { setDocumentPresence } from './setDocumentPresence';
+import { getStringFields } from '../firestore/getStringFields';
+import { fetchDocumentsIn } from '../firestore/inQueries';
+import { setDocumentPresence } from '../firestore/setDocumentPresence';
 
 export function setLike(firestore: Firestore, uid: string, visitId: string, isLiked: boolean) {
   return setDocumentPresence(doc(firestore, 'likes', `${uid}_${visitId}`), isLiked, { userId: uid, visitId });

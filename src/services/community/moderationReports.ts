@@ -1,7 +1,7 @@
 import type { ReportForm } from '@meguricho/domain/community/moderationReport';
 import { doc, type Firestore } from 'firebase/firestore';
 
-import { setDocumentPresence } from './setDocumentPresence';
+import { setDocumentPresence } from '../firestore/setDocumentPresence';
 
 export interface ModerationReport extends ReportForm {
   id: string;

@@ -1,13 +1,6 @@
-import {
-  getDocsFromServer,
-  limit,
-  query,
-  startAfter,
-  type Query,
-  type QueryDocumentSnapshot,
-} from 'firebase/firestore';
+import { limit, query, startAfter, type Query, type QueryDocumentSnapshot } from 'firebase/firestore';
 
-import { runWithTimeout } from '../runWithTimeout';
+import { fetchDocuments } from '../firestore/fetchDocuments';
 
 export const PAGE_SIZE = 20;
 
@@ -18,11 +11,6 @@ export interface Page<Item> {
   items: Item[];
   /** Null on the last page. */
   nextCursor: PageCursor | null;
-}
-
-export async function fetchDocuments(source: Query): Promise<QueryDocumentSnapshot[]> {
-  const snapshot = await runWithTimeout(getDocsFromServer(source));
-  return snapshot.docs;
 }
 
 export function fetchPageDocuments(source: Query, cursor: PageCursor | null) {

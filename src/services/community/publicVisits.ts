@@ -5,8 +5,9 @@ import { parseSnapshot, parseSnapshots } from '@meguricho/domain/firestore/parse
 import { visitSchema, type Visit } from '@meguricho/domain/visits/visit';
 import { doc, getDocFromServer, type Firestore } from 'firebase/firestore';
 
+import { fetchDocumentsById } from '../firestore/inQueries';
+import { isPermissionDenied } from '../firestore/isPermissionDenied';
 import { runWithTimeout } from '../runWithTimeout';
-import { fetchDocumentsById } from './inQueries';
 import { fetchLikedVisitIds } from './likes';
 import { fetchPageDocuments, getNextCursor, PAGE_SIZE, type Page, type PageCursor } from './paging';
 import { fetchUsers } from './users';
@@ -59,10 +60,6 @@ export async function fetchVisitPage(
     items: await fetchCardDetails(viewer, parseSnapshots(visitSchema, snapshots)),
     nextCursor: getNextCursor(snapshots),
   };
-}
-
-function isPermissionDenied(error: unknown): boolean {
-  return typeof error === 'object' && error !== null && 'code' in error && error.code === 'permission-denied';
 }
 
 async function fetchVisit(firestore: Firestore, visitId: string): Promise<Visit | null> {

@@ -2,7 +2,7 @@ import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { userSchema, type User } from '@meguricho/domain/users/user';
 import { doc, onSnapshot, type Firestore } from 'firebase/firestore';
 
-import { fetchDocumentsById } from './inQueries';
+import { fetchDocumentsById } from '../firestore/inQueries';
 
 export function fetchUsers(firestore: Firestore, userIds: readonly string[]): Promise<Map<string, User>> {
   return fetchDocumentsById(firestore, 'users', userSchema, userIds);

@@ -10,7 +10,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-import { buildInQueries } from './inQueries';
+import { buildInQueries } from '../firestore/inQueries';
 
 /** Returns queries with disjoint results that together match `scope`. An empty `userIds` gives no query. */
 export function buildVisitQueries(

@@ -1,13 +1,9 @@
 import type { OwnedCollection } from '@meguricho/domain/visits/ownedDocuments';
-import { z } from 'zod';
 
+import type { ChangeCursor } from '../firestore/changeCursor';
 import type { DocumentRecord, Refusal, SaveEntry, SyncedVisit } from './outboxEntries';
 
 export const CHANGE_PAGE_SIZE = 300;
-
-/** A position in a collection's changes: a server timestamp at full precision, with the id to break ties. */
-export const changeCursorSchema = z.object({ seconds: z.int(), nanoseconds: z.int(), id: z.string() });
-export type ChangeCursor = z.infer<typeof changeCursorSchema>;
 
 export interface Change<Value> {
   cursor: ChangeCursor;

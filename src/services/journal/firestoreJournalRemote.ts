@@ -4,34 +4,28 @@ import { isPremiumActive } from '@meguricho/domain/users/entitlement';
 import { userSchema } from '@meguricho/domain/users/user';
 import type { OwnedCollection } from '@meguricho/domain/visits/ownedDocuments';
 import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
-import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
   documentId,
   getDocFromServer,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
   runTransaction,
   serverTimestamp,
-  startAfter,
-  Timestamp,
   where,
   type DocumentSnapshot,
   type Firestore,
   type Transaction,
 } from 'firebase/firestore';
 
+import type { ChangeCursor } from '../firestore/changeCursor';
+import { getChangeCursor, startAfterCursor } from '../firestore/changeQueries';
+import { fetchDocuments } from '../firestore/fetchDocuments';
+import { isPermissionDenied } from '../firestore/isPermissionDenied';
 import { runWithTimeout } from '../runWithTimeout';
-import {
-  CHANGE_PAGE_SIZE,
-  RefusalError,
-  type Change,
-  type ChangeCursor,
-  type JournalRemote,
-} from './JournalRemote';
+import { CHANGE_PAGE_SIZE, RefusalError, type Change, type JournalRemote } from './JournalRemote';
 import {
   documentRecordSchema,
   syncedVisitSchema,
@@ -87,8 +81,7 @@ export function createFirestoreJournalRemote(firestore: Firestore, uid: string):
       return await runWithTimeout(runTransaction(firestore, writeUnlessAbandoned, TRANSACTION_OPTIONS));
     } catch (error) {
       isAbandoned = true;
-      const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
-      throw isDenied ? new RefusalError(await explainDenial()) : error;
+      throw isPermissionDenied(error) ? new RefusalError(await explainDenial()) : error;
     }
   }
 
@@ -161,15 +154,13 @@ export function createFirestoreJournalRemote(firestore: Firestore, uid: string):
       where('userId', '==', uid),
       orderBy(timestampField),
       orderBy(documentId()),
-      ...(cursor ? [startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id)] : []),
+      ...(cursor ? [startAfterCursor(cursor)] : []),
       limit(CHANGE_PAGE_SIZE),
     );
-    const { docs } = await runWithTimeout(getDocsFromServer(changesQuery), PAGE_TIMEOUT_MS);
-    return docs.flatMap((snapshot) => {
-      const timestamp: unknown = snapshot.get(timestampField);
-      if (!(timestamp instanceof Timestamp)) return [];
-      const { seconds, nanoseconds } = timestamp;
-      return { cursor: { seconds, nanoseconds, id: snapshot.id }, value: parse(snapshot) };
+    const snapshots = await fetchDocuments(changesQuery, PAGE_TIMEOUT_MS);
+    return snapshots.flatMap((snapshot) => {
+      const changeCursor = getChangeCursor(snapshot, timestampField);
+      return changeCursor ? { cursor: changeCursor, value: parse(snapshot) } : [];
     });
   }
 

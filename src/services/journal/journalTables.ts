@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { changeCursorSchema } from '../firestore/changeCursor';
 import type { KeyValueStore } from '../storage/KeyValueStore';
 import { getUserKey } from '../storage/storedValues';
-import { changeCursorSchema } from './JournalRemote';
 import {
   documentEntrySchema,
   documentRecordSchema,

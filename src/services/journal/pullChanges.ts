@@ -1,7 +1,8 @@
 import type { OwnedCollection } from '@meguricho/domain/visits/ownedDocuments';
 
+import type { ChangeCursor } from '../firestore/changeCursor';
 import type { JournalEnvironment } from './JournalEnvironment';
-import { CHANGE_PAGE_SIZE, type Change, type ChangeCursor } from './JournalRemote';
+import { CHANGE_PAGE_SIZE, type Change } from './JournalRemote';
 import type { JournalTables } from './journalTables';
 import { createDeleteEntry, isSaveEntry, type SaveEntry, type SyncedVisit } from './outboxEntries';
 

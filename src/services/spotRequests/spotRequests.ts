@@ -5,12 +5,12 @@ import {
   type SpotRequest,
   type SpotRequestForm,
 } from '@meguricho/domain/spotRequests/spotRequest';
-import { collection, doc, getDocsFromServer, query, where, type Firestore } from 'firebase/firestore';
+import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
 import { z } from 'zod';
 
 import type { AppServices } from '../AppServices';
-import { setDocumentPresence } from '../community/setDocumentPresence';
-import { runWithTimeout } from '../runWithTimeout';
+import { fetchDocuments } from '../firestore/fetchDocuments';
+import { setDocumentPresence } from '../firestore/setDocumentPresence';
 import type { KeyValueStore } from '../storage/KeyValueStore';
 import {
   getUserKey,
@@ -78,10 +78,11 @@ export async function syncSpotRequests(
   );
 
   const ownRequests = query(collection(firestore, 'spotRequests'), where('userId', '==', uid));
-  const { docs } = await runWithTimeout(getDocsFromServer(ownRequests));
-  await writeStoredValue(keyValueStore, getSentKey(uid), parseSnapshots(spotRequestSchema, docs));
+  const snapshots = await fetchDocuments(ownRequests);
+  await writeStoredValue(keyValueStore, getSentKey(uid), parseSnapshots(spotRequestSchema, snapshots));
   for (const { id } of unsentRequests) {
-    if (docs.some((document) => document.id === id)) await keyValueStore.removeItem(getUnsentKey(uid, id));
+    if (snapshots.some((document) => document.id === id))
+      await keyValueStore.removeItem(getUnsentKey(uid, id));
   }
 
   const failure = sendResults.find((result) => result.status === 'rejected');

@@ -2,10 +2,10 @@ import { computeProgress } from '@meguricho/domain/progress/progress';
 import { listImages } from '@meguricho/domain/visits/visitImages';
 
 import type { FileStore } from '../../../src/services/files/FileStore';
+import type { ChangeCursor } from '../../../src/services/firestore/changeCursor';
 import {
   CHANGE_PAGE_SIZE,
   RefusalError,
-  type ChangeCursor,
   type JournalRemote,
 } from '../../../src/services/journal/JournalRemote';
 import {

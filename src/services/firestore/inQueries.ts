@@ -11,7 +11,7 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { fetchDocuments } from './paging';
+import { fetchDocuments } from './fetchDocuments';
 
 /** Firestore allows 30 disjunctions in one query. */
 const MAX_IN_VALUE_COUNT = 30;
@@ -24,7 +24,9 @@ export function buildInQueries(source: Query, field: string | FieldPath, values:
 }
 
 export async function fetchDocumentsIn(source: Query, field: string | FieldPath, values: readonly string[]) {
-  const results = await Promise.all(buildInQueries(source, field, values).map(fetchDocuments));
+  const results = await Promise.all(
+    buildInQueries(source, field, values).map((inQuery) => fetchDocuments(inQuery)),
+  );
   return results.flat();
 }
 
