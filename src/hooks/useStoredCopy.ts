@@ -7,18 +7,13 @@ import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import { getUserKey, readStoredValue, writeStoredValue } from '../services/storage/storedValues';
 
-/**
- * Stores each `fetchedValue` on the device and returns the last one stored, for a launch without a connection.
- * Returns undefined while reading, and null when nothing is stored.
- */
-export function useStoredCopy<Value>(
+/** Returns what `useStoredCopy` last stored: undefined while reading, and null when nothing is stored. */
+export function useStoredValue<Value>(
   storageName: string,
   schema: z.ZodType<Value>,
-  fetchedValue: Value | undefined,
 ): Value | null | undefined {
   const { keyValueStore } = useServices();
   const storageKey = getUserKey(useSession().uid, storageName);
-  const queryClient = useQueryClient();
 
   // The copy is only a cache, so a storage failure is treated as having none.
   const { data: storedValue } = useQuery({
@@ -27,6 +22,19 @@ export function useStoredCopy<Value>(
     staleTime: 'static',
     structuralSharing: false,
   });
+  return storedValue;
+}
+
+/** Stores each `fetchedValue` on the device and returns the last one stored, for a launch without a connection. */
+export function useStoredCopy<Value>(
+  storageName: string,
+  schema: z.ZodType<Value>,
+  fetchedValue: Value | undefined,
+): Value | null | undefined {
+  const { keyValueStore } = useServices();
+  const storageKey = getUserKey(useSession().uid, storageName);
+  const queryClient = useQueryClient();
+  const storedValue = useStoredValue(storageName, schema);
 
   useEffect(() => {
     const queryKey = queryKeys.storedCopy(storageKey);

@@ -13,7 +13,10 @@ import { ErrorState } from '../ui/ErrorState';
 import { Notice } from '../ui/Notice';
 import { PagedListFooter } from './PagedListFooter';
 
-export interface PagedListViewProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
+export interface PagedListViewProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'onEndReachedThreshold'
+> {
   ref?: Ref<FlashListRef<Item>>;
   list: PagedList<Item>;
   header?: ReactElement;
@@ -34,6 +37,7 @@ export function PagedListView<Item extends { id: string }>({
   hasNavyHeader = false,
   skeleton,
   emptyState,
+  onEndReachedThreshold = 1.5,
   ...flashListProps
 }: PagedListViewProps<Item>) {
   const { t } = useTranslation();
@@ -59,7 +63,7 @@ export function PagedListView<Item extends { id: string }>({
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       onEndReached={list.loadMore}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={onEndReachedThreshold}
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}

@@ -1,5 +1,6 @@
 import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -32,7 +33,9 @@ export function useVisits(): readonly JournalVisit[] {
 }
 
 export function useVisit(visitId: string): JournalVisit | undefined {
-  return useJournalState((state) => state.visits.find(({ id }) => id === visitId));
+  // A selector runs on every change of the sync status, and this one would scan the journal for each mounted row.
+  const visits = useVisits();
+  return useMemo(() => visits.find(({ id }) => id === visitId), [visits, visitId]);
 }
 
 /** A new phone is `loading` until the first visits arrive, and `error` when they cannot be downloaded. */

@@ -1,7 +1,7 @@
 import type { Route } from '@meguricho/domain/catalog/route';
 import { countVisitedSites } from '@meguricho/domain/progress/progress';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { NavySurface } from '../../../components/ui/NavySurface';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
@@ -14,54 +14,66 @@ import { RouteDrawing } from './RouteDrawing';
 
 const CARD_WIDTH = 268;
 
-interface RouteCarouselProps {
-  /** `caption` says why the route is suggested. */
-  entries: readonly { route: Route; caption: string }[];
+interface CarouselEntry {
+  route: Route;
+  /** Says why the route is suggested. */
+  caption: string;
 }
 
-/** Navy cards that scroll sideways, out to the edges of a padded screen. */
-export function RouteCarousel({ entries }: RouteCarouselProps) {
+function CardGap() {
+  return <View style={styles.gap} />;
+}
+
+/** Navy cards that scroll sideways, out to the edges of a padded screen. Each draws a map, so few are mounted. */
+export function RouteCarousel({ entries }: { entries: readonly CarouselEntry[] }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { visitedSpots } = useProgress();
 
+  function renderCard({ item: { route, caption } }: { item: CarouselEntry }) {
+    const visitedCount = countVisitedSites(route, visitedSpots);
+    return (
+      <Touchable onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}>
+        <NavySurface style={styles.card}>
+          <View style={styles.text}>
+            <Text variant="name" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+              {format.getName(route)}
+            </Text>
+            <View style={styles.progress}>
+              <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.3}>
+                {caption}
+              </Text>
+              {visitedCount > 0 && <ProgressBar value={visitedCount} max={route.siteCount} />}
+            </View>
+          </View>
+          <RouteDrawing route={route} visitedSpotIds={visitedSpots} style={styles.drawing} />
+        </NavySurface>
+      </Touchable>
+    );
+  }
+
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={entries}
+      keyExtractor={({ route }) => route.id}
+      renderItem={renderCard}
+      ItemSeparatorComponent={CardGap}
+      initialNumToRender={2}
+      windowSize={2}
       showsHorizontalScrollIndicator={false}
       snapToInterval={CARD_WIDTH + SPACING.md}
       decelerationRate="fast"
       style={styles.scroller}
       contentContainerStyle={styles.content}
-    >
-      {entries.map(({ route, caption }) => {
-        const visitedCount = countVisitedSites(route, visitedSpots);
-        return (
-          <Touchable key={route.id} onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}>
-            <NavySurface style={styles.card}>
-              <View style={styles.text}>
-                <Text variant="name" numberOfLines={3} maxFontSizeMultiplier={1.3}>
-                  {format.getName(route)}
-                </Text>
-                <View style={styles.progress}>
-                  <Text variant="captionStrong" color="accentText" maxFontSizeMultiplier={1.3}>
-                    {caption}
-                  </Text>
-                  {visitedCount > 0 && <ProgressBar value={visitedCount} max={route.siteCount} />}
-                </View>
-              </View>
-              <RouteDrawing route={route} visitedSpotIds={visitedSpots} style={styles.drawing} />
-            </NavySurface>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg },
+  gap: { width: SPACING.md },
   card: {
     flexGrow: 1,
     flexDirection: 'row',

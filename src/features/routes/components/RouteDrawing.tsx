@@ -1,7 +1,8 @@
 import type { Route } from '@meguricho/domain/catalog/route';
+import type { Point } from '@meguricho/domain/map/viewBox';
 import type { SpotIdLookup } from '@meguricho/domain/progress/progress';
 import { DRAWING_SIZE, layOutRoute } from '@meguricho/domain/routes/routeLayout';
-import { useId, useMemo } from 'react';
+import { memo, useId, useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, Path, Polyline, RadialGradient, Stop } from 'react-native-svg';
 
@@ -31,6 +32,11 @@ function getDotRadius({ siteCount, region }: Route): number {
   return region === 'nationwide' ? 1.8 : 2.4;
 }
 
+/** Memoised, because every saved visit renders each mounted drawing again. */
+const SiteDot = memo(function SiteDot({ x, y, radius, fill }: Point & { radius: number; fill: string }) {
+  return <Circle cx={x} cy={y} r={radius} fill={fill} stroke={FIXED_COLORS.navy} strokeWidth={0.6} />;
+});
+
 /** The sites on their land, with a grid behind a small route. Drawn for a navy background. */
 export function RouteDrawing({
   route,
@@ -53,17 +59,7 @@ export function RouteDrawing({
   const unvisitedPoints = points.filter(({ spotId }) => !visitedSpotIds.has(spotId));
 
   function renderDots(dots: typeof points, fill: string) {
-    return dots.map(({ x, y }, index) => (
-      <Circle
-        key={index}
-        cx={x}
-        cy={y}
-        r={dotRadius}
-        fill={fill}
-        stroke={FIXED_COLORS.navy}
-        strokeWidth={0.6}
-      />
-    ));
+    return dots.map(({ x, y }, index) => <SiteDot key={index} x={x} y={y} radius={dotRadius} fill={fill} />);
   }
 
   return (
