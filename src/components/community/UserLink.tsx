@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useOpenCommunityScreen } from '../../hooks/community/useOpenCommunityScreen';
-import { joinDetails } from '../../i18n/createFormatter';
+import { DetailLine } from '../DetailLine';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,12 +33,12 @@ export function UserLink({ user, isCompact = false }: UserLinkProps) {
           {user.displayName}
         </Text>
         {!isCompact && (
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
+          <DetailLine
+            details={[
               t(`common.rank.${getRank(user.spotCount).code}`),
               t('common.placeCount', { count: user.spotCount }),
-            )}
-          </Text>
+            ]}
+          />
         )}
       </View>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -34,6 +35,12 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const isRadio = isSelected !== undefined;
+  const hasLargeText = useHasLargeText();
+  const valueText = !!value && (
+    <Text variant="caption" color="textSecondary" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -51,12 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {!!value && (
-        <Text variant="caption" color="textSecondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing}
       {isRadio && (
         <Icon
@@ -94,5 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
 });

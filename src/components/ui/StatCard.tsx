@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Card } from './Card';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,14 +12,21 @@ export interface Stat {
   onPress?: () => void;
 }
 
-/** A row of figures with their labels. It wraps when the text is large. */
+/** A row of figures with their labels. With large text, it has two columns. */
 export function StatCard({ stats, style }: { stats: readonly Stat[]; style?: StyleProp<ViewStyle> }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card isFlush style={[styles.card, style]}>
       {stats.map(({ label, value, onPress }) => {
         const Cell = onPress ? Touchable : View;
         return (
-          <Cell key={label} accessible aria-label={`${label} ${value}`} onPress={onPress} style={styles.cell}>
+          <Cell
+            key={label}
+            accessible
+            aria-label={`${label} ${value}`}
+            onPress={onPress}
+            style={[styles.cell, hasLargeText && styles.halfWidthCell]}
+          >
             <Text variant="counter">{value}</Text>
             <Text variant="caption" color="textSecondary">
               {label}
@@ -44,4 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
   },
+  halfWidthCell: { minWidth: '45%' },
 });

@@ -46,7 +46,7 @@ export const community: JapaneseMessages<typeof english> = {
   },
   block: {
     action: 'このユーザーをブロック',
-    confirmTitle: 'このユーザーをブロックしますか？',
+    confirmTitle: 'このユーザーを\nブロックしますか？',
     effect:
       '相手の記録やお知らせが表示されなくなり、相手はあなたへのフォローやいいねができなくなります。お互いのフォローも解除されます。相手には通知されません。',
     confirm: 'ブロック',

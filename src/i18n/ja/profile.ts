@@ -42,10 +42,10 @@ export const profile: JapaneseMessages<typeof english> = {
     title: 'ブロック中のユーザー',
     emptyTitle: 'ブロック中の人はいません',
     emptyMessage: '相手のプロフィールや記録の\nメニューからブロックできます。',
-    profileTitle: '{{name}}さんをブロック中です',
+    profileTitle: '{{name}}さんを\nブロック中です',
     profileMessage: '記録やお知らせは表示されません。\nフォローやいいねも届きません。',
     unblock: 'ブロック解除',
-    confirmTitle: '{{name}}さんのブロックを解除しますか？',
+    confirmTitle: '{{name}}さんの\nブロックを解除しますか？',
     confirmMessage: '相手の記録が再び表示され、相手はあなたへのフォローやいいねができるようになります。',
   },
 };

@@ -14,6 +14,9 @@ async function scrollOwnProfile(app: OpenedApp) {
   await app.scrollDown(640);
 }
 
+const openFollowers = (app: OpenedApp) =>
+  app.navigate('FollowList', { userId: 'demo-haruka', relation: 'followers' });
+
 async function createBlockingUser() {
   const user = await createTestUser();
   await Promise.all(['demo-goro', 'demo-liam', 'demo-yuki'].map((uid) => seedBlock(user, { uid })));
@@ -63,6 +66,15 @@ export const scenes: Scene[] = [
       await app.navigate('UserProfile', OTHER_USER);
     },
   },
+  {
+    name: 'user-offline',
+    user: 'empty',
+    async run(app) {
+      await app.navigate('UserProfile', OTHER_USER);
+      await app.waitUntilLoaded();
+      await app.setOffline(true);
+    },
+  },
   { name: 'user-unknown', user: 'premium', run: (app) => app.navigate('UserProfile', { userId: 'unknown' }) },
   {
     name: 'user-blocked',
@@ -88,10 +100,26 @@ export const scenes: Scene[] = [
       await app.press(app.t('community.block.action'));
     },
   },
+  { name: 'followers', user: 'premium', run: openFollowers },
   {
-    name: 'followers',
+    name: 'followers-loading',
     user: 'premium',
-    run: (app) => app.navigate('FollowList', { userId: 'demo-haruka', relation: 'followers' }),
+    showsLoading: true,
+    run: (app) => app.hangFirestore().then(() => openFollowers(app)),
+  },
+  {
+    name: 'followers-error',
+    user: 'premium',
+    run: (app) => app.failFirestore().then(() => openFollowers(app)),
+  },
+  {
+    name: 'followers-offline',
+    user: 'premium',
+    async run(app) {
+      await openFollowers(app);
+      await app.waitUntilLoaded();
+      await app.setOffline(true);
+    },
   },
   {
     name: 'followers-empty',

@@ -13,12 +13,14 @@ import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOpenActivity } from '../../../hooks/community/useOpenActivity';
 import { useVisit } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { ActivityIcon } from './ActivityIcon';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: ListedActivity }) {
   const { t } = useTranslation();
   const format = useFormat();
   const catalog = useCatalog();
+  const hasLargeText = useHasLargeText();
   const openActivity = useOpenActivity();
   const visit = useVisit(activity.visitId ?? '');
   const spot = visit && catalog.getSpot(visit.spotId);
@@ -46,7 +48,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: L
           </Text>
         </View>
       </View>
-      {visit && <VisitThumbnail visit={visit} size={48} />}
+      {visit && !hasLargeText && <VisitThumbnail visit={visit} size={48} />}
     </Touchable>
   );
 });

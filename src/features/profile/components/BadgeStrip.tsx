@@ -14,6 +14,7 @@ import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 import { useBadgeGoals } from '../../../hooks/progress/useBadgeGoals';
 import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const MIN_TILE_WIDTH = 80;
 const SEAL_SIZE = 58;
@@ -29,6 +30,7 @@ export function BadgeStrip({ badgeCodes, isOwner }: BadgeStripProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const hasLargeText = useHasLargeText();
   const goals = useBadgeGoals();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -38,7 +40,7 @@ export function BadgeStrip({ badgeCodes, isOwner }: BadgeStripProps) {
   const showAll = () => (isOwner ? navigation.navigate('Badges') : setIsSheetVisible(true));
   const showAllLabel = badges.length > 0 ? t('badges.seeAll', { count: badges.length }) : t('common.seeAll');
   const tileProps = { columnCount, sealSize: SEAL_SIZE };
-  const stripTileProps = { ...tileProps, maxNameLineCount: 2, onPress: showAll };
+  const stripTileProps = { ...tileProps, maxNameLineCount: hasLargeText ? undefined : 2, onPress: showAll };
 
   return (
     <View style={styles.section}>
@@ -59,7 +61,11 @@ export function BadgeStrip({ badgeCodes, isOwner }: BadgeStripProps) {
           />
         )}
         {badges.length === 0 && (
-          <Text color="textSecondary" isCentered={!nextGoal} style={styles.emptyMessage}>
+          <Text
+            color="textSecondary"
+            isCentered={!nextGoal}
+            style={[styles.emptyMessage, hasLargeText && styles.fullWidth]}
+          >
             {t(isOwner ? 'badges.firstBadgeHint' : 'badges.none')}
           </Text>
         )}
@@ -79,4 +85,5 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
   emptyMessage: { flex: 1, alignSelf: 'center', padding: SPACING.lg },
+  fullWidth: { minWidth: '100%' },
 });

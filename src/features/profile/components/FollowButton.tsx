@@ -11,11 +11,12 @@ export function FollowButton({ userId, isCompact = false }: { userId: string; is
   const { isFollowing, isLoading, toggleFollow } = useFollow(userId);
   if (userId === uid) return null;
 
+  const icon = isFollowing ? 'checkmark' : 'add';
   return (
     <Button
       isCompact={isCompact}
       variant={isFollowing ? 'outline' : 'accent'}
-      icon={isFollowing ? 'checkmark' : 'add'}
+      icon={isCompact ? undefined : icon}
       label={t(isFollowing ? 'profile.follow.following' : 'profile.follow.follow')}
       isDisabled={isLoading}
       onPress={toggleFollow}

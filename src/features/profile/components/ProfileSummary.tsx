@@ -12,10 +12,11 @@ import { StatCard } from '../../../components/ui/StatCard';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const STAT_CARD_OVERLAP = 40;
-/** A longer name takes the smaller heading size. */
-const MAX_LARGE_NAME_LENGTH = 12;
+/** Six full-width characters fill the line at 320 pt, so a longer name takes the smaller heading size. */
+const MAX_LARGE_NAME_LENGTH = 6;
 
 interface ProfileSummaryProps {
   user: User;
@@ -29,6 +30,7 @@ export function ProfileSummary({ user, hasRankProgress = false, actions }: Profi
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const rank = getRank(user.spotCount);
 
   return (
@@ -36,11 +38,11 @@ export function ProfileSummary({ user, hasRankProgress = false, actions }: Profi
       <View style={styles.overscrollBackground} />
       <NavySurface isVertical style={styles.navy}>
         <View style={styles.actions}>{actions}</View>
-        <View style={styles.identity}>
+        <View style={hasLargeText ? styles.stackedIdentity : styles.identity}>
           <View style={styles.avatarRing}>
             <Avatar displayName={user.displayName} avatarUrl={user.avatarUrl} size={76} />
           </View>
-          <View style={styles.text}>
+          <View style={[styles.text, hasLargeText ? styles.fullWidth : styles.fill]}>
             <Text
               role="heading"
               variant={user.displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
@@ -91,7 +93,10 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', minHeight: SPACING.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  stackedIdentity: { alignItems: 'flex-start', gap: SPACING.sm },
   avatarRing: { padding: 3, borderRadius: RADIUS.full, borderWidth: 2, borderColor: FIXED_COLORS.gold },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
   counts: { marginTop: -STAT_CARD_OVERLAP },
 });

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { UserLink } from '../../../components/community/UserLink';
 import { SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 /** A user in a list, with a button as its child. With large text, the button moves to its own line. */
 export function UserRow({ user, children }: { user: User; children: ReactNode }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
-      <View style={styles.user}>
+    <View style={[styles.container, !hasLargeText && styles.row]}>
+      <View style={!hasLargeText && styles.user}>
         <UserLink user={user} />
       </View>
       {children}
@@ -18,13 +20,7 @@ export function UserRow({ user, children }: { user: User; children: ReactNode })
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  user: { flexGrow: 1, flexBasis: 130 },
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  user: { flex: 1 },
 });
