@@ -2,7 +2,7 @@ import type { SpotCategory } from '@meguricho/domain/catalog/spot';
 import type { SpotPin } from '@meguricho/domain/map/clusters';
 import { StyleSheet, View } from 'react-native';
 
-import { FIXED_COLORS, MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { CategoryIcon } from '../art/CategoryIcon';
 import { Icon } from '../ui/Icon';
@@ -32,7 +32,7 @@ export function ClusterMarker({ pinCount }: { pinCount: number }) {
   const { colors } = useTheme();
   return (
     <View collapsable={false} style={styles.target}>
-      <View style={[styles.cluster, { backgroundColor: colors.primary }]}>
+      <View style={[styles.cluster, { backgroundColor: colors.primary, borderColor: colors.surface }]}>
         <Text variant="captionStrong" color="onPrimary" allowFontScaling={false}>
           {pinCount}
         </Text>
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   target: { ...circle, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   pin: { ...circle, width: 34, height: 34, borderWidth: 2 },
   bookmark: { ...circle, position: 'absolute', top: 1, right: 1, width: 17, height: 17 },
-  cluster: { ...circle, minWidth: 38, height: 38, borderWidth: 2, borderColor: FIXED_COLORS.gold },
+  cluster: { ...circle, minWidth: 38, height: 38, borderWidth: 2 },
 });

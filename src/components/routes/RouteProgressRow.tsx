@@ -8,6 +8,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useRouteProgressCaption } from '../../hooks/progress/useRouteProgressCaption';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -24,6 +25,7 @@ interface RouteProgressRowProps {
 export function RouteProgressRow({ route, spotId, onPress }: RouteProgressRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { hasPremium } = useSession();
   const visitedCount = countVisitedSites(route, useProgress().visitedSpots);
   const caption = useRouteProgressCaption(route, spotId);
@@ -32,8 +34,8 @@ export function RouteProgressRow({ route, spotId, onPress }: RouteProgressRowPro
 
   return (
     <Row accessible onPress={onPress} style={styles.row}>
-      <View style={styles.heading}>
-        <Text variant="bodyStrong" style={styles.name}>
+      <View style={!hasLargeText && styles.heading}>
+        <Text variant="bodyStrong" style={!hasLargeText && styles.name}>
           {format.getName(route)}
         </Text>
         {isProgressShown ? (
@@ -43,7 +45,7 @@ export function RouteProgressRow({ route, spotId, onPress }: RouteProgressRowPro
             {t('routes.siteCount', { count: route.siteCount })}
           </Text>
         )}
-        {onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />}
+        {onPress && !hasLargeText && <Icon name="chevron-forward" size={16} color="textSecondary" />}
       </View>
       {isProgressShown && <ProgressBar value={visitedCount} max={route.siteCount} />}
       {!!caption && (

@@ -40,22 +40,7 @@ export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCard
   }
 
   const footer = (
-    <>
-      <Button
-        icon="share-outline"
-        label={t('sharing.shareImage')}
-        isLoading={isSharing}
-        onPress={shareCard}
-      />
-      {!!link && (
-        <Button
-          variant="outline"
-          icon="link-outline"
-          label={t('sharing.shareLink')}
-          onPress={() => shareLink(link)}
-        />
-      )}
-    </>
+    <Button icon="share-outline" label={t('sharing.shareImage')} isLoading={isSharing} onPress={shareCard} />
   );
 
   return (
@@ -65,6 +50,14 @@ export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCard
           {children}
         </View>
       </View>
+      {!!link && (
+        <Button
+          variant="outline"
+          icon="link-outline"
+          label={t('sharing.shareLink')}
+          onPress={() => shareLink(link)}
+        />
+      )}
     </Sheet>
   );
 }

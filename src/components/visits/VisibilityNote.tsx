@@ -15,7 +15,7 @@ export function VisibilityNote({ isPrivate = false, visitCount = 1 }: Visibility
   return (
     <View style={styles.row}>
       <Icon name={isPrivate ? 'lock-closed-outline' : 'earth-outline'} size={18} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.text}>
         {t(isPrivate ? 'record.visibility.private' : 'record.visibility.public', { count: visitCount })}
       </Text>
     </View>

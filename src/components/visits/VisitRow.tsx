@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ROW_STYLE } from '../../constants/lists';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../i18n/createFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { DetailLine } from '../DetailLine';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,6 +17,7 @@ import { VisitThumbnail } from './VisitThumbnail';
 /** One of the user's own visits. It has no background: put it in a `CardListItem` or a `RowGroup`. */
 export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit }) {
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const spot = useCatalog().getSpot(visit.spotId);
 
@@ -23,15 +25,10 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
     <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={styles.row}>
       <VisitThumbnail visit={visit} size={56} />
       <View style={styles.text}>
-        <Text variant="name" numberOfLines={2}>
-          {format.getVisitTitle(visit, spot)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            format.formatShortDate(visit.visitDate),
-            format.getPrefectureName(visit.prefectureCode),
-          )}
-        </Text>
+        <Text variant="name">{format.getVisitTitle(visit, spot)}</Text>
+        <DetailLine
+          details={[format.formatShortDate(visit.visitDate), format.getPrefectureName(visit.prefectureCode)]}
+        />
         {visit.note !== '' && (
           <Text variant="caption" numberOfLines={1}>
             {visit.note}
@@ -39,7 +36,7 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
         )}
         <VisitTags isPrivate={visit.isPrivate} syncState={visit.syncState} />
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {!hasLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );
 });

@@ -50,6 +50,7 @@ export const routes = {
   statistics: {
     firstVisit: 'First · {{year}}',
     lastVisit: 'Last · {{year}}',
+    dateFormat: 'D MMM',
     days: 'Days',
     percentage: 'Complete',
   },

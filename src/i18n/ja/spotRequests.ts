@@ -37,8 +37,8 @@ export const spotRequests: JapaneseMessages<typeof english> = {
   },
   list: {
     title: 'スポットのリクエスト',
-    emptyTitle: 'リクエストはまだありません',
-    emptyMessage: '検索で見つからない神社・お寺・お城は、追加をリクエストできます。',
+    emptyTitle: 'リクエストはありません',
+    emptyMessage: '見つからない神社・お寺・お城は、\n追加をリクエストできます。',
     emptyAction: 'スポットを探す',
     record: '記録をつける',
     openDraft: '下書きを開く',

@@ -31,9 +31,9 @@ export const visits: JapaneseMessages<typeof english> = {
     filter: '絞り込み',
     filterActive: '絞り込み（適用中）',
     emptyTitle: 'まだ記録がありません',
-    emptyMessage: '記録した参拝は、電波がなくてもここから探せます。',
+    emptyMessage: '記録した参拝は、電波がなくても\nここから探せます。',
     noMatchTitle: '該当する記録がありません',
-    noMatchMessage: '別の名前や、メモに書いた言葉で探してみてください。',
+    noMatchMessage: '別の名前や、メモに書いた言葉で\n探してみてください。',
     showAll: 'すべての記録を表示',
   },
   navigate: {

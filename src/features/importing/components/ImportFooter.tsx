@@ -22,7 +22,7 @@ export function ImportFooter({ readyItems, isSaving, onSave }: ImportFooterProps
   return (
     <>
       {privateCount > 0 && privateCount < count ? (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {t('importing.mixedVisibility', { count: privateCount })}
         </Text>
       ) : (

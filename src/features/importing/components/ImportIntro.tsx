@@ -43,6 +43,7 @@ function ExampleRow({ cells, isHeader = false }: { cells: readonly string[]; isH
           key={cell}
           variant={isHeader ? 'captionStrong' : 'caption'}
           color={isHeader ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={1.2}
           style={styles.cell}
         >
           {cell}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '../../../components/art/CategoryIcon';
+import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Tag } from '../../../components/ui/Tag';
@@ -13,7 +14,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { ROW_STYLE } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../i18n/createFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 interface ReviewRowProps {
   item: ReviewItem;
@@ -23,6 +24,7 @@ interface ReviewRowProps {
 export const ReviewRow = memo(function ReviewRow({ item, onChooseSpot }: ReviewRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { row, resolution, group } = item;
   const { spot } = row;
 
@@ -45,13 +47,13 @@ export const ReviewRow = memo(function ReviewRow({ item, onChooseSpot }: ReviewR
         <Text variant="name" numberOfLines={2}>
           {spot ? format.getName(spot) : row.place || t('importing.row.noPlace')}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
+        <DetailLine
+          details={[
             resolution.visitDate ? format.formatDate(resolution.visitDate) : !isInvalid && row.date,
             spot ? format.getPrefectureName(spot.prefectureCode) : row.prefecture,
             t('importing.row.number', { rowNumber: row.rowNumber }),
-          )}
-        </Text>
+          ]}
+        />
         {isInvalid ? (
           <Text variant="caption" color="seal">
             {t(`importing.cause.${resolution.cause}`, {
@@ -69,7 +71,7 @@ export const ReviewRow = memo(function ReviewRow({ item, onChooseSpot }: ReviewR
         )}
         <RowTags item={item} />
       </View>
-      {canChooseSpot && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {canChooseSpot && !hasLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
 });

@@ -28,7 +28,13 @@ export function MapLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingVertical: SPACING.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: 12, height: 12, borderRadius: 3 },
+  legend: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -14,6 +14,7 @@ import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOwnedDocuments } from '../../../hooks/journal/useJournal';
 import { useProgress } from '../../../hooks/progress/useProgress';
+import { useTheme } from '../../../hooks/useTheme';
 import { SelectedSpotCard } from './SelectedSpotCard';
 
 type PinFilter = 'all' | 'visited' | 'bookmarked';
@@ -21,6 +22,7 @@ type PinFilter = 'all' | 'visited' | 'bookmarked';
 export function PinsView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const catalog = useCatalog();
   const { visitedSpots } = useProgress();
   const bookmarks = useOwnedDocuments('bookmarks');
@@ -72,7 +74,7 @@ export function PinsView() {
           ))}
         </ChipScroller>
       )}
-      <Card isFlush style={styles.map}>
+      <Card isFlush style={[styles.map, { borderColor: colors.border }]}>
         <ClusteredSpotMap
           pins={pins}
           onSelectSpot={setSelectedSpot}
@@ -85,5 +87,11 @@ export function PinsView() {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.xs, marginBottom: TAB_CONTENT_INSET },
+  map: {
+    flex: 1,
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.xs,
+    marginBottom: TAB_CONTENT_INSET,
+    borderWidth: 1,
+  },
 });

@@ -45,7 +45,11 @@ export function RegionRow({
           {name}
         </Text>
         <ProgressBar value={visitedCount} max={totalCount} style={styles.bar} />
-        <Text variant="caption" color="textSecondary">{`${visitedCount}/${totalCount}`}</Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+        >{`${visitedCount}/${totalCount}`}</Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
       </Touchable>
       {isExpanded && (

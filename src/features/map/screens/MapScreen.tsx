@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { useJournalStatus } from '../../../hooks/journal/useJournal';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { MapShareCard } from '../components/MapShareCard';
 import { PinsView } from '../components/PinsView';
 import { PrefecturesView } from '../components/PrefecturesView';
@@ -22,21 +23,26 @@ const MAP_MODES = ['pins', 'prefectures'] as const;
 export function MapScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const journalStatus = useJournalStatus();
   // The prefecture map needs no tiles, so it is the one that always works offline.
   const [mode, setMode] = useState<(typeof MAP_MODES)[number]>('prefectures');
   const [isSharing, setIsSharing] = useState(false);
+  const openNearby = () => navigation.navigate('Nearby');
 
   const header = (
     <Header kind="tab" title={t('map.title')}>
-      <Button
-        isCompact
-        variant="outline"
-        icon="navigate-outline"
-        label={t('map.nearby')}
-        onPress={() => navigation.navigate('Nearby')}
-        style={styles.nearbyButton}
-      />
+      {hasLargeText ? (
+        <IconButton icon="navigate-outline" label={t('map.nearby')} onPress={openNearby} />
+      ) : (
+        <Button
+          isCompact
+          variant="outline"
+          icon="navigate-outline"
+          label={t('map.nearby')}
+          onPress={openNearby}
+        />
+      )}
       <IconButton
         icon="share-outline"
         label={t('map.share')}
@@ -75,6 +81,5 @@ function MapSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  nearbyButton: { maxWidth: '55%' },
   modes: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

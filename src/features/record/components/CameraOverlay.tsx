@@ -12,6 +12,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
 import { NavySurface } from '../../../components/ui/NavySurface';
 import { Overlay } from '../../../components/ui/Overlay';
+import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/Toast';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -47,12 +48,14 @@ export function CameraOverlay({ hint, onCapture, onClose }: CameraOverlayProps) 
         </View>
         {permission?.granted && <Viewfinder onCapture={onCapture} />}
         {permission?.status === 'denied' && (
-          <EmptyState
-            picture="gate"
-            title={t('record.camera.deniedTitle')}
-            message={t('record.camera.denied')}
-            action={{ label: t('common.openSettings'), onPress: () => void openSettings() }}
-          />
+          <ScrollableBody>
+            <EmptyState
+              picture="gate"
+              title={t('record.camera.deniedTitle')}
+              message={t('record.camera.denied')}
+              action={{ label: t('common.openSettings'), onPress: () => void openSettings() }}
+            />
+          </ScrollableBody>
         )}
       </NavySurface>
     </Overlay>

@@ -1,14 +1,13 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { NavigateSheet } from '../../../components/spots/NavigateSheet';
 import { Button } from '../../../components/ui/Button';
-import { SPACING } from '../../../constants/theme';
 
 /** Marks the next site and starts navigation to it. */
-export function NextSiteButton({ spot }: { spot: Spot }) {
+export function NextSiteButton({ spot, style }: { spot: Spot; style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const [isNavigating, setIsNavigating] = useState(false);
 
@@ -20,11 +19,9 @@ export function NextSiteButton({ spot }: { spot: Spot }) {
         icon="navigate"
         label={t('routes.site.next')}
         onPress={() => setIsNavigating(true)}
-        style={styles.button}
+        style={style}
       />
       <NavigateSheet spot={spot} isVisible={isNavigating} onClose={() => setIsNavigating(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { marginRight: SPACING.lg } });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BadgeSeal } from '../../../components/art/BadgeSeal';
+import { DetailLine } from '../../../components/DetailLine';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -14,7 +15,7 @@ import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useEarnedBadgeCodes } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../i18n/createFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useRouteAreaName } from '../hooks/useRouteAreaName';
 
 /** A free user sees progress only on the routes that they have started. */
@@ -23,6 +24,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
   const navigation = useNavigation();
   const format = useFormat();
   const { hasPremium } = useSession();
+  const hasLargeText = useHasLargeText();
   const areaName = useRouteAreaName(route);
   const badge: Badge = { kind: 'route', routeId: route.id };
   const isBadgeEarned = useEarnedBadgeCodes().has(getBadgeCode(badge));
@@ -32,8 +34,8 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
     <Touchable onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })} style={styles.row}>
       <BadgeSeal badge={badge} isLocked={!isBadgeEarned} size={44} />
       <View style={styles.body}>
-        <View style={styles.heading}>
-          <Text variant="name" style={styles.name}>
+        <View style={!hasLargeText && styles.heading}>
+          <Text variant="name" style={!hasLargeText && styles.name}>
             {format.getName(route)}
           </Text>
           {isProgressShown ? (
@@ -44,9 +46,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
             </Text>
           )}
         </View>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(format.getSecondaryName(route), areaName)}
-        </Text>
+        <DetailLine details={[format.getSecondaryName(route), areaName]} />
         {isProgressShown && <ProgressBar value={visitedCount} max={route.siteCount} style={styles.bar} />}
       </View>
     </Touchable>

@@ -31,7 +31,7 @@ export function RouteStatisticsCard({
     const day = dayjs(date);
     return {
       label: t(`routes.statistics.${labelKey}`, { year: day.year() }),
-      value: day.format(t('common.dateFormat.short')),
+      value: day.format(t('routes.statistics.dateFormat')),
     };
   }
 

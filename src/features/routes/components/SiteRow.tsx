@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -11,7 +12,6 @@ import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { joinDetails } from '../../../i18n/createFormatter';
 import { NextSiteButton } from './NextSiteButton';
 import { SiteMark } from './SiteMark';
 
@@ -40,7 +40,7 @@ export const SiteRow = memo(function SiteRow({
   const siteLabel = format.formatSiteLabel(site);
   const dateText = visitDate && format.formatShortDate(visitDate);
   const status = dateText ? t('routes.site.visited', { date: dateText }) : t('routes.site.notVisited');
-  const hasDateColumn = !useHasLargeText();
+  const hasLargeText = useHasLargeText();
   const dateLabel = !!dateText && (
     <Text variant="caption" color="textSecondary">
       {dateText}
@@ -49,23 +49,21 @@ export const SiteRow = memo(function SiteRow({
   const isCheckbox = isSelected !== undefined;
 
   return (
-    <View style={styles.container}>
+    <View style={!hasLargeText && styles.columns}>
       <Touchable
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         aria-label={[name, siteLabel, status].filter(Boolean).join(', ')}
         onPress={() => onPress(site.spotId)}
-        style={styles.row}
+        style={[styles.row, !hasLargeText && styles.fill]}
       >
         <SiteMark site={site} category={spot?.category} isVisited={visitDate !== undefined} />
-        <View style={styles.text}>
+        <View style={styles.fill}>
           <Text variant="name">{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(siteLabel, spot && format.getSecondaryName(spot))}
-          </Text>
-          {!hasDateColumn && dateLabel}
+          <DetailLine details={[siteLabel, spot && format.getSecondaryName(spot)]} />
+          {hasLargeText && dateLabel}
         </View>
-        {hasDateColumn && dateLabel}
+        {!hasLargeText && dateLabel}
         {isCheckbox && (
           <Icon
             name={isSelected ? 'checkbox' : 'square-outline'}
@@ -74,15 +72,16 @@ export const SiteRow = memo(function SiteRow({
           />
         )}
       </Touchable>
-      {isNext && spot && <NextSiteButton spot={spot} />}
+      {isNext && spot && (
+        <NextSiteButton spot={spot} style={hasLargeText ? styles.nextBelow : styles.nextBeside} />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
+  columns: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -90,5 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  nextBeside: { marginRight: SPACING.lg },
+  nextBelow: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  fill: { flex: 1 },
 });

@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   form: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   visibility: {
     minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

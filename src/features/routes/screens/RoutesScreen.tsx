@@ -45,7 +45,9 @@ export function RoutesScreen() {
       <View style={styles.search}>
         <SearchField label={t('routes.search')} value={query} onChangeText={setQuery} />
       </View>
-      <RouteFilterChips filter={filter} onChange={setFilter} />
+      <View style={styles.filters}>
+        <RouteFilterChips filter={filter} onChange={setFilter} />
+      </View>
       <JournalGate skeleton={<SkeletonRows rowCount={8} />}>
         <RouteList
           routes={routes}
@@ -65,5 +67,6 @@ export function RoutesScreen() {
 }
 
 const styles = StyleSheet.create({
+  filters: { paddingBottom: SPACING.xs },
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

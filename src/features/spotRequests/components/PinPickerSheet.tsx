@@ -36,7 +36,7 @@ export function PinPickerSheet({ initialPin, center, category, onConfirm, onClos
       onClose={onClose}
       footer={<Button label={t('spotRequests.pin.confirm')} isDisabled={!pin} onPress={confirmPin} />}
     >
-      <Text color="textSecondary" style={styles.hint}>
+      <Text color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.hint}>
         {t('spotRequests.pin.pickerHint')}
       </Text>
       <View style={styles.map}>

@@ -17,6 +17,7 @@ import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../i18n/createFormatter';
 
 interface SpotSummaryCardProps {
@@ -29,6 +30,7 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { uid } = useSession();
   const [isNavigating, setIsNavigating] = useState(false);
 
@@ -40,8 +42,8 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
         <CategoryPicture category={spot.category} style={styles.picture} />
       )}
       <View style={styles.body}>
-        <View style={styles.row}>
-          <View style={styles.names}>
+        <View style={hasLargeText ? styles.stack : styles.row}>
+          <View style={!hasLargeText && styles.names}>
             <Text role="heading" variant="title">
               {format.getName(spot)}
             </Text>
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   picture: { width: '100%', height: 170 },
   body: { gap: SPACING.sm, padding: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stack: { alignItems: 'flex-start', gap: SPACING.sm },
   names: { flex: 1 },
   seal: { transform: [{ rotate: '8deg' }] },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.xs },
