@@ -9,6 +9,9 @@ import {
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { restartNetwork } from '../services/firestore/restartNetwork';
+import { useServices } from './ServicesContext';
+
 function hasFailed(query: Query): boolean {
   return query.state.status === 'error';
 }
@@ -31,6 +34,7 @@ function createQueryClient(): QueryClient {
 
 /** Mounted once per account, so that no cached data passes to the next one. */
 export function QueryProvider({ children }: { children: ReactNode }) {
+  const { firestore } = useServices();
   const [client] = useState(createQueryClient);
   useEffect(() => () => client.clear(), [client]);
 
@@ -45,6 +49,14 @@ export function QueryProvider({ children }: { children: ReactNode }) {
     );
     return () => subscription.remove();
   }, []);
+
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) void restartNetwork(firestore);
+      }),
+    [firestore],
+  );
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

@@ -97,3 +97,18 @@ it('searches the journal by note without a connection', async () => {
   expect(await screen.findByRole('heading', { name: '1 visit' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Zentsū-ji/ })).toBeOnTheScreen();
 });
+
+it('loads a visit that failed offline as soon as the connection returns', async () => {
+  const visitId = await seedVisit(await createTestUser(), getSpot('kagawa-zentsu-ji'), {
+    note: 'Morning mist',
+  });
+  const phone = await launchApp({ user: await createTestUser() });
+  await screen.findByRole('tab', { name: 'Timeline' });
+  phone.setNetwork('offline');
+  await openDeepLink(`meguricho://visits/${visitId}`);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  phone.setNetwork('online');
+
+  expect(await screen.findByText('Morning mist')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer as createHttp2Server } from 'node:http2';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { createStore } from 'zustand/vanilla';
@@ -32,6 +33,21 @@ export function createTestNetwork() {
       sockets.delete(source);
       if (getMode() === 'online' || getMode() === 'offline') destination.end();
     });
+  }
+
+  /**
+   * A gRPC connection fails only after its handshake. Node's gRPC client would otherwise add a reconnect backoff of
+   * up to 120 s, which the phone's HTTP transport does not have.
+   */
+  function refuseConnection(client: Socket, protocol: Protocol): void {
+    if (protocol === 'http') return void client.resetAndDestroy();
+    sockets.add(client);
+    createHttp2Server()
+      .on('stream', (stream) => {
+        stream.on('error', () => {});
+        client.resetAndDestroy();
+      })
+      .emit('connection', client);
   }
 
   function forwardConnection(client: Socket, targetPort: number, protocol: Protocol): void {
@@ -77,7 +93,9 @@ export function createTestNetwork() {
     /** Returns a loopback port that forwards to `targetPort` according to the mode. */
     async openProxy(targetPort: number, protocol: Protocol): Promise<number> {
       const proxy = createServer((client) =>
-        getMode() === 'offline' ? client.resetAndDestroy() : forwardConnection(client, targetPort, protocol),
+        getMode() === 'offline'
+          ? refuseConnection(client, protocol)
+          : forwardConnection(client, targetPort, protocol),
       );
       await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
       registerCleanup(() => {
