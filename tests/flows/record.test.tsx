@@ -356,7 +356,7 @@ describe('editing', () => {
     await openDeepLink(getDeepLink('visits', visitId));
     await pressButton('Edit visit');
     await screen.findByLabelText('Note');
-    return { user, phone, readVisit: () => readDocument(`visits/${visitId}`) };
+    return { user, phone, visitId, readVisit: () => readDocument(`visits/${visitId}`) };
   }
 
   it('moves a visit to another spot and date', async () => {
@@ -375,6 +375,37 @@ describe('editing', () => {
   it('asks before dropping changes, and then deletes the added files', async () => {
     const { user, phone } = await openEditor('free');
     await addFirstImages(phone, 'Photos', 1);
+
+    await pressButton('Close');
+    await pressDialogButton('Discard');
+
+    await waitFor(async () =>
+      expect(await phone.fileStore.listFiles(getImageDirectory(user.uid))).toEqual([]),
+    );
+  });
+
+  async function reopenEditorAfterKill() {
+    const editor = await openEditor('free');
+    await addFirstImages(editor.phone, 'Goshuin', 1);
+    // The kill precedes the unmount, whose effects a killed app does not run.
+    await editor.phone.restart();
+    await relaunchApp(editor.phone);
+    await openDeepLink(getDeepLink('visits', editor.visitId));
+    await pressButton('Edit visit');
+    await screen.findByText('Continuing your unsaved changes.');
+    return editor;
+  }
+
+  it('saves the changes that it restored after the app was killed', async () => {
+    const { readVisit } = await reopenEditorAfterKill();
+
+    await pressButton('Save changes');
+
+    await waitFor(async () => expect((await readVisit())?.goshuin).toHaveLength(1));
+  });
+
+  it('deletes the files of restored changes that are discarded', async () => {
+    const { user, phone } = await reopenEditorAfterKill();
 
     await pressButton('Close');
     await pressDialogButton('Discard');

@@ -3,6 +3,7 @@ export const record = {
   editTitle: 'Edit visit',
   save: 'Save visit',
   saveChanges: 'Save changes',
+  changesRestored: 'Continuing your unsaved changes.',
   changesSaved: 'Changes saved',
   chooser: {
     search: 'Search shrines, temples and castles',

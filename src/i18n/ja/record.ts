@@ -6,6 +6,7 @@ export const record: JapaneseMessages<typeof english> = {
   editTitle: '記録を編集',
   save: '記録する',
   saveChanges: '変更を保存',
+  changesRestored: '保存していない変更の続きです。',
   changesSaved: '変更を保存しました',
   chooser: {
     search: '神社・お寺・お城を検索',

@@ -8,11 +8,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
+import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { showToast } from '../../../components/ui/Toast';
 import { useJournal } from '../../../hooks/journal/useJournal';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
+import { useEditAutosave } from '../hooks/useEditAutosave';
 import { useSubmitVisit } from '../hooks/useSubmitVisit';
 import { useVisitEditor } from '../hooks/useVisitEditor';
 import { SpotCard } from './SpotCard';
@@ -30,6 +32,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
   const editor = useVisitEditor(toVisitFormValues(original), original);
   const { form, images, spot } = editor;
   const { isDirty } = useFormState({ control: form.control });
+  const { isRestored } = useEditAutosave(form, original);
 
   useDiscardGuard((isDirty || images.isPreparing) && !isSaved);
 
@@ -64,6 +67,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
         />
       }
     >
+      {isRestored && <Notice icon="create-outline" message={t('record.changesRestored')} />}
       <VisitFields
         editor={editor}
         visitId={original.id}
