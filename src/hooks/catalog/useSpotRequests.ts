@@ -84,6 +84,8 @@ export function useSubmitSpotRequest(spotRequestId: string) {
     mutationFn: async (form: SpotRequestForm) => {
       await queueSpotRequest(keyValueStore, uid, spotRequestId, form);
       await queryClient.invalidateQueries({ queryKey: queryKeys.storedSpotRequests() });
+      // Invalidating alone would join a first sync that is still running and has not read this request.
+      await queryClient.cancelQueries({ queryKey: queryKeys.spotRequestSync() });
       void queryClient.invalidateQueries({ queryKey: queryKeys.spotRequestSync() });
     },
   });
