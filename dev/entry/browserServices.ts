@@ -10,8 +10,14 @@ import { createBrowserShareSheet } from '../browser/browserShareSheet';
 import { keepHiddenScreensLaidOut } from '../browser/keepHiddenScreensLaidOut';
 import type { PlatformServices } from './PlatformServices';
 
-export async function loadPlatformServices(): Promise<PlatformServices> {
+function applyFontScale(): void {
   Dimensions.get('window').fontScale = globalThis.automationOptions?.fontScale ?? 1;
+}
+
+export async function loadPlatformServices(): Promise<PlatformServices> {
+  applyFontScale();
+  // A resize resets fontScale to 1.
+  Dimensions.addEventListener('change', applyFontScale);
   keepHiddenScreensLaidOut();
   const fileStore = await openBrowserFileStore();
   return {
