@@ -48,10 +48,15 @@ const MOTIFS = {
         strokeWidth={2.5}
       />
       <Path
-        d="M123 61q-5 9 0 16t-1 16t1 18"
-        fill="none"
+        d={BUILDING_PATHS.shrine}
+        fill={FIXED_COLORS.vermilion}
+        fillRule="evenodd"
+        transform="translate(113.5 77.5) scale(0.375)"
+      />
+      <Path
+        d="M139 57v4M139 65v5M107 104v4M107 112v5"
         stroke={FIXED_COLORS.ink}
-        strokeWidth={3.5}
+        strokeWidth={2.5}
         strokeLinecap="round"
       />
       <Rect

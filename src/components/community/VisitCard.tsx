@@ -7,8 +7,8 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenCommunityScreen } from '../../hooks/community/useOpenCommunityScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { joinDetails } from '../../i18n/createFormatter';
 import { CategoryIcon } from '../art/CategoryIcon';
+import { DetailLine } from '../DetailLine';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -37,13 +37,13 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }
               {format.getVisitTitle(visit, spot)}
             </Text>
           </View>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
+          <DetailLine
+            details={[
               spot && format.getSecondaryName(spot),
               format.getPrefectureName(visit.prefectureCode),
               format.formatShortDate(visit.visitDate),
-            )}
-          </Text>
+            ]}
+          />
           {visit.note.trim() !== '' && (
             <Text numberOfLines={3} style={styles.note}>
               {visit.note.trim()}

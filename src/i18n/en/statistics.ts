@@ -11,7 +11,6 @@ export const statistics = {
   year: '{{year}}',
   chartEntry: '{{period}}: {{visits}}',
   routes: 'Route progress',
-  routeStatus: { completed: 'Completed', started: 'Under way', notStarted: 'Not started' },
   allRoutes: 'Progress on all {{count, number}} routes',
   browseRoutes: 'Browse routes',
   emptyTitle: 'Nothing to count yet',

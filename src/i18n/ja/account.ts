@@ -17,7 +17,7 @@ export const account: JapaneseMessages<typeof english> = {
   needsConnection:
     'アカウントの削除にはインターネット接続が必要です。電波の届く場所でもう一度お試しください。',
   confirmTitle: 'アカウントを削除しますか？',
-  confirmMessage: 'すべての記録、写真、御朱印が失われ、元に戻せません。',
+  confirmMessage: 'すべての記録、写真、御朱印が\n失われ、元に戻せません。',
   confirm: '完全に削除する',
   deleted: 'アカウントの削除を受け付けました。',
   clearFailed: '端末のデータを消去できませんでした。次回の起動時にもう一度試します。',

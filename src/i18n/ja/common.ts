@@ -61,5 +61,5 @@ export const common: JapaneseMessages<typeof english> = {
   visitCount_other: '{{count, number}}件の記録',
   placeCount_other: '{{count, number}}か所',
   siteNumber: '第{{number}}番',
-  dateFormat: { full: 'YYYY年M月D日', short: 'M月D日', shortWithYear: 'YYYY年M月D日', month: 'YYYY年M月' },
+  dateFormat: { full: 'YYYY年M月D日', short: 'M月D日', shortWithYear: 'YYYY/M/D', month: 'YYYY年M月' },
 };

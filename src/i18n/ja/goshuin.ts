@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const goshuin: JapaneseMessages<typeof english> = {
   album: {
-    title: '御朱印アルバム',
+    title: '御朱印',
     filterWithCount: '{{label}} {{count, number}}',
     allBooks: 'すべての御朱印帳',
     kindTitle: '表示する種類',
@@ -38,11 +38,11 @@ export const goshuin: JapaneseMessages<typeof english> = {
     edit: '御朱印帳を編集',
     editNamed: '「{{name}}」を編集',
     delete: 'この御朱印帳を削除',
-    deleteTitle: '「{{name}}」を削除しますか？',
-    deleteMessage: '中の御朱印は「未分類」としてアルバムに残ります。',
+    deleteTitle: '「{{name}}」を\n削除しますか？',
+    deleteMessage: '中の御朱印は「未分類」として\nアルバムに残ります。',
     pageCount_other: '{{count, number}}ページ',
     emptyTitle: '御朱印帳はまだありません',
-    emptyMessage: 'お手持ちの御朱印帳ごとに作ると、\nここでページをめくれます。',
+    emptyMessage: '手持ちの一冊ごとに作ると、\nここでページをめくれます。',
   },
   reader: {
     page: '{{pageNumber, number}} / {{pageCount, number}}ページ',

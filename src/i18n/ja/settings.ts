@@ -17,7 +17,7 @@ export const settings: JapaneseMessages<typeof english> = {
   blockedUsers: 'ブロック中のユーザー',
   version: 'バージョン',
   signOutTitle: 'ログアウトしますか？',
-  signOutMessage: '再度ログインするには、インターネット接続が必要です。',
+  signOutMessage: '再度ログインするには、\nインターネット接続が必要です。',
   signOutPending_other:
     '未同期の変更が{{count, number}}件あります。この端末に保存され、次にこの端末でログインしたときに同期されます。',
   signOutFailed: 'ログアウトできませんでした。もう一度お試しください。',

@@ -14,7 +14,6 @@ export const statistics: JapaneseMessages<typeof english> = {
   year: '{{year}}年',
   chartEntry: '{{period}}：{{visits}}',
   routes: '巡礼の進み具合',
-  routeStatus: { completed: '達成', started: '巡礼中', notStarted: '未着手' },
   allRoutes: '全{{count, number}}件の巡礼の進み具合',
   browseRoutes: '巡礼を探す',
   emptyTitle: 'まだ記録がありません',

@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { BenefitList } from '../components/BenefitList';
 import { PurchasePanel } from '../components/PurchasePanel';
@@ -23,6 +24,7 @@ export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>) {
   const format = useFormat();
   const { billing } = useServices();
   const { profile, hasPremium } = useSession();
+  const hasLargeText = useHasLargeText();
   const endDate =
     profile.premiumUntil === null ? null : format.formatDate(toCalendarDate(new Date(profile.premiumUntil)));
 
@@ -32,9 +34,9 @@ export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>) {
       header={<Header kind="modal" title={t('premium.title')} />}
       footer={hasPremium && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      <NavySurface style={styles.hero}>
+      <NavySurface style={[styles.hero, !hasLargeText && styles.row]}>
         <Seal inscription={OTHER_INSCRIPTIONS.premium} color="accent" />
-        <View style={styles.heroText}>
+        <View style={[styles.heroText, !hasLargeText && styles.fill]}>
           <Text variant="heading">{t(hasPremium ? 'premium.member' : 'premium.tagline')}</Text>
           {hasPremium && (
             <Text variant="caption" color="textSecondary">
@@ -55,11 +57,11 @@ export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>) {
 
 const styles = StyleSheet.create({
   hero: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.lg,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
   },
-  heroText: { flex: 1, gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  heroText: { gap: SPACING.xs },
+  fill: { flex: 1 },
 });

@@ -33,7 +33,7 @@ export function RouteProgressSection() {
       {hasPremium && (
         <StatCard
           stats={ROUTE_STATUSES.map((status) => ({
-            label: t(`statistics.routeStatus.${status}`),
+            label: t(`routes.status.${status}`),
             value: formatNumber(summaries.filter((summary) => summary.status === status).length),
           }))}
         />
