@@ -1,17 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
-import { Text } from './ui/Text';
+import { Text, type TextProps } from './ui/Text';
 
 export type Detail = string | null | undefined | false;
 
+interface DetailLineProps extends Pick<TextProps, 'variant' | 'color' | 'selectable'> {
+  details: readonly Detail[];
+}
+
 /** Secondary details that wrap between items. Joined into one text, Japanese would wrap inside a name. */
-export function DetailLine({ details }: { details: readonly Detail[] }) {
+export function DetailLine({ details, ...textProps }: DetailLineProps) {
   const shownDetails = details.filter(Boolean);
   return (
     <View style={styles.line}>
       {shownDetails.map((detail, index) => (
-        <Text key={index} variant="caption" color="textSecondary" style={styles.detail}>
+        <Text key={index} variant="caption" color="textSecondary" {...textProps} style={styles.detail}>
           {index < shownDetails.length - 1 ? `${detail}\u00A0·` : detail}
         </Text>
       ))}

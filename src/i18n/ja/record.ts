@@ -10,8 +10,8 @@ export const record: JapaneseMessages<typeof english> = {
   changesSaved: '変更を保存しました',
   chooser: {
     search: '神社・お寺・お城を検索',
-    nearby: '近くのスポット',
-    nearest: '最寄りのスポット',
+    nearby: 'この近く',
+    nearest: '最寄りの場所',
     nearPhoto: '撮影場所の近く',
     locating: '近くのスポットを探しています…',
     askLocation: '位置情報を許可すると、近くのスポットが表示されます。名前でも検索できます。',

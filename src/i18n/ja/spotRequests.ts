@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const spotRequests: JapaneseMessages<typeof english> = {
   form: {
-    title: '追加リクエスト',
+    title: '追加をリクエスト',
     introduction: '運営が内容を確認します。スポットが追加されるまで、記録は下書きとして保存されます。',
     name: '名称',
     namePlaceholder: '案内板や御朱印にある名前',
@@ -36,7 +36,7 @@ export const spotRequests: JapaneseMessages<typeof english> = {
     notFound: 'ピンが日本国外にあるようです。ピンを動かすか、都道府県を選んでください。',
   },
   list: {
-    title: 'スポットのリクエスト',
+    title: '追加リクエスト',
     emptyTitle: 'リクエストはありません',
     emptyMessage: '見つからない神社・お寺・お城は、\n追加をリクエストできます。',
     emptyAction: 'スポットを探す',

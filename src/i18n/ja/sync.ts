@@ -11,12 +11,12 @@ export const sync: JapaneseMessages<typeof english> = {
   refusedCount_other: '確認が必要な変更 {{count, number}}件',
   summary: {
     syncedTitle: 'すべて同期済みです',
-    syncedMessage: '記録はこの端末とアカウントの両方に保存されています。',
+    syncedMessage: '記録は端末とアカウントの\n両方に保存されています。',
     nothingWaitingTitle: '送信待ちはありません',
-    unreachableMessage: 'ほかの端末での変更は、接続できしだい反映されます。',
-    waitingMessage: 'すべてこの端末に保存済みです。電波が届くと自動で送信します。',
+    unreachableMessage: 'ほかの端末での変更は、\n接続できしだい反映されます。',
+    waitingMessage: 'すべてこの端末に保存済みです。\n電波が届くと自動で送信します。',
     sendingMessage: '送信中もアプリはそのまま使えます。',
-    refusedMessage: '内容は失われていません。ほかの変更は通常どおり同期されます。',
+    refusedMessage: '内容は失われていません。\nほかの変更は同期されます。',
     stillUnreachable: 'まだ同期できません。変更はこの端末に保存されています。',
   },
   device: {
@@ -39,7 +39,7 @@ export const sync: JapaneseMessages<typeof english> = {
   },
   refusals: {
     privateNeedsPremium: {
-      title: '非公開にはプレミアムが必要です',
+      title: '非公開はプレミアム限定です',
       message: '送信前にプレミアムの期限が切れました。どうするか選ぶまで、この端末に保管します。',
     },
     photosNeedPremium: {
@@ -77,13 +77,13 @@ export const sync: JapaneseMessages<typeof english> = {
     discard: '破棄する',
   },
   confirm: {
-    makePublicTitle: 'この記録を公開しますか？',
+    makePublicTitle: '記録を公開しますか？',
     makePublicMessage: '写真・御朱印・メモを、全員が見られるようになります。',
     removeImageTitle: 'この画像を外しますか？',
     removeImageMessage: '画像はこの端末から削除されます。',
-    discardVisitTitle: 'この記録を破棄しますか？',
+    discardVisitTitle: '記録を破棄しますか？',
     discardVisitMessage: 'この端末にしかないため、写真・御朱印・メモは失われます。',
-    discardChangeTitle: 'この変更を破棄しますか？',
+    discardChangeTitle: '変更を破棄しますか？',
     discardChangeMessage: 'まだ送信していない内容は失われます。',
   },
 };

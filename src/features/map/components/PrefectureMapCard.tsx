@@ -88,7 +88,7 @@ export function PrefectureMapCard({ selectedPrefectureCode, ...gestureOptions }:
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: SPACING.lg, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: SPACING.md, pointerEvents: 'box-none' },
   resetButton: { position: 'absolute', right: 0, bottom: 0 },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
 });

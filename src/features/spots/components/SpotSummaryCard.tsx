@@ -9,6 +9,7 @@ import { CategoryIcon } from '../../../components/art/CategoryIcon';
 import { CategoryPicture } from '../../../components/art/CategoryPicture';
 import { Seal } from '../../../components/art/Seal';
 import { VISIT_INSCRIPTIONS } from '../../../components/art/sealInscriptions';
+import { DetailLine } from '../../../components/DetailLine';
 import { NavigateSheet } from '../../../components/spots/NavigateSheet';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -47,9 +48,7 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
             <Text role="heading" variant="title">
               {format.getName(spot)}
             </Text>
-            <Text selectable color="textSecondary">
-              {joinDetails(format.getSecondaryName(spot), spot.nameKana)}
-            </Text>
+            <DetailLine selectable variant="body" details={[format.getSecondaryName(spot), spot.nameKana]} />
           </View>
           {isVisited && (
             <View accessible role="img" aria-label={t('spots.visited')} style={styles.seal}>
@@ -94,9 +93,9 @@ const styles = StyleSheet.create({
   picture: { width: '100%', height: 170 },
   body: { gap: SPACING.sm, padding: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stack: { alignItems: 'flex-start', gap: SPACING.sm },
+  stack: { gap: SPACING.sm },
   names: { flex: 1 },
-  seal: { transform: [{ rotate: '8deg' }] },
+  seal: { alignSelf: 'flex-start', transform: [{ rotate: '8deg' }] },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.xs },
   action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { UserLink } from '../../../components/community/UserLink';
+import { DetailLine } from '../../../components/DetailLine';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -13,7 +14,6 @@ import { VisitTags } from '../../../components/visits/VisitTags';
 import { SPACING } from '../../../constants/theme';
 import { useSpot } from '../../../hooks/catalog/useSpot';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../i18n/createFormatter';
 import { GoshuinSection } from './GoshuinSection';
 import { ImageViewer } from './ImageViewer';
 import { LikeButton } from './LikeButton';
@@ -43,14 +43,22 @@ export function VisitDetailBody({ visit, syncState, author, children }: VisitDet
         <Text role="heading" variant="title">
           {format.getVisitTitle(visit, spot)}
         </Text>
-        <Text color="textSecondary">
-          {spot ? format.formatSpotSubtitle(spot) : format.getPrefectureName(visit.prefectureCode)}
-        </Text>
+        <DetailLine
+          variant="body"
+          details={[
+            spot && format.getSecondaryName(spot),
+            format.getPrefectureName((spot ?? visit).prefectureCode),
+          ]}
+        />
         <View style={styles.date}>
           <Icon name="calendar-outline" size={16} color="accentText" />
-          <Text variant="captionStrong" style={styles.dateText}>
-            {joinDetails(format.formatDate(visit.visitDate), formatEraDate(visit.visitDate))}
-          </Text>
+          <View style={styles.dateText}>
+            <DetailLine
+              variant="captionStrong"
+              color="text"
+              details={[format.formatDate(visit.visitDate), formatEraDate(visit.visitDate)]}
+            />
+          </View>
         </View>
         <VisitTags isPrivate={visit.isPrivate} syncState={syncState} />
       </View>

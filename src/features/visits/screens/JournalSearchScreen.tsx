@@ -78,5 +78,5 @@ export function JournalSearchScreen({ route }: RootScreenProps<'JournalSearch'>)
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });
