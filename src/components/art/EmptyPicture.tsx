@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
@@ -6,6 +7,7 @@ import { FIXED_COLORS, type ThemeColors } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { BUILDING_PATHS } from './buildingPaths';
 
+const MIN_HEIGHT = 84;
 const MAX_HEIGHT = 150;
 /** Leaves room for the message and its action on a short phone or with large text. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.19;
@@ -142,7 +144,7 @@ export type EmptyPictureName = keyof typeof MOTIFS;
 export function EmptyPicture({ name }: { name: EmptyPictureName }) {
   const { colors } = useTheme();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, (windowHeight * MAX_WINDOW_HEIGHT_FRACTION) / fontScale);
+  const height = clamp((windowHeight * MAX_WINDOW_HEIGHT_FRACTION) / fontScale, MIN_HEIGHT, MAX_HEIGHT);
   return (
     <Svg aria-hidden width={200} height={height} viewBox="0 0 200 150">
       <Circle cx={100} cy={72} r={66} fill={colors.accentSurface} />

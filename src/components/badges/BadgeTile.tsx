@@ -43,13 +43,14 @@ export function BadgeTile({
         variant="captionStrong"
         color={isLocked ? 'textSecondary' : 'text'}
         isCentered
+        maxFontSizeMultiplier={1.6}
         numberOfLines={maxNameLineCount}
         style={styles.name}
       >
         {name}
       </Text>
       {!!caption && (
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.6}>
           {caption}
         </Text>
       )}

@@ -16,7 +16,7 @@ export function RankProgress({ spotCount }: { spotCount: number }) {
       {nextRank && (
         <ProgressBar value={spotCount - minSpotCount} max={nextRank.minSpotCount - minSpotCount} />
       )}
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.6}>
         {nextRank
           ? t('profile.toNextRank', {
               count: nextRank.minSpotCount - spotCount,

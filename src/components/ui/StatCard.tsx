@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
   },
-  halfWidthCell: { minWidth: '45%' },
+  halfWidthCell: { flexBasis: '45%' },
 });

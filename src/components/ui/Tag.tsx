@@ -26,7 +26,7 @@ export function Tag({ label, icon, tone = 'accent' }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} style={styles.label}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 export const premium: JapaneseMessages<typeof english> = {
   title: 'めぐり帖プレミアム',
   tagline: '旅の記録を、\nもっと豊かに。',
-  member: 'プレミアム会員です',
+  member: 'プレミアム会員',
   memberUntil: '{{date}}まで有効です。管理・解約はアプリストアで行えます。',
   lapsed: 'プレミアムは{{date}}に終了しました。写真はそのまま残り、非公開の記録も非公開のままです。',
   benefits: {

@@ -39,7 +39,7 @@ export const profile: JapaneseMessages<typeof english> = {
     browse: 'タイムラインへ',
   },
   blocked: {
-    title: 'ブロック中のユーザー',
+    title: 'ブロックリスト',
     emptyTitle: 'ブロック中の人はいません',
     emptyMessage: '相手のプロフィールや記録の\nメニューからブロックできます。',
     profileTitle: '{{name}}さんを\nブロック中です',

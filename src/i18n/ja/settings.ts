@@ -14,7 +14,7 @@ export const settings: JapaneseMessages<typeof english> = {
   unsyncedCount: '{{count, number}}件が未同期',
   import: 'CSVから取り込む',
   export: '記録を書き出す',
-  blockedUsers: 'ブロック中のユーザー',
+  blockedUsers: 'ブロックリスト',
   version: 'バージョン',
   signOutTitle: 'ログアウトしますか？',
   signOutMessage: '再度ログインするには、\nインターネット接続が必要です。',

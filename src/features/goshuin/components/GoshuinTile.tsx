@@ -53,22 +53,22 @@ export const GoshuinTile = memo(function GoshuinTile({
           style={styles.image}
         />
       </View>
-      <View style={styles.caption}>
-        <View style={styles.text}>
-          <Text variant="name" maxFontSizeMultiplier={1.4} numberOfLines={2}>
-            {spotName}
-          </Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary">
+      <View>
+        <Text variant="name" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+          {spotName}
+        </Text>
+        <View style={styles.caption}>
+          <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary" style={styles.text}>
             {caption}
           </Text>
+          {isSelecting && (
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              color={isSelected ? 'primary' : 'borderStrong'}
+            />
+          )}
         </View>
-        {isSelecting && (
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isSelected ? 'primary' : 'borderStrong'}
-          />
-        )}
       </View>
     </Touchable>
   );
