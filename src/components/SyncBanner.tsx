@@ -64,7 +64,7 @@ export function SyncBanner() {
           )}
         </View>
       </Touchable>
-      {isRefusalShown && !hasLargeText && (
+      {isRefusalShown && (
         <Button variant="link" isCompact label={t('sync.review')} onPress={openSyncStatus} />
       )}
       {canSyncNow && hasLargeText && (
