@@ -8,7 +8,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   openSettings: 'Open Settings',
   remove: 'Remove',

@@ -7,15 +7,14 @@ export const account: JapaneseMessages<typeof english> = {
   intro: 'すぐにログアウトし、この端末のデータを消去します。サーバー上のデータは30日以内に削除されます。',
   whatIsDeleted: '削除されるもの',
   visits: '記録、写真、御朱印',
-  progress: '地図、巡礼の進み具合、ランク、バッジ',
+  progress: '地図、巡礼、ランク、バッジ',
   community: 'プロフィール、いいね、フォロー',
   beforeYouGo: '削除する前に',
   exportTitle: '記録を書き出す',
-  exportDetail: '記録と写真をファイルとして残せます（無料）。',
+  exportDetail: '無料でファイルに残せます。',
   subscription:
     'アカウントを削除しても、プレミアムの定期購入は解約されません。App Store または Google Play で解約してください。',
-  needsConnection:
-    'アカウントの削除にはインターネット接続が必要です。電波の届く場所でもう一度お試しください。',
+  needsConnection: '削除にはインターネット接続が必要です。\n電波の届く場所でお試しください。',
   confirmTitle: 'アカウントを削除しますか？',
   confirmMessage: 'すべての記録、写真、御朱印が\n失われ、元に戻せません。',
   confirm: '完全に削除する',

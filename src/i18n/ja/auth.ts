@@ -20,7 +20,7 @@ export const auth: JapaneseMessages<typeof english> = {
   continueWith: { apple: 'Appleで続ける', google: 'Googleで続ける' },
   agreement: '続けると、以下に同意したものとみなされます。',
   offline: 'オフラインです。ログインには通信が必要ですが、その後は圏外でも使えます。',
-  profileUnavailable: 'アカウントを読み込めませんでした',
+  profileUnavailable: 'アカウントを\n読み込めませんでした',
   failure: {
     wrongCredentials: 'メールアドレスまたはパスワードが違います。',
     emailInUse: 'このメールアドレスは登録済みです。前の画面からログインしてください。',

@@ -40,7 +40,7 @@ export const community: JapaneseMessages<typeof english> = {
     send: '報告する',
     failed: '報告を送信できませんでした。通信状況を確認して、もう一度お試しください。',
     sentTitle: '報告を送信しました',
-    sentMessage: 'ご協力ありがとうございます。コミュニティガイドラインに沿って確認します。',
+    sentMessage: 'ご協力ありがとうございます。利用ガイドラインに沿って確認します。',
     discardTitle: '入力した内容を破棄しますか？',
     discard: '破棄する',
   },

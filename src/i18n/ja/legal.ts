@@ -15,7 +15,7 @@ export const legal: JapaneseMessages<typeof english> = {
       },
       conduct: {
         heading: '禁止事項',
-        body: 'コミュニティガイドラインを守ってください。不適切な内容や迷惑行為は一切認めません。違反があった場合は、記録の削除やアカウントの停止を行うことがあります。',
+        body: '利用ガイドラインを守ってください。不適切な内容や迷惑行為は一切認めません。違反があった場合は、記録の削除やアカウントの停止を行うことがあります。',
       },
       premium: {
         heading: 'プレミアム',
@@ -30,7 +30,7 @@ export const legal: JapaneseMessages<typeof english> = {
     },
   },
   guidelines: {
-    title: 'コミュニティガイドライン',
+    title: '利用ガイドライン',
     sections: {
       places: {
         heading: '場所への敬意',

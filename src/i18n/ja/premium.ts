@@ -9,9 +9,9 @@ export const premium: JapaneseMessages<typeof english> = {
   lapsed: 'プレミアムは{{date}}に終了しました。写真はそのまま残り、非公開の記録も非公開のままです。',
   benefits: {
     photos: { title: '写真を1件につき{{premiumLimit}}枚まで', detail: '無料プランは{{freeLimit}}枚まで' },
-    privacy: { title: '非公開の記録', detail: '自分だけに表示。進み具合には反映されます' },
+    privacy: { title: '非公開の記録', detail: '自分だけに表示、集計には反映' },
     statistics: { title: '統計', detail: '月別・年別・種類別のグラフ' },
-    routes: { title: 'すべての巡礼の進み具合', detail: '最初と最後の参拝日、かかった日数も' },
+    routes: { title: 'すべての巡礼の進み具合', detail: '参拝した期間と日数も表示' },
     badges: { title: '巡礼の達成バッジ', detail: '達成済みの巡礼の分も受け取れます' },
   },
   price: { month: '月額 {{price}}', year: '年額 {{price}}' },

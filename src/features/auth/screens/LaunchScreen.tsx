@@ -16,7 +16,7 @@ export function LaunchScreen({ onRetry }: { onRetry?: () => void }) {
   const services = useServices();
 
   return (
-    <NavySurface style={styles.screen}>
+    <NavySurface isVertical style={styles.screen}>
       <StatusBar style="light" />
       <Image aria-hidden source={require('../../../../assets/splash.png')} style={styles.emblem} />
       {onRetry ? (

@@ -35,7 +35,6 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           leading={<Avatar displayName={profile.displayName} avatarUrl={profile.avatarUrl} size={52} />}
           title={profile.displayName}
           subtitle={email ?? undefined}
-          value={t('common.edit')}
           onPress={() => navigation.navigate('EditProfile')}
         />
       </RowGroup>
