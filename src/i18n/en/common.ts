@@ -8,6 +8,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  edit: 'Edit',
   loading: 'Loading',
   openSettings: 'Open Settings',
   remove: 'Remove',

@@ -11,6 +11,7 @@ export const common: JapaneseMessages<typeof english> = {
   close: '閉じる',
   delete: '削除',
   done: '完了',
+  edit: '編集',
   loading: '読み込み中',
   openSettings: '設定を開く',
   remove: '削除',

@@ -4,7 +4,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 export const exporting: JapaneseMessages<typeof english> = {
   title: '記録を書き出す',
   heading: '記録を手元に残す',
-  introduction: '記録と写真をZIPファイルにします。',
+  introduction: '記録と写真をZIPにまとめます。',
   contents: {
     title: 'ファイルの内容',
     visits: '記録',
@@ -38,7 +38,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     missingTitle_other: '{{count, number}}枚の画像を取得できませんでした',
     missingMessage:
       '通信状況を確認して、もう一度作成してください。不足している画像は missing-images.txt に記載しています。',
-    hint: 'アプリの外に保存しておきましょう。',
+    hint: 'アプリの外に保存しましょう。',
     share: '保存・共有',
     again: 'もう一度作成',
     shareFailed: '共有画面を開けませんでした。もう一度お試しください。',

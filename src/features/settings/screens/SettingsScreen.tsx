@@ -32,9 +32,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     <Screen isScrollable header={<Header title={t('settings.title')} />}>
       <RowGroup>
         <ListRow
-          leading={<Avatar displayName={profile.displayName} avatarUrl={profile.avatarUrl} size={52} />}
+          leading={<Avatar displayName={profile.displayName} avatarUrl={profile.avatarUrl} size={40} />}
           title={profile.displayName}
           subtitle={email ?? undefined}
+          value={t('common.edit')}
           onPress={() => navigation.navigate('EditProfile')}
         />
       </RowGroup>
