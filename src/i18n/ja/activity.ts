@@ -14,7 +14,7 @@ export const activity: JapaneseMessages<typeof english> = {
   },
   empty: {
     title: 'お知らせはまだありません',
-    message: 'いいねや新しいフォロワー、\nスポット申請の結果が届きます。',
+    message: 'いいねや新しいフォロワー、\nリクエストの結果が届きます。',
     action: '記録する',
   },
 };

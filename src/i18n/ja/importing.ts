@@ -5,7 +5,7 @@ export const importing: JapaneseMessages<typeof english> = {
   title: 'CSVから取り込む',
   reviewTitle: '取り込み内容の確認',
   intro: {
-    title: 'これまでの参拝をまとめて',
+    title: '過去の参拝を追加',
     message: '1行に1件ずつ書いたCSVまたはTSVファイルを選んでください。保存する前に内容を確認できます。',
     example: '記入例',
     columns: { place: '寺社名', date: '参拝日', prefecture: '都道府県' },

@@ -18,7 +18,7 @@ export const profile: JapaneseMessages<typeof english> = {
     premium: 'プレミアム',
     premiumActive: '利用中',
     import: '過去の記録を取り込む',
-    spotRequests: 'スポットの申請',
+    spotRequests: '追加リクエスト',
     settings: '設定',
     deleteAccount: 'アカウントを削除',
   },

@@ -47,7 +47,7 @@ export const spotRequests: JapaneseMessages<typeof english> = {
   status: { unsent: '未送信', pending: '確認中', approved: '承認済み', rejected: '見送り' },
   explanation: {
     unsent: 'この端末に保存されています。通信できるようになると送信します。',
-    pending: '確認が終わると、お知らせでご連絡します。',
+    pending: '結果はお知らせに届きます。',
     approved: 'スポットが追加されました。記録を保存できます。',
     rejected: '別の名前で登録されている場合があります。下書きのスポットは選び直せます。',
     visited: 'スポットが追加され、記録も保存されています。',

@@ -33,7 +33,7 @@ export const spots: JapaneseMessages<typeof english> = {
     search: '名前で検索',
     notVisited: '未訪問',
     inRange: '{{radius}}キロ以内',
-    noneInRange: '{{radius}}キロ以内にはありません。最寄りのスポットを表示しています。',
+    noneInRange: '{{radius}}キロ以内にはありません。最寄りの場所を表示します。',
     noMatch: '該当するスポットなし',
     noMatchMessage: '絞り込みを外してお試しください。',
     clearFilters: '絞り込みを解除',

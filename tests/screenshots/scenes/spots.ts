@@ -51,6 +51,7 @@ export const scenes: Scene[] = [
     showsLoading: true,
     run: (app) => app.hangFirestore().then(() => openUnknownSpot(app)),
   },
+  { name: 'detail-error', user: 'empty', run: (app) => app.failFirestore().then(() => openUnknownSpot(app)) },
   { name: 'detail-not-available', user: 'empty', run: openUnknownSpot },
   { name: 'history', user: 'empty', run: (app) => openHistory(app, ZENTSUJI, sendArticle) },
   {
