@@ -3,7 +3,7 @@ export const spotRequests = {
     title: 'Request a place',
     introduction: 'We check each request. Your visit waits as a draft until the place is added.',
     name: 'Name',
-    namePlaceholder: 'As on its sign or stamp',
+    namePlaceholder: 'As on its sign',
     nameInvalid: 'Enter a name of up to {{limit}} characters.',
     category: 'Category',
     location: 'Location',
