@@ -1,6 +1,6 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import { getPrefecture } from '@meguricho/domain/geography/prefectures';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,8 +21,8 @@ import { SpotSummaryCard } from './SpotSummaryCard';
 const FIRST_VISIT_COUNT = 3;
 const MORE_VISIT_COUNT = 20;
 
-/** Everything on a spot's page that works offline. */
-export function SpotOverview({ spot }: { spot: Spot }) {
+/** Everything on a spot's page that works offline. Memoised, because it heads a list that renders with each page. */
+export const SpotOverview = memo(function SpotOverview({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
   const routes = useCatalog().getRoutesForSpot(spot.id);
   const ownVisits = useVisits().filter((visit) => visit.spotId === spot.id);
@@ -71,7 +71,7 @@ export function SpotOverview({ spot }: { spot: Spot }) {
       <SectionHeader title={t('spots.publicVisits')} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
