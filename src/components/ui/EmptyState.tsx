@@ -21,7 +21,7 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
         {title}
       </Text>
       {!!message && (
-        <Text color="textSecondary" isCentered>
+        <Text color="textSecondary" isCentered style={styles.message}>
           {message}
         </Text>
       )}
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { marginTop: SPACING.sm },
+  message: { alignSelf: 'stretch' },
   action: { marginTop: SPACING.md, minWidth: 180 },
 });

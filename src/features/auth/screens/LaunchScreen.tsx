@@ -24,7 +24,7 @@ export function LaunchScreen({ onRetry }: { onRetry?: () => void }) {
           <Text role="heading" variant="heading" isCentered>
             {t('auth.profileUnavailable')}
           </Text>
-          <Text color="textSecondary" isCentered>
+          <Text color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
             {t('common.error.message')}
           </Text>
           <Button label={t('common.retry')} onPress={onRetry} style={styles.retry} />
