@@ -49,5 +49,5 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: MIN_TOUCH_SIZE / 2 },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: 19 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, borderRadius: 19 },
 });

@@ -75,7 +75,7 @@ export const importing = {
     namesakes: 'Places with this name',
     suggestions: 'Did you mean',
     none: 'Search for it by another name or spelling.',
-    applyToAll: 'Use for the {{count, number}} rows with this name',
+    applyToAll: 'Use for all {{count, number}} rows',
     exclude: 'Leave out of the import',
   },
   mixedVisibility_one: '{{count, number}} private visit stays private. Everyone can see the rest.',
