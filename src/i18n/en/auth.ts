@@ -16,7 +16,7 @@ export const auth = {
   or: 'or',
   continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
   agreement: 'By continuing you agree to:',
-  offline: 'You’re offline. You need signal to sign in; after that the app works without it.',
+  offline: 'You’re offline. Signing in needs a connection.',
   profileUnavailable: 'Couldn’t load your account',
   failure: {
     wrongCredentials: 'That e-mail and password don’t match. Check them, or reset your password.',

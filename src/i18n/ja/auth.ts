@@ -19,7 +19,7 @@ export const auth: JapaneseMessages<typeof english> = {
   or: 'または',
   continueWith: { apple: 'Appleで続ける', google: 'Googleで続ける' },
   agreement: '続けると、以下に同意したものとみなされます。',
-  offline: 'オフラインです。ログインには通信が必要ですが、その後は圏外でも使えます。',
+  offline: 'オフラインです。\nログインには通信が必要です。',
   profileUnavailable: 'アカウントを\n読み込めませんでした',
   failure: {
     wrongCredentials: 'メールアドレスまたはパスワードが違います。',

@@ -35,7 +35,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     title: 'ファイルができました',
     incompleteTitle: '一部の画像がありません',
     imageCount_other: '画像{{count, number}}枚',
-    missingTitle_other: '{{count, number}}枚の画像を取得できませんでした',
+    missingTitle_other: '{{count, number}}枚の画像が不足しています',
     missingMessage:
       '通信状況を確認して、もう一度作成してください。不足している画像は missing-images.txt に記載しています。',
     hint: 'アプリの外に保存しましょう。',

@@ -127,5 +127,16 @@ export const scenes: Scene[] = [
     run: (app) => app.navigate('FollowList', { userId: 'demo-sora', relation: 'followers' }),
   },
   { name: 'blocked', user: createBlockingUser, run: (app) => app.navigate('BlockedUsers') },
+  {
+    name: 'blocked-loading',
+    user: 'empty',
+    showsLoading: true,
+    run: (app) => app.hangFirestore().then(() => app.navigate('BlockedUsers')),
+  },
+  {
+    name: 'blocked-error',
+    user: 'empty',
+    run: (app) => app.failFirestore().then(() => app.navigate('BlockedUsers')),
+  },
   { name: 'blocked-empty', user: 'empty', run: (app) => app.navigate('BlockedUsers') },
 ];
