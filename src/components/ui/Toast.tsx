@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { NavySurface } from './NavySurface';
 import { Text } from './Text';
@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.gold,
   },
   message: { flex: 1 },
 });

@@ -43,7 +43,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       footer={
         <>
           {(deletion.isError || !isOnline) && (
-            <Text role="alert" variant="caption" color="seal" isCentered>
+            <Text role="alert" variant="caption" color="seal" isCentered maxFontSizeMultiplier={1.4}>
               {t('account.needsConnection')}
             </Text>
           )}
