@@ -9,7 +9,7 @@ export async function reopenWithoutJournal(app: OpenedApp, fault: 'hang' | 'fail
   await app.page.evaluate(async () => {
     const { keyValueStore } = globalThis.devEnvironment.services;
     const keys = await keyValueStore.getAllKeys();
-    await keyValueStore.multiRemove(keys.filter((key) => /\/(visits|cursors)\//.test(key)));
+    await keyValueStore.multiRemove(keys.filter((key) => /\/(visits|documents|cursors)\//.test(key)));
   });
   await app.page.reload();
   await app.waitFor(app.t('common.tabs.record'));

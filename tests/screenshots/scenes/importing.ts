@@ -42,6 +42,13 @@ export const scenes: Scene[] = [
       await app.navigate('Import');
     },
   },
+  {
+    name: 'loading',
+    user: 'free',
+    showsLoading: true,
+    run: (app) => reopenWithoutJournal(app, 'hang').then(() => app.navigate('Import')),
+  },
+  { name: 'offline', user: 'empty', run: (app) => app.setOffline(true).then(() => openGroup(app, 'ready')) },
   { name: 'review', user: 'empty', run: (app) => openGroup(app, 'undecided') },
   { name: 'review-matched', user: 'empty', run: (app) => openGroup(app, 'ready') },
   { name: 'review-invalid', user: 'empty', run: (app) => openGroup(app, 'invalid') },

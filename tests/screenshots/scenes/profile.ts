@@ -138,5 +138,14 @@ export const scenes: Scene[] = [
     user: 'empty',
     run: (app) => app.failFirestore().then(() => app.navigate('BlockedUsers')),
   },
+  {
+    name: 'blocked-offline',
+    user: createBlockingUser,
+    async run(app) {
+      await app.navigate('BlockedUsers');
+      await app.waitUntilLoaded();
+      await app.setOffline(true);
+    },
+  },
   { name: 'blocked-empty', user: 'empty', run: (app) => app.navigate('BlockedUsers') },
 ];

@@ -4,6 +4,7 @@ import { POSITIONS } from '../../../dev/fakes/fakeSettings';
 import type { OpenedApp } from '../../browser/openApp';
 import { getSpot } from '../../support/catalogSpots';
 import { WIKIPEDIA_PAGES } from '../../support/wikipediaPages';
+import { createJournalScenes } from '../journalScenes';
 import type { Scene } from '../Scene';
 
 const ZENTSUJI = 'kagawa-zentsu-ji';
@@ -78,7 +79,7 @@ export const scenes: Scene[] = [
   { name: 'nearby-denied', user: 'empty', fakes: { locationPermission: 'denied' }, run: openNearby },
   { name: 'nearby-loading', user: 'empty', fakes: { position: null }, showsLoading: true, run: openNearby },
   { name: 'nearby-no-fix', user: 'empty', fakes: { position: null }, run: openNearby },
-  { name: 'bookmarks', user: 'premium', run: openBookmarks },
+  ...createJournalScenes('bookmarks', openBookmarks),
   { name: 'bookmarks-map', user: 'premium', run: (app) => openBookmarks(app).then(() => showMap(app)) },
   { name: 'bookmarks-empty', user: 'empty', run: openBookmarks },
 ];

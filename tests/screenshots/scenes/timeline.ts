@@ -70,6 +70,22 @@ export const scenes: Scene[] = [
   { name: 'search-results', user: 'premium', run: (app) => searchPlace(app, 'itsukushima') },
   { name: 'search-visits', user: 'premium', run: (app) => openSpotVisits(app, 'tokushima-ryozen-ji') },
   {
+    name: 'search-loading',
+    user: 'empty',
+    showsLoading: true,
+    run: (app) => app.hangFirestore().then(() => openSpotVisits(app, 'tokushima-ryozen-ji')),
+  },
+  {
+    name: 'search-error',
+    user: 'empty',
+    run: (app) => app.failFirestore().then(() => openSpotVisits(app, 'tokushima-ryozen-ji')),
+  },
+  {
+    name: 'search-offline',
+    user: 'empty',
+    run: (app) => app.setOffline(true).then(() => searchPlace(app, 'itsukushima')),
+  },
+  {
     name: 'search-no-visits',
     user: 'premium',
     run: (app) => openSpotVisits(app, 'hokkaido-funadama-shrine'),
