@@ -67,6 +67,8 @@ function definePhoneProject(displayName, { watchPlugins, ...preset }, testMatch)
 
 module.exports = {
   testTimeout: 60_000,
+  // Each test file that loads the whole app leaves several hundred megabytes in its worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     defineNodeProject('unit', ['<rootDir>/{catalog,dev,functions,packages,src}/**/*.test.ts']),
     defineNodeProject('server', ['<rootDir>/tests/{rules,functions,integration}/**/*.test.ts']),
