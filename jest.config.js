@@ -78,6 +78,7 @@ module.exports = {
       '<rootDir>/tests/{acceptance,flows}/**/*.test.tsx',
     ]),
     definePhoneProject('android', androidPreset, ['<rootDir>/tests/acceptance/**/*.test.tsx']),
+    definePhoneProject('bulk', iosPreset, ['<rootDir>/tests/bulk/**/*.test.tsx']),
     defineNodeProject('e2e', ['<rootDir>/tests/e2e/**/*.test.ts']),
     defineNodeProject('bundles', ['<rootDir>/tests/bundles/**/*.test.ts']),
   ],
