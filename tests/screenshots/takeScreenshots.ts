@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { limitAsync } from 'es-toolkit';
+import { limitAsync, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { registerShutdownTask, runScript } from '../../dev/scripts/lib/runScript';
@@ -59,7 +59,8 @@ async function loadScenes(prefixes: string[]): Promise<Scene[]> {
         .filter(({ name }) => prefixes.some((prefix) => name.startsWith(prefix))),
     );
   }
-  return matchingScenes;
+  // A scene with a user of its own can add visits to the timeline that the demo users see, so it runs last.
+  return sortBy(matchingScenes, [({ user }) => Number(typeof user === 'function')]);
 }
 
 runScript(async () => {

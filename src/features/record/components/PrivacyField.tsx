@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
+    marginVertical: -SPACING.xs,
   },
   premiumOffer: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });

@@ -58,10 +58,11 @@ export function VisitFields({ editor, visitId, missingSpot }: VisitFieldsProps) 
         />
       )}
       <VisitDateField editor={editor} visitId={visitId} />
+      {/* Above the images, so that it is seen before Save without scrolling. */}
+      <PrivacyField editor={editor} />
       <GoshuinField editor={editor} />
       <PhotosField editor={editor} />
       <NoteField form={editor.form} />
-      <PrivacyField editor={editor} />
     </>
   );
 }
