@@ -6,6 +6,7 @@ import { JournalGate } from '../../../components/JournalGate';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollableBody } from '../../../components/ui/ScrollableBody';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
@@ -32,14 +33,19 @@ export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {
 
   if (rows.length === 0) {
     return (
-      <Screen isScrollable header={<Header title={t('spots.bookmark')} />}>
+      <Screen header={<Header title={t('spots.bookmark')} />}>
         <JournalGate skeleton={<SkeletonRows />}>
-          <EmptyState
-            picture="pin"
-            title={t('spots.bookmarks.empty')}
-            message={t('spots.bookmarks.emptyMessage')}
-            action={{ label: t('spots.bookmarks.findPlaces'), onPress: () => navigation.navigate('Nearby') }}
-          />
+          <ScrollableBody>
+            <EmptyState
+              picture="pin"
+              title={t('spots.bookmarks.empty')}
+              message={t('spots.bookmarks.emptyMessage')}
+              action={{
+                label: t('spots.bookmarks.findPlaces'),
+                onPress: () => navigation.navigate('Nearby'),
+              }}
+            />
+          </ScrollableBody>
         </JournalGate>
       </Screen>
     );
