@@ -31,6 +31,7 @@ const RESOLVER = '<rootDir>/tests/support/jest/resolver.js';
 const MODULE_REPLACEMENTS = { '^expo-crypto$': '<rootDir>/tests/support/jest/expoCrypto.ts' };
 const EMULATOR_SETUP = '<rootDir>/tests/support/jest/emulatorEnvironment.ts';
 const TEST_HOOKS = [
+  '<rootDir>/tests/support/jest/disableKeepAlive.ts',
   '<rootDir>/tests/support/jest/cleanupHooks.ts',
   '<rootDir>/tests/support/indexes/checkClientIndexes.ts',
 ];
