@@ -54,7 +54,7 @@ it('saves the waiting draft once the operator approves the request', async () =>
 
   await relaunchApp(phone);
   await pressTab('Profile');
-  await pressButton(/Spot requests/);
+  await pressButton(/Place requests/);
   await pressButton('Record your visit');
   await pressButton('Save visit');
 

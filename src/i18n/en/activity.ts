@@ -11,7 +11,7 @@ export const activity = {
   },
   empty: {
     title: 'No activity yet',
-    message: 'Likes, new followers and news of your spot requests appear here.',
+    message: 'Likes, new followers and news of your place requests appear here.',
     action: 'Record a visit',
   },
 };

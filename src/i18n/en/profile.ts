@@ -16,7 +16,7 @@ export const profile = {
     premium: 'Premium',
     premiumActive: 'Active',
     import: 'Import past visits',
-    spotRequests: 'Spot requests',
+    spotRequests: 'Place requests',
     settings: 'Settings',
     deleteAccount: 'Delete account',
   },

@@ -33,7 +33,7 @@ export const spotRequests = {
     notFound: 'The pin doesn’t seem to be in Japan. Move it, or choose the prefecture.',
   },
   list: {
-    title: 'Spot requests',
+    title: 'Place requests',
     emptyTitle: 'No requests yet',
     emptyMessage: 'If a search doesn’t find a shrine, temple or castle, you can ask us to add it.',
     emptyAction: 'Find a place',
