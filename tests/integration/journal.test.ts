@@ -170,6 +170,24 @@ describe('the server’s answer', () => {
     expect(app.getRefusals()).toEqual(['photosNeedPremium']);
   });
 
+  it.each([
+    ['premium', true, 'imageRefused'],
+    ['lapsed', false, 'privateNeedsPremium'],
+  ] as const)('decides on going private before any upload for a %s user', async (plan, isPrivate, reason) => {
+    const app = await startApp(plan);
+    const visitId = await app.saveVisit();
+    await app.journal.syncNow();
+
+    await app.journal.editVisit(visitId, {
+      isPrivate: true,
+      photos: [await app.addPhoto(new Uint8Array(100))],
+    });
+    await app.journal.syncNow();
+
+    expect(await app.readServerVisits()).toMatchObject([{ isPrivate }]);
+    expect(app.getRefusals()).toEqual([reason]);
+  });
+
   it('refuses a file that is not a JPEG', async () => {
     const app = await startApp();
 

@@ -27,6 +27,8 @@ export class RefusalError extends Error {
 export interface JournalRemote {
   /** Resolves to the visit as the server now has it. */
   writeVisit: (entry: SaveEntry) => Promise<SyncedVisit>;
+  /** Writes only `isPrivate`, and only when the server's visit is public and `entry` makes it private. */
+  makeVisitPrivate: (entry: SaveEntry) => Promise<void>;
   deleteVisit: (visitId: string) => Promise<void>;
   /** Resolves to the record as the server now has it. */
   writeDocument: (record: DocumentRecord) => Promise<DocumentRecord>;

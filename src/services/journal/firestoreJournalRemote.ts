@@ -34,7 +34,7 @@ import {
   type SaveEntry,
   type SyncedVisit,
 } from './outboxEntries';
-import { getPremiumRefusal, mergeDocumentRecord, mergeVisitEntry } from './writeRules';
+import { getPremiumRefusal, isMadePrivateBy, mergeDocumentRecord, mergeVisitEntry } from './writeRules';
 
 const PAGE_TIMEOUT_MS = 30_000;
 
@@ -89,17 +89,21 @@ export function createFirestoreJournalRemote(firestore: Firestore, uid: string):
     return runWithTimeout(getDocFromServer(doc(firestore, collectionName, id)));
   }
 
+  async function fetchHasPremium(): Promise<boolean> {
+    const user = parseSnapshot(userSchema, await fetchSnapshot('users', uid));
+    return user !== null && isPremiumActive(user, new Date());
+  }
+
   /** The security rules give no reason for a denial. */
   async function explainVisitDenial(entry: SaveEntry): Promise<Refusal> {
-    const [tombstone, visit, userSnapshot] = await Promise.all([
+    const [tombstone, visit, hasPremium] = await Promise.all([
       fetchSnapshot('visitTombstones', entry.visitId),
       fetchSnapshot('visits', entry.visitId),
-      fetchSnapshot('users', uid),
+      fetchHasPremium(),
     ]);
     if (tombstone.exists()) return { reason: 'deletedElsewhere' };
+    if (hasPremium) return { reason: 'denied' };
 
-    const user = parseSnapshot(userSchema, userSnapshot);
-    if (user && isPremiumActive(user, new Date())) return { reason: 'denied' };
     const current = parseSnapshot(syncedVisitSchema, visit);
     return getPremiumRefusal(current, mergeVisitEntry(entry, current)) ?? { reason: 'denied' };
   }
@@ -125,6 +129,14 @@ export function createFirestoreJournalRemote(firestore: Firestore, uid: string):
     if (current) transaction.update(reference, fields);
     else transaction.set(reference, { ...fields, userId: uid, createdAt: serverTimestamp() });
     return next;
+  }
+
+  async function makeVisitPrivate(transaction: Transaction, entry: SaveEntry): Promise<void> {
+    const snapshot = await transaction.get(doc(firestore, 'visits', entry.visitId));
+    const current = parseSnapshot(syncedVisitSchema, snapshot);
+    if (current && isMadePrivateBy(entry, current)) {
+      transaction.update(snapshot.ref, { isPrivate: true, updatedAt: serverTimestamp() });
+    }
   }
 
   async function deleteVisit(transaction: Transaction, visitId: string): Promise<void> {
@@ -169,6 +181,11 @@ export function createFirestoreJournalRemote(firestore: Firestore, uid: string):
       runWrite(
         (transaction) => writeVisit(transaction, entry),
         () => explainVisitDenial(entry),
+      ),
+    makeVisitPrivate: (entry) =>
+      runWrite(
+        (transaction) => makeVisitPrivate(transaction, entry),
+        async () => ({ reason: (await fetchHasPremium()) ? 'denied' : 'privateNeedsPremium' }),
       ),
     deleteVisit: (visitId) => runWrite((transaction) => deleteVisit(transaction, visitId)),
     writeDocument: (record) => runWrite((transaction) => writeDocument(transaction, record)),

@@ -21,6 +21,12 @@ export function applyEntry(entry: SaveEntry, visit: SyncedVisit = entry.visit): 
   return getUnappliedEdits(entry, visit).reduce(applyVisitEdit, visit);
 }
 
+/** Returns the edit that makes the visit private, unless a later one makes it public again. */
+export function findPrivacyEdit({ edits }: SaveEntry): VisitEdit | undefined {
+  const lastEdit = edits.filter(({ fields }) => fields.isPrivate !== undefined).at(-1);
+  return lastEdit?.fields.isPrivate ? lastEdit : undefined;
+}
+
 function getMediaPath(visitId: string, imageId: string, size: ImageSize): string {
   return `visits/${visitId}/${imageId}.${size}.jpg`;
 }

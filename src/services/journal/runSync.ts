@@ -1,10 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
 
 import type { JournalEnvironment } from './JournalEnvironment';
+import { isVisitDeleted } from './journalState';
 import { listOutboxEntries, type JournalTables } from './journalTables';
 import { getEntryKey, isSaveEntry, type OutboxEntry, type Refusal } from './outboxEntries';
+import { findPrivacyEdit } from './pendingVisits';
 import { pullChanges } from './pullChanges';
-import { sendEntry } from './sendEntry';
+import { sendEntry, sendPrivacyEdit, type RecordOutcome } from './sendEntry';
 import { getUploadPlan } from './uploadImages';
 
 export const MAX_CONCURRENT_WRITES = 10;
@@ -12,9 +14,11 @@ export const MAX_CONCURRENT_WRITES = 10;
 /** Only the user can resolve these. The others can end through a renewal or a change on the server. */
 const FINAL_REFUSAL_REASONS: readonly Refusal['reason'][] = ['deletedElsewhere', 'imageRefused'];
 
-/** Edits and deletes go first, because they may withdraw something that is public. */
+/** Deletes and edits come before creates, because they may withdraw something that is public. */
+const SEND_RANKS: Record<OutboxEntry['kind'], number> = { delete: 0, edit: 1, document: 1, create: 2 };
+
 function compareSendOrder(a: OutboxEntry, b: OutboxEntry): number {
-  return Number(a.kind === 'create') - Number(b.kind === 'create') || a.queuedAt - b.queuedAt;
+  return SEND_RANKS[a.kind] - SEND_RANKS[b.kind] || a.queuedAt - b.queuedAt;
 }
 
 /**
@@ -34,11 +38,22 @@ function selectBatch(tables: JournalTables, entries: OutboxEntry[]): OutboxEntry
   return uploadIndex === -1 ? batch : batch.slice(0, Math.max(uploadIndex, 1));
 }
 
-/** Resolves to whether the server answered for every key. */
-async function sendBatch(environment: JournalEnvironment, keys: readonly string[]): Promise<boolean> {
-  const results = await Promise.allSettled(keys.map((key) => sendEntry(environment, key)));
-  environment.database.store.setState({ upload: null });
-  await environment.database.update(async () => {
+function listRetryableRefusals(tables: JournalTables): Refusal[] {
+  return listOutboxEntries(tables)
+    .flatMap(({ refusal }) => refusal ?? [])
+    .filter(({ reason }) => !FINAL_REFUSAL_REASONS.includes(reason));
+}
+
+interface EntryRequest {
+  key: string;
+  send: () => Promise<RecordOutcome>;
+}
+
+/** Resolves to whether the server answered every request. */
+async function sendBatch({ database }: JournalEnvironment, batch: readonly EntryRequest[]): Promise<boolean> {
+  const results = await Promise.allSettled(batch.map(({ send }) => send()));
+  database.store.setState({ upload: null });
+  await database.update(async () => {
     for (const result of results) {
       if (result.status === 'fulfilled') await result.value();
     }
@@ -55,28 +70,56 @@ export async function runSync(
   shouldRetryRefused: boolean,
 ): Promise<boolean> {
   const { tables } = environment.database;
-  const attemptedKeys = new Set<string>();
+  /** Compared by identity: an entry that is refused again gets a new object, and waits for the next run. */
+  const refusalsToRetry = new Set(shouldRetryRefused ? listRetryableRefusals(tables) : []);
+  const attemptedPrivacyEditIds = new Set<string>();
   const failedKeys = new Set<string>();
   let hasPulled = false;
 
-  function isDue(entry: OutboxEntry): boolean {
-    const key = getEntryKey(entry);
-    if (!entry.refusal) return !failedKeys.has(key);
-    return (
-      shouldRetryRefused && !attemptedKeys.has(key) && !FINAL_REFUSAL_REASONS.includes(entry.refusal.reason)
+  function listDueEntries(): OutboxEntry[] {
+    return listOutboxEntries(tables).filter(
+      (entry) =>
+        !failedKeys.has(getEntryKey(entry)) && (!entry.refusal || refusalsToRetry.has(entry.refusal)),
     );
   }
 
-  for (;;) {
-    const keys = selectBatch(tables, listOutboxEntries(tables).filter(isDue)).map(getEntryKey);
-    if (keys.length === 0 && hasPulled) return failedKeys.size === 0;
+  /** Includes the edits of refused entries. */
+  function listDuePrivacyEdits() {
+    return [...tables.visitOutbox.rows.values()].filter(isSaveEntry).flatMap((entry) => {
+      const edit = findPrivacyEdit(entry);
+      const isDue = edit && !attemptedPrivacyEditIds.has(edit.id) && !isVisitDeleted(tables, entry.visitId);
+      return isDue ? { entry, editId: edit.id } : [];
+    });
+  }
 
-    keys.forEach((key) => attemptedKeys.add(key));
-    const isBatchSent = keys.length > 0 && (await sendBatch(environment, keys));
+  /** Hiding a public visit must not wait for the remaining uploads of any entry. */
+  function hasUrgentWrite(): boolean {
+    return listDuePrivacyEdits().length > 0 || listDueEntries().some(({ kind }) => kind === 'delete');
+  }
+
+  function takeNextBatch(): EntryRequest[] {
+    const privacyEdits = listDuePrivacyEdits().slice(0, MAX_CONCURRENT_WRITES);
+    for (const { editId } of privacyEdits) attemptedPrivacyEditIds.add(editId);
+    if (privacyEdits.length > 0) {
+      return privacyEdits.map(({ entry }) => ({
+        key: entry.visitId,
+        send: () => sendPrivacyEdit(environment, entry),
+      }));
+    }
+    return selectBatch(tables, listDueEntries())
+      .map(getEntryKey)
+      .map((key) => ({ key, send: () => sendEntry(environment, key, hasUrgentWrite) }));
+  }
+
+  for (;;) {
+    const batch = takeNextBatch();
+    if (batch.length === 0 && hasPulled) return failedKeys.size === 0;
+
+    const isBatchSent = batch.length > 0 && (await sendBatch(environment, batch));
     // After a failure the pull is also a probe: it ends the run when the server is unreachable.
     hasPulled = !isBatchSent;
     if (hasPulled) {
-      keys.forEach((key) => failedKeys.add(key));
+      for (const { key } of batch) failedKeys.add(key);
       await pullChanges(environment);
     }
   }

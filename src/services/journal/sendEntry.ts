@@ -24,6 +24,8 @@ import { getUploadPlan, uploadAndRecordFile } from './uploadImages';
  */
 export type RecordOutcome = () => Promise<void>;
 
+const NO_OUTCOME: RecordOutcome = async () => {};
+
 /** The server deletes the media that a visit stops referring to, but knows nothing of uploads that never reached it. */
 async function removeUnusedUploads(environment: JournalEnvironment, entry: VisitEntry, visit?: SyncedVisit) {
   const usedMediaIds = (visit ? listImages(visit) : []).flatMap((image) => [
@@ -79,14 +81,14 @@ function getCurrentEntry(tables: JournalTables, key: string): OutboxEntry | unde
   return tables.visitOutbox.rows.get(key) ?? tables.documentOutbox.rows.get(key);
 }
 
-async function recordRefusal(tables: JournalTables, entry: OutboxEntry, refusal: Refusal) {
+async function recordRefusal(tables: JournalTables, entry: OutboxEntry, refusal: Refusal | null) {
   // The user changed the entry meanwhile, so the refusal may not apply to it.
   if (getCurrentEntry(tables, getEntryKey(entry)) !== entry) return;
 
   if (entry.kind === 'document') return tables.documentOutbox.put([{ ...entry, refusal }]);
 
   // The create had succeeded and the user deleted the visit on another phone: there is no change to keep.
-  const isObsolete = refusal.reason === 'deletedElsewhere' && isSaveEntry(entry) && entry.edits.length === 0;
+  const isObsolete = refusal?.reason === 'deletedElsewhere' && isSaveEntry(entry) && entry.edits.length === 0;
   return tables.visitOutbox.put([
     isObsolete ? createDeleteEntry(entry.visitId, entry.uploads) : { ...entry, refusal },
   ]);
@@ -111,14 +113,18 @@ async function sendNextRequest(
 
 /**
  * Sends the entry at `key`, reading it again after each upload because the user can change it meanwhile.
- * Rejects on a transient error; a refusal is an outcome.
+ * It stops after an upload when `shouldYield` returns true. Rejects on a transient error; a refusal is an outcome.
  */
-export async function sendEntry(environment: JournalEnvironment, key: string): Promise<RecordOutcome> {
+export async function sendEntry(
+  environment: JournalEnvironment,
+  key: string,
+  shouldYield: () => boolean,
+): Promise<RecordOutcome> {
   const { tables, assertOpen } = environment.database;
-  for (;;) {
+  do {
     assertOpen();
     const entry = getCurrentEntry(tables, key);
-    if (!entry) return async () => {};
+    if (!entry) break;
     try {
       const recordOutcome = await sendNextRequest(environment, entry);
       if (recordOutcome) return recordOutcome;
@@ -126,5 +132,23 @@ export async function sendEntry(environment: JournalEnvironment, key: string): P
       if (error instanceof RefusalError) return () => recordRefusal(tables, entry, error.refusal);
       throw error;
     }
+  } while (!shouldYield());
+  return NO_OUTCOME;
+}
+
+/** Makes the visit private and leaves the entry in the outbox, so that no upload or refusal keeps it public. */
+export async function sendPrivacyEdit(
+  { remote, database }: JournalEnvironment,
+  entry: SaveEntry,
+): Promise<RecordOutcome> {
+  const { tables, assertOpen } = database;
+  assertOpen();
+  try {
+    await remote.makeVisitPrivate(entry);
+  } catch (error) {
+    if (error instanceof RefusalError) return () => recordRefusal(tables, entry, error.refusal);
+    throw error;
   }
+  const isRefusalResolved = entry.kind === 'edit' && entry.refusal?.reason === 'privateNeedsPremium';
+  return isRefusalResolved ? () => recordRefusal(tables, entry, null) : NO_OUTCOME;
 }

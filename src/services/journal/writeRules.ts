@@ -22,6 +22,11 @@ export function mergeVisitEntry(entry: SaveEntry, current: SyncedVisit | null): 
   return { ...visit, editIds: editIds.slice(-MAX_EDIT_ID_COUNT) };
 }
 
+/** False also when the entry was already applied, and another phone has made the visit public since. */
+export function isMadePrivateBy(entry: SaveEntry, current: SyncedVisit): boolean {
+  return !current.isPrivate && applyEntry(entry, current).isPrivate;
+}
+
 /** Returns why writing `next` over `current` needs Premium, or null when it does not. */
 export function getPremiumRefusal(current: VisitContent | null, next: VisitContent): Refusal | null {
   if (needsPremiumForPrivacy(next, current)) return { reason: 'privateNeedsPremium' };

@@ -34,6 +34,7 @@ export async function createEmulatorServer(): Promise<SyncServer> {
     connect: (sendRequest, fileStore) => ({
       remote: {
         writeVisit: (entry) => sendRequest(() => remote.writeVisit(entry)),
+        makeVisitPrivate: (entry) => sendRequest(() => remote.makeVisitPrivate(entry)),
         deleteVisit: (visitId) => sendRequest(() => remote.deleteVisit(visitId)),
         writeDocument: (record) => sendRequest(() => remote.writeDocument(record)),
         fetchVisits: (cursor) => sendRequest(() => remote.fetchVisits(cursor)),

@@ -16,6 +16,7 @@ import {
 } from '../../../src/services/journal/outboxEntries';
 import {
   getPremiumRefusal,
+  isMadePrivateBy,
   mergeDocumentRecord,
   mergeVisitEntry,
 } from '../../../src/services/journal/writeRules';
@@ -116,6 +117,13 @@ export function createMemoryServer({ uid = 'model-user', getTriggerDelayMs = ():
             storeVisit(next.id, next);
             return next;
           };
+        }),
+      makeVisitPrivate: (entry) =>
+        runTransaction(visits, entry.visitId, (current) => () => {
+          if (!current || !isMadePrivateBy(entry, current)) return;
+          const next = { ...current, isPrivate: true };
+          enforceVisitRules(current, next);
+          storeVisit(next.id, next);
         }),
       deleteVisit: (visitId) =>
         runTransaction(visits, visitId, (current) => () => {

@@ -5,7 +5,11 @@ import {
   type RequestFault,
   type SimulatedPhone,
 } from './simulatedPhone';
-import { assertNothingPrivateIsPublic, assertSettledState } from './syncInvariants';
+import {
+  assertNothingPrivateIsPublic,
+  assertPrivacyReachedServer,
+  assertSettledState,
+} from './syncInvariants';
 import type { SyncServer } from './SyncServer';
 import { createUserActions } from './userActions';
 import type { UserHistory } from './userHistory';
@@ -41,6 +45,11 @@ function clearFaults(phone: SimulatedPhone) {
   Object.assign(phone.faults, createNoFaults());
   setStorageFull(phone, false);
   if (phone.isKilled()) phone.restart();
+}
+
+async function syncPhones(server: SyncServer, phones: readonly SimulatedPhone[]) {
+  const syncs = Promise.all(phones.map((phone) => phone.journal.syncNow()));
+  await server.waitUntil(async () => void (await syncs));
 }
 
 /**
@@ -84,18 +93,25 @@ export async function runSchedule(
   }
 
   phones.forEach(clearFaults);
-  await server.waitUntil(async () => assertNothingPrivateIsPublic(await server.readVisits(), history));
+  for (const { faults } of phones) faults.getUploadFault = () => 'refuse';
+  await syncPhones(server, phones);
+  assertNothingPrivateIsPublic(await server.readVisits(), history);
+
   await server.setPremium(true);
+  for (const phone of phones) {
+    await syncPhones(server, [phone]);
+    assertPrivacyReachedServer(await server.readVisits(), phone);
+  }
+
+  phones.forEach(clearFaults);
   for (let roundIndex = 0; roundIndex < SETTLING_ROUND_COUNT; roundIndex += 1) {
     for (const { phone, actions } of users) {
-      const sync = phone.journal.syncNow();
-      await server.waitUntil(() => sync);
+      await syncPhones(server, [phone]);
       await actions.resolveRefusals();
     }
   }
   await server.waitUntil(async () => {
-    const syncs = Promise.all(phones.map((phone) => phone.journal.syncNow()));
-    await server.waitUntil(async () => void (await syncs));
+    await syncPhones(server, phones);
     await assertSettledState(server, phones, history);
   });
   await Promise.all(phones.map((phone) => phone.journal.dispose()));

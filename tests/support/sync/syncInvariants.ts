@@ -41,7 +41,14 @@ function assertFieldsMatchHistory(visit: Visit, { writes }: VisitHistory) {
   assert(!isSuperseded, `An acknowledged edit of visit ${visit.id} is lost or was undone`);
 
   const lastWrite = writes.find(({ after }) => after.note === visit.note);
+  // Going private is sent ahead of the rest of its edit, so it can outlast a discard.
+  const mayBePrivateByDiscardedEdit =
+    visit.isPrivate &&
+    writes.some(
+      ({ isCertain, before, after }) => !isCertain && before?.isPrivate === false && after.isPrivate,
+    );
   for (const field of ['isPrivate', 'spotId', 'visitDate'] as const) {
+    if (field === 'isPrivate' && mayBePrivateByDiscardedEdit) continue;
     if (lastWrite && lastWrite.after[field] !== lastWrite.before?.[field]) {
       assert.equal(visit[field], lastWrite.after[field], `Visit ${visit.id} has the wrong ${field}`);
     }
@@ -81,6 +88,14 @@ export function assertNothingPrivateIsPublic(visits: readonly Visit[], history: 
     const isSavedPrivate = writes.some(({ before, after }) => before === null && after.isPrivate);
     const isMadePublic = writes.some(({ before, after }) => before?.isPrivate && !after.isPrivate);
     assert(!isSavedPrivate || isMadePublic, `Private visit ${visit.id} was published`);
+  }
+}
+
+/** For a phone that has just synced with Premium, whatever became of its uploads. */
+export function assertPrivacyReachedServer(visits: readonly Visit[], phone: SimulatedPhone): void {
+  for (const { id } of phone.journal.getVisits().filter(({ isPrivate }) => isPrivate)) {
+    const isPublic = visits.some((visit) => visit.id === id && !visit.isPrivate);
+    assert(!isPublic, `Visit ${id} is private on the phone and public on the server`);
   }
 }
 

@@ -71,6 +71,7 @@ export function createUserActions(
       () => ({ visitDate: `2023-01-${random.getInteger(10, 28)}` }),
       () => getVisitSpotFields(random.pickItem(server.spots)),
       () => ({ photos: [...photos, ...createPhotos(2)].slice(0, PREMIUM_PHOTO_LIMIT) }),
+      () => ({ isPrivate: true, photos: [...photos, ...createPhotos(1)].slice(0, PREMIUM_PHOTO_LIMIT) }),
       () => ({ photos: keepSome(photos).reverse() }),
       () => ({
         goshuin: [...keepSome(goshuin), ...createGoshuin(random.pickItem([1, 1, 6]))].slice(
