@@ -48,6 +48,8 @@ export function GoogleMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      // On Android, a tap on a station's label would otherwise not reach `onPress`.
+      poiClickEnabled={false}
       showsUserLocation={showsUserLocation}
       showsMyLocationButton={false}
       onMapReady={() => setIsReady(true)}
