@@ -106,6 +106,20 @@ it('asks for a pin, and suggests the prefecture from the one placed on the map',
   expect(await screen.findByText('Hokkaido')).toBeOnTheScreen();
 });
 
+it('sets the pin with the same tap that allows location access', async () => {
+  const phone = await launchApp({ user: await createTestUser() });
+  await pressButton('Record a visit');
+  await screen.findByRole('button', { name: /^Zentsū-ji/ });
+  await fillField(SEARCH_LABEL, createSpotName());
+  phone.setFakes({ locationPermission: 'undetermined' });
+  await pressButton(/Request this place/);
+  await screen.findByText('Tap to allow location access');
+
+  await pressButton(/Use my location/);
+
+  expect(await screen.findByText('Move the pin')).toBeOnTheScreen();
+});
+
 it('returns to the draft with an existing spot that lies at the pin', async () => {
   await launchApp({ user: await createTestUser() });
   await openRequestForm(createSpotName());

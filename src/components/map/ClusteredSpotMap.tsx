@@ -2,13 +2,16 @@ import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import { areOnSameGrounds, clusterPins, type PinCluster, type SpotPin } from '@meguricho/domain/map/clusters';
 import { fitViewport } from '@meguricho/domain/map/viewport';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CARD_SHADOW, RADIUS, SPACING } from '../../constants/theme';
+import { CARD_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useListContentStyle } from '../../hooks/useListContentStyle';
+import { useTheme } from '../../hooks/useTheme';
 import type { MapMarker } from '../../services/map/MapViewProps';
+import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { PinChooserSheet } from './PinChooserSheet';
 import { ClusterMarker, SpotMarker } from './SpotMarker';
@@ -20,18 +23,34 @@ interface ClusteredSpotMapProps {
   pins: readonly SpotPin[];
   /** The user's position, which is marked and framed together with the pins. */
   origin?: Coordinates | null;
+  selectedSpotId?: string;
   onSelectSpot: (spot: Spot) => void;
   onPressMap?: () => void;
+  /** Drawn over the map. */
+  children?: ReactNode;
 }
 
-/** Fills its parent, and frames all the pins whenever their extent changes. */
-export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap }: ClusteredSpotMapProps) {
+/** A card that fills the rest of the screen. It frames all the pins whenever their extent changes. */
+export function ClusteredSpotMap({
+  pins,
+  origin = null,
+  selectedSpotId,
+  onSelectSpot,
+  onPressMap,
+  children,
+}: ClusteredSpotMapProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const format = useFormat();
+  const { paddingHorizontal, paddingBottom } = useListContentStyle();
+  const markersPerRow = (useWindowDimensions().width - 2 * paddingHorizontal) / MIN_TOUCH_SIZE;
   const points: Coordinates[] = pins.map(({ spot }) => spot);
   const camera = useMapCamera(origin ? [origin, ...points] : points);
   const [chooserPins, setChooserPins] = useState<readonly SpotPin[]>([]);
-  const clusters = useMemo(() => clusterPins(pins, camera.visibleViewport), [pins, camera.visibleViewport]);
+  const clusters = useMemo(
+    () => clusterPins(pins, camera.visibleViewport, markersPerRow),
+    [pins, camera.visibleViewport, markersPerRow],
+  );
 
   function openCluster(cluster: PinCluster) {
     const spots = cluster.pins.map(({ spot }) => spot);
@@ -53,18 +72,25 @@ export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap
         onPress: () => openCluster(cluster),
       };
     }
+    const isSelected = spot.id === selectedSpotId;
     return {
-      key: `${spot.id}:${spot.category}:${variant}`,
+      key: `${spot.id}:${spot.category}:${variant}:${isSelected}`,
       lat,
       lng,
       accessibilityLabel: t(`map.pin.${variant}`, { name: format.getName(spot) }),
-      view: <SpotMarker category={spot.category} variant={variant} />,
+      view: <SpotMarker category={spot.category} variant={variant} isSelected={isSelected} />,
       onPress: () => onSelectSpot(spot),
     };
   }
 
   return (
-    <View style={styles.container}>
+    <Card
+      isFlush
+      style={[
+        styles.card,
+        { borderColor: colors.border, marginHorizontal: paddingHorizontal, marginBottom: paddingBottom },
+      ]}
+    >
       <ThemedMapView
         viewport={camera.targetViewport}
         markers={clusters.map(createMarker)}
@@ -76,13 +102,14 @@ export function ClusteredSpotMap({ pins, origin = null, onSelectSpot, onPressMap
       <View style={styles.control}>
         <IconButton icon="scan-outline" label={t('map.showAllPins')} onPress={camera.showOverview} />
       </View>
+      {children}
       <PinChooserSheet pins={chooserPins} onSelectSpot={onSelectSpot} onClose={() => setChooserPins([])} />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  card: { flex: 1, marginTop: SPACING.xs, borderWidth: 1 },
   control: {
     position: 'absolute',
     top: SPACING.md,

@@ -8,14 +8,20 @@ import { CategoryIcon } from '../art/CategoryIcon';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+interface SpotMarkerProps {
+  category: SpotCategory;
+  variant: SpotPin['variant'];
+  isSelected?: boolean;
+}
+
 /** Solid once visited, outlined before, and with a tab when bookmarked. */
-export function SpotMarker({ category, variant }: { category: SpotCategory; variant: SpotPin['variant'] }) {
+export function SpotMarker({ category, variant, isSelected = false }: SpotMarkerProps) {
   const { colors } = useTheme();
   const [fill, foreground] =
     variant === 'visited' ? [colors[category], colors.surface] : [colors.surface, colors[category]];
 
   return (
-    <View collapsable={false} style={styles.target}>
+    <View collapsable={false} style={[styles.target, isSelected && { backgroundColor: colors.accent }]}>
       <View style={[styles.pin, { backgroundColor: fill, borderColor: foreground }]}>
         <CategoryIcon category={category} size={19} fill={foreground} />
       </View>

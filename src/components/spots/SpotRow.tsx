@@ -18,18 +18,20 @@ interface SpotRowProps {
   spot: Spot;
   distanceMeters?: number | null;
   isVisited?: boolean;
+  isBookmarked?: boolean;
   /** A third line, such as the spot's route and number. */
   detail?: string;
-  /** A mark at the end of the row, such as a bookmark. */
+  /** A mark at the end of the row, such as a chevron. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-/** A padded row for a `RowGroup` or `CardListItem`. It shows the place, because hundreds of spots share a name. */
+/** A padded row for a `RowGroup` or `CardListItem`. It names the area, because hundreds of spots share a name. */
 export function SpotRow({
   spot,
   distanceMeters = null,
   isVisited = false,
+  isBookmarked = false,
   detail,
   trailing,
   onPress,
@@ -41,22 +43,28 @@ export function SpotRow({
   const municipality =
     spot.municipality && format.getName({ name: spot.municipality, nameEn: spot.municipalityEn });
   const prefecture = format.getPrefectureName(spot.prefectureCode);
-  const place =
+  const areaName =
     municipality && !municipality.endsWith(prefecture)
-      ? t('spotSearch.place', { municipality, prefecture })
+      ? t('spotSearch.area', { municipality, prefecture })
       : (municipality ?? prefecture);
   const distance = distanceMeters === null ? null : format.formatDistance(distanceMeters);
   const label = [
     name,
     t(`common.category.${spot.category}`),
-    place,
+    areaName,
     detail,
     distance,
     isVisited && t('spotSearch.visited'),
+    isBookmarked && t('spots.bookmark'),
   ];
-  const status = (isVisited || distance !== null) && (
+  const status = (isVisited || isBookmarked || distance !== null) && (
     <View style={hasLargeText ? styles.statusLine : styles.statusColumn}>
-      {isVisited && <Icon name="checkmark-circle" color="seal" />}
+      {(isVisited || isBookmarked) && (
+        <View style={styles.statusLine}>
+          {isBookmarked && <Icon name="bookmark" size={17} color="accentText" />}
+          {isVisited && <Icon name="checkmark-circle" color="seal" />}
+        </View>
+      )}
       {distance !== null && (
         <Text variant="captionStrong" color="textSecondary">
           {distance}
@@ -72,7 +80,7 @@ export function SpotRow({
       </IconTile>
       <View style={styles.text}>
         <Text variant="name">{name}</Text>
-        <DetailLine details={[format.getSecondaryName(spot), place]} />
+        <DetailLine details={[format.getSecondaryName(spot), areaName]} />
         {!!detail && (
           <Text variant="caption" color="accentText">
             {detail}

@@ -1,5 +1,5 @@
 export const spotSearch = {
-  place: '{{municipality}}, {{prefecture}}',
+  area: '{{municipality}}, {{prefecture}}',
   visited: 'Visited',
   searching: 'Searching…',
   deviceOnly: 'Only the places saved on this phone were searched. More may appear with a connection.',

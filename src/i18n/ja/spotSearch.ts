@@ -2,7 +2,7 @@ import type { spotSearch as english } from '../en/spotSearch';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const spotSearch: JapaneseMessages<typeof english> = {
-  place: '{{prefecture}}{{municipality}}',
+  area: '{{prefecture}}{{municipality}}',
   visited: '訪問済み',
   searching: '検索中…',
   deviceOnly:

@@ -1,3 +1,4 @@
+import { geoMercator } from 'd3-geo';
 import fc from 'fast-check';
 
 import { loadBundledCatalog } from '../../../../src/services/catalog/bundledCatalog';
@@ -7,6 +8,8 @@ import type { Spot } from '../catalog/spot';
 import { areOnSameGrounds, clusterPins, MAX_MARKER_COUNT, type SpotPin } from './clusters';
 import { fitViewport, JAPAN_VIEWPORT } from './viewport';
 
+const MARKERS_PER_ROW = 7;
+
 function toPin(spot: Spot): SpotPin {
   return { spot, variant: 'visited' };
 }
@@ -15,7 +18,7 @@ const catalogPins = loadBundledCatalog().spots.map(toPin);
 
 describe('clusterPins', () => {
   it('puts every pin in view into exactly one cluster', () => {
-    const clusters = clusterPins(catalogPins, fitViewport(loadBundledCatalog().spots, 0));
+    const clusters = clusterPins(catalogPins, fitViewport(loadBundledCatalog().spots, 0), MARKERS_PER_ROW);
 
     const spotIds = clusters.flatMap(({ pins }) => pins.map(({ spot }) => spot.id));
     expect(spotIds.sort()).toEqual(catalogPins.map(({ spot }) => spot.id).sort());
@@ -24,7 +27,7 @@ describe('clusterPins', () => {
   it('omits pins far outside the viewport', () => {
     const [near, far] = [buildSpot({ lat: 34, lng: 134 }), buildSpot({ lat: 43, lng: 141 })];
 
-    const clusters = clusterPins([toPin(near), toPin(far)], fitViewport([near], 1));
+    const clusters = clusterPins([toPin(near), toPin(far)], fitViewport([near], 1), MARKERS_PER_ROW);
 
     expect(clusters.map(({ pins }) => pins)).toEqual([[toPin(near)]]);
   });
@@ -37,7 +40,11 @@ describe('clusterPins', () => {
 
     fc.assert(
       fc.property(delta, delta, (latDelta, lngDelta) => {
-        const clusters = clusterPins(gridPins, { lat: 34.5, lng: 134.5, latDelta, lngDelta });
+        const clusters = clusterPins(
+          gridPins,
+          { lat: 34.5, lng: 134.5, latDelta, lngDelta },
+          MARKERS_PER_ROW,
+        );
 
         expect(clusters.length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
       }),
@@ -50,7 +57,7 @@ describe('clusterPins', () => {
       fc.property(fc.constantFrom(...catalogPins), (target) => {
         let spots = loadBundledCatalog().spots;
         for (let tapCount = 0; tapCount < 10 && !areOnSameGrounds(spots); tapCount += 1) {
-          const cluster = clusterPins(catalogPins, fitViewport(spots, 0)).find(({ pins }) =>
+          const cluster = clusterPins(catalogPins, fitViewport(spots, 0), MARKERS_PER_ROW).find(({ pins }) =>
             pins.includes(target),
           );
           spots = cluster?.pins.map(({ spot }) => spot) ?? [];
@@ -63,8 +70,34 @@ describe('clusterPins', () => {
     );
   });
 
+  it('keeps every two markers a marker’s width apart', () => {
+    const span = fc.double({ min: 0.05, max: 20, noNaN: true });
+
+    fc.assert(
+      fc.property(fc.constantFrom(...catalogPins), span, ({ spot: { lat, lng } }, delta) => {
+        const markerWidthRadians = ((delta / MARKERS_PER_ROW) * Math.PI) / 180;
+        const projectToMarkerWidths = geoMercator().scale(1 / markerWidthRadians);
+
+        const clusters = clusterPins(
+          catalogPins,
+          { lat, lng, latDelta: delta, lngDelta: delta },
+          MARKERS_PER_ROW,
+        );
+
+        const points = clusters.map(
+          (cluster) => projectToMarkerWidths([cluster.lng, cluster.lat]) ?? ([0, 0] as const),
+        );
+        const distances = points.flatMap(([x, y], index) =>
+          points.slice(index + 1).map(([otherX, otherY]) => Math.hypot(x - otherX, y - otherY)),
+        );
+        expect(Math.min(...distances)).toBeGreaterThan(0.99);
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
+
   it('is empty without pins', () => {
-    expect(clusterPins([], JAPAN_VIEWPORT)).toEqual([]);
+    expect(clusterPins([], JAPAN_VIEWPORT, MARKERS_PER_ROW)).toEqual([]);
   });
 });
 

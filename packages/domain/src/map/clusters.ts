@@ -6,12 +6,13 @@ import { getBoundingViewport, type Viewport } from './viewport';
 
 export const MAX_MARKER_COUNT = 100;
 
-/** Pins merge when they are closer than the viewport's width divided by this, to the nearest zoom level. */
-const MARKERS_PER_ROW = 7;
 /** Markers are also mounted this far outside the viewport, as a fraction of its span, ready for a pan. */
 const OVERSCAN = 0.25;
 const MAX_HEIGHT_RATIO = 1.5;
-const MAX_ZOOM = 22;
+/** The radius is rounded up to a power of this, so that a pan or a slight zoom keeps the same clusters. */
+const RADIUS_STEP = 1.25;
+/** About 1 m. */
+const MIN_RADIUS_DEGREES = 0.00001;
 /** About 100 m. */
 const SAME_GROUNDS_DELTA = 0.001;
 
@@ -25,50 +26,56 @@ export interface PinCluster extends Coordinates {
   pins: [SpotPin, ...SpotPin[]];
 }
 
-/** Returns at most `MAX_MARKER_COUNT` clusters, which hold the pins in and around `viewport`. */
-export function clusterPins(pins: readonly SpotPin[], viewport: Viewport): PinCluster[] {
+/**
+ * Returns at most `MAX_MARKER_COUNT` clusters, which hold the pins in and around `viewport`. No two are closer
+ * than the viewport's width divided by `markersPerRow`.
+ */
+export function clusterPins(
+  pins: readonly SpotPin[],
+  viewport: Viewport,
+  markersPerRow: number,
+): PinCluster[] {
   const maxLatOffset = viewport.latDelta * (0.5 + OVERSCAN);
   const maxLngOffset = viewport.lngDelta * (0.5 + OVERSCAN);
-  const visiblePins = pins.filter(
-    ({ spot }) =>
-      Math.abs(spot.lat - viewport.lat) <= maxLatOffset && Math.abs(spot.lng - viewport.lng) <= maxLngOffset,
-  );
+  const singlePins = pins
+    .filter(
+      ({ spot }) =>
+        Math.abs(spot.lat - viewport.lat) <= maxLatOffset &&
+        Math.abs(spot.lng - viewport.lng) <= maxLngOffset,
+    )
+    .map((pin): PinCluster => ({ lat: pin.spot.lat, lng: pin.spot.lng, pins: [pin] }));
 
   // A tall, narrow viewport is widened to fit the screen.
   const widthDegrees = Math.max(viewport.lngDelta, viewport.latDelta / MAX_HEIGHT_RATIO);
-  let zoom = Math.min(Math.max(Math.round(Math.log2(360 / widthDegrees)), 0), MAX_ZOOM);
-  let clusters = clusterAtZoom(visiblePins, zoom);
+  const minRadiusDegrees = Math.max(widthDegrees / markersPerRow, MIN_RADIUS_DEGREES);
+  let radiusDegrees = RADIUS_STEP ** Math.ceil(Math.log(minRadiusDegrees) / Math.log(RADIUS_STEP));
+  let clusters = mergeClusters(singlePins, radiusDegrees);
   while (clusters.length > MAX_MARKER_COUNT) {
-    zoom -= 1;
-    clusters = clusterAtZoom(visiblePins, zoom);
+    radiusDegrees *= RADIUS_STEP;
+    clusters = mergeClusters(clusters, radiusDegrees);
   }
   return clusters;
 }
 
-// Indexing one zoom level is several times faster than indexing all of them up front.
-function clusterAtZoom(pins: readonly SpotPin[], zoom: number): PinCluster[] {
-  const index = new Supercluster<SpotPin>({
-    minZoom: zoom,
-    maxZoom: zoom,
-    radius: 1,
-    extent: MARKERS_PER_ROW,
-  });
+/** A merged cluster lies at its members' centre, which can be within `radiusDegrees` of another, so this repeats. */
+function mergeClusters(clusters: PinCluster[], radiusDegrees: number): PinCluster[] {
+  // At zoom 0 one tile covers the world, so an extent of 360 gives the radius in degrees of longitude.
+  const index = new Supercluster<PinCluster>({ minZoom: 0, maxZoom: 0, extent: 360, radius: radiusDegrees });
   index.load(
-    pins.map((pin) => ({
+    clusters.map((cluster) => ({
       type: 'Feature',
-      properties: pin,
-      geometry: { type: 'Point', coordinates: [pin.spot.lng, pin.spot.lat] },
+      properties: cluster,
+      geometry: { type: 'Point', coordinates: [cluster.lng, cluster.lat] },
     })),
   );
 
-  return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
+  const mergedClusters = index.getClusters([-180, -90, 180, 90], 0).map(({ geometry, properties }) => {
+    if (!('cluster' in properties)) return properties;
     const [lng = 0, lat = 0] = geometry.coordinates;
-    const members =
-      'cluster' in properties
-        ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
-        : [properties];
-    return { lat, lng, pins: members as PinCluster['pins'] };
+    const pins = index.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.pins);
+    return { lat, lng, pins: pins as PinCluster['pins'] };
   });
+  return mergedClusters.length < clusters.length ? mergeClusters(mergedClusters, radiusDegrees) : clusters;
 }
 
 /** True when zooming in would not usefully separate `spots`, so the user has to choose from a list. */

@@ -1,20 +1,15 @@
-import type { Spot } from '@meguricho/domain/catalog/spot';
 import { createJournalPins } from '@meguricho/domain/map/journalPins';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ClusteredSpotMap } from '../../../components/map/ClusteredSpotMap';
-import { Card } from '../../../components/ui/Card';
 import { Chip, ChipScroller } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScrollableBody } from '../../../components/ui/ScrollableBody';
-import { SPACING, TAB_CONTENT_INSET } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useOwnedDocuments } from '../../../hooks/journal/useJournal';
 import { useProgress } from '../../../hooks/progress/useProgress';
-import { useTheme } from '../../../hooks/useTheme';
 import { SelectedSpotCard } from './SelectedSpotCard';
 
 type PinFilter = 'all' | 'visited' | 'bookmarked';
@@ -22,12 +17,11 @@ type PinFilter = 'all' | 'visited' | 'bookmarked';
 export function PinsView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const catalog = useCatalog();
   const { visitedSpots } = useProgress();
   const bookmarks = useOwnedDocuments('bookmarks');
   const [chosenFilter, setChosenFilter] = useState<PinFilter>('all');
-  const [selectedSpot, setSelectedSpot] = useState<Spot | null>(null);
+  const [selectedSpotId, setSelectedSpotId] = useState<string>();
 
   const hasBothKinds = visitedSpots.size > 0 && bookmarks.length > 0;
   const filter = hasBothKinds ? chosenFilter : 'all';
@@ -54,6 +48,8 @@ export function PinsView() {
     );
   }
 
+  const selectedSpot = pins.find(({ spot }) => spot.id === selectedSpotId)?.spot;
+  const clearSelection = () => setSelectedSpotId(undefined);
   const filterOptions: { value: PinFilter; label: string }[] = [
     { value: 'all', label: t('common.all') },
     { value: 'visited', label: t('map.pinFilter.visited', { count: visitedSpots.size }) },
@@ -74,24 +70,14 @@ export function PinsView() {
           ))}
         </ChipScroller>
       )}
-      <Card isFlush style={[styles.map, { borderColor: colors.border }]}>
-        <ClusteredSpotMap
-          pins={pins}
-          onSelectSpot={setSelectedSpot}
-          onPressMap={() => setSelectedSpot(null)}
-        />
-        {selectedSpot && <SelectedSpotCard spot={selectedSpot} onClose={() => setSelectedSpot(null)} />}
-      </Card>
+      <ClusteredSpotMap
+        pins={pins}
+        selectedSpotId={selectedSpotId}
+        onSelectSpot={({ id }) => setSelectedSpotId(id)}
+        onPressMap={clearSelection}
+      >
+        {selectedSpot && <SelectedSpotCard spot={selectedSpot} onClose={clearSelection} />}
+      </ClusteredSpotMap>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: {
-    flex: 1,
-    marginHorizontal: SPACING.lg,
-    marginTop: SPACING.xs,
-    marginBottom: TAB_CONTENT_INSET,
-    borderWidth: 1,
-  },
-});

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
+import { useAndroidBack } from '../../../hooks/device/useAndroidBack';
 import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../i18n/createFormatter';
@@ -24,6 +25,7 @@ export function SelectedSpotCard({ spot, onClose }: { spot: Spot; onClose: () =>
   const format = useFormat();
   const visits = useVisits().filter(({ spotId }) => spotId === spot.id);
   const status = visits.length > 0 ? t('common.visitCount', { count: visits.length }) : t('map.notVisited');
+  useAndroidBack(onClose);
 
   return (
     <Card isFlush style={styles.card}>

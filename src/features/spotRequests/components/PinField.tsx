@@ -1,14 +1,13 @@
 import type { SpotCategory } from '@meguricho/domain/catalog/spot';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { MiniMap } from '../../../components/map/MiniMap';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
-import { PinMap } from './PinMap';
 import { PinPickerSheet } from './PinPickerSheet';
 
 interface PinFieldProps {
@@ -23,20 +22,35 @@ export function PinField({ pin, category, hasError, onChange }: PinFieldProps) {
   const { t } = useTranslation();
   const { status, coordinates, retry } = useCurrentLocation({ shouldRequest: false });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isAwaitingLocation = useRef(false);
+
+  // A tap that had to ask for permission or wait for a fix sets the pin once the location arrives.
+  useEffect(() => {
+    if (!isAwaitingLocation.current || !coordinates) return;
+    isAwaitingLocation.current = false;
+    onChange(coordinates);
+  }, [coordinates, onChange]);
+
+  function pinCurrentLocation() {
+    if (coordinates) return onChange(coordinates);
+    isAwaitingLocation.current = true;
+    retry();
+  }
+
+  function openPicker() {
+    isAwaitingLocation.current = false;
+    setIsPickerOpen(true);
+  }
 
   return (
     <>
       <RowGroup>
-        {pin && (
-          <View aria-hidden style={styles.preview}>
-            <PinMap center={pin} pin={pin} category={category} />
-          </View>
-        )}
+        {pin && <MiniMap pin={pin} name={t('spotRequests.pin.label')} category={category} />}
         <ListRow
           icon="map-outline"
           title={t(pin ? 'spotRequests.pin.move' : 'spotRequests.pin.choose')}
           subtitle={pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : undefined}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={openPicker}
         />
         {status !== 'denied' && (
           <ListRow
@@ -44,7 +58,7 @@ export function PinField({ pin, category, hasError, onChange }: PinFieldProps) {
             title={t('spotRequests.pin.useLocation')}
             subtitle={t(`spotRequests.pin.status.${status}`)}
             trailing={null}
-            onPress={() => (coordinates ? onChange(coordinates) : retry())}
+            onPress={pinCurrentLocation}
           />
         )}
       </RowGroup>
@@ -56,7 +70,7 @@ export function PinField({ pin, category, hasError, onChange }: PinFieldProps) {
       {isPickerOpen && (
         <PinPickerSheet
           initialPin={pin}
-          center={pin ?? coordinates}
+          initialCenter={pin ?? coordinates}
           category={category}
           onConfirm={onChange}
           onClose={() => setIsPickerOpen(false)}
@@ -65,5 +79,3 @@ export function PinField({ pin, category, hasError, onChange }: PinFieldProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ preview: { height: 150, pointerEvents: 'none' } });

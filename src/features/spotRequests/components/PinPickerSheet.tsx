@@ -4,24 +4,32 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SinglePinMap } from '../../../components/map/SinglePinMap';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
-import { PinMap } from './PinMap';
 
 interface PinPickerSheetProps {
   initialPin: Coordinates | null;
-  center: Coordinates | null;
+  initialCenter: Coordinates | null;
   category: SpotCategory;
   onConfirm: (pin: Coordinates) => void;
   onClose: () => void;
 }
 
 /** A map inside the form's scroll view would lose its pan gesture, so the pin is placed here. Open while mounted. */
-export function PinPickerSheet({ initialPin, center, category, onConfirm, onClose }: PinPickerSheetProps) {
+export function PinPickerSheet({
+  initialPin,
+  initialCenter,
+  category,
+  onConfirm,
+  onClose,
+}: PinPickerSheetProps) {
   const { t } = useTranslation();
   const [pin, setPin] = useState(initialPin);
+  // The user's location is read again on each return to the app, which must not move the map.
+  const [center] = useState(initialCenter);
 
   function confirmPin() {
     if (pin) onConfirm(pin);
@@ -40,7 +48,13 @@ export function PinPickerSheet({ initialPin, center, category, onConfirm, onClos
         {t('spotRequests.pin.pickerHint')}
       </Text>
       <View style={styles.map}>
-        <PinMap center={center} pin={pin} category={category} onPress={setPin} />
+        <SinglePinMap
+          center={center}
+          pin={pin}
+          pinLabel={t('spotRequests.pin.label')}
+          category={category}
+          onPress={setPin}
+        />
       </View>
     </Sheet>
   );

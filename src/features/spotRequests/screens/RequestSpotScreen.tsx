@@ -48,7 +48,7 @@ export function RequestSpotScreen({ navigation, route: { params } }: RootScreenP
     else if (submission.isSuccess) navigation.popTo('Record', { spotRequestId });
   }, [existingSpot, navigation, spotRequestId, submission.isSuccess]);
 
-  function placePin(coordinates: Coordinates) {
+  function setPin(coordinates: Coordinates) {
     setValue('pin', coordinates, USER_CHANGE);
     const suggestedCode = findPrefectureAt(coordinates);
     if (suggestedCode === null) unregister('prefectureCode');
@@ -89,7 +89,7 @@ export function RequestSpotScreen({ navigation, route: { params } }: RootScreenP
       />
 
       <SectionHeader title={t('spotRequests.form.location')} />
-      <PinField pin={pin ?? null} category={category} hasError={!!formState.errors.pin} onChange={placePin} />
+      <PinField pin={pin ?? null} category={category} hasError={!!formState.errors.pin} onChange={setPin} />
       {pin && (
         <>
           <SimilarSpots pin={pin} name={name} onSelect={setExistingSpot} />

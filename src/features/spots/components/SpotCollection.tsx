@@ -1,21 +1,20 @@
 import type { SpotWithDistance } from '@meguricho/domain/catalog/nearbySpots';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import type { SpotPin } from '@meguricho/domain/map/clusters';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ClusteredSpotMap } from '../../../components/map/ClusteredSpotMap';
 import { SpotRow } from '../../../components/spots/SpotRow';
 import { CardListItem } from '../../../components/ui/CardListItem';
-import { Icon } from '../../../components/ui/Icon';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
+import { useSelectSpot } from '../../../hooks/catalog/useSelectSpot';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { useBookmarkedSpotIds } from '../hooks/useBookmarks';
-import { useOpenSpot } from '../hooks/useOpenSpot';
 import type { CollectionView } from './ViewToggle';
 
 interface SpotCollectionProps {
@@ -27,28 +26,22 @@ interface SpotCollectionProps {
 
 /** Spots as a list or a clustered map, marked as visited or bookmarked. */
 export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectionProps) {
-  const { t } = useTranslation();
+  const navigation = useNavigation();
   const contentStyle = useListContentStyle();
   const { visitedSpots } = useProgress();
   const bookmarkedIds = useBookmarkedSpotIds();
-  const openSpot = useOpenSpot();
+  const openSpot = useSelectSpot(({ id }) => navigation.navigate('SpotDetail', { spotId: id }));
 
   const pins = useMemo(
     () =>
       rows.map(({ spot }): SpotPin => {
-        if (bookmarkedIds.has(spot.id)) return { spot, variant: 'bookmarked' };
-        return { spot, variant: visitedSpots.has(spot.id) ? 'visited' : 'unvisited' };
+        if (visitedSpots.has(spot.id)) return { spot, variant: 'visited' };
+        return { spot, variant: bookmarkedIds.has(spot.id) ? 'bookmarked' : 'unvisited' };
       }),
     [rows, bookmarkedIds, visitedSpots],
   );
 
   if (view === 'map') return <ClusteredSpotMap pins={pins} origin={origin} onSelectSpot={openSpot} />;
-
-  const bookmarkMark = (
-    <View role="img" aria-label={t('spots.bookmark')}>
-      <Icon name="bookmark" size={18} color="accentText" />
-    </View>
-  );
 
   return (
     <FlashList
@@ -59,7 +52,7 @@ export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectio
           <SpotRow
             {...item}
             isVisited={visitedSpots.has(item.spot.id)}
-            trailing={bookmarkedIds.has(item.spot.id) && bookmarkMark}
+            isBookmarked={bookmarkedIds.has(item.spot.id)}
             onPress={() => openSpot(item.spot)}
           />
         </CardListItem>
@@ -68,6 +61,7 @@ export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectio
       ListHeaderComponentStyle={styles.listHeader}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
     />
   );

@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MiniMap } from '../../../components/map/MiniMap';
 import { RouteProgressList } from '../../../components/routes/RouteProgressList';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -15,18 +16,19 @@ import { VisitRow } from '../../../components/visits/VisitRow';
 import { SPACING } from '../../../constants/theme';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useVisits } from '../../../hooks/journal/useJournal';
-import { SpotMiniMap } from './SpotMiniMap';
+import { useFormat } from '../../../hooks/useFormat';
 import { SpotSummaryCard } from './SpotSummaryCard';
 
-const FIRST_VISIT_COUNT = 3;
-const MORE_VISIT_COUNT = 20;
+const INITIAL_VISIT_COUNT = 3;
+const VISIT_PAGE_SIZE = 20;
 
 /** Everything on a spot's page that works offline. Memoised, because it heads a list that renders with each page. */
 export const SpotOverview = memo(function SpotOverview({ spot }: { spot: Spot }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const routes = useCatalog().getRoutesForSpot(spot.id);
   const ownVisits = useVisits().filter((visit) => visit.spotId === spot.id);
-  const [shownVisitCount, setShownVisitCount] = useState(FIRST_VISIT_COUNT);
+  const [shownVisitCount, setShownVisitCount] = useState(INITIAL_VISIT_COUNT);
   const address = spot.address ?? `${getPrefecture(spot.prefectureCode).name}${spot.municipality ?? ''}`;
 
   return (
@@ -38,7 +40,7 @@ export const SpotOverview = memo(function SpotOverview({ spot }: { spot: Spot })
       />
       {spot.isArchived && <Notice message={t('spots.archived')} />}
       <Card isFlush>
-        <SpotMiniMap spot={spot} />
+        <MiniMap pin={spot} name={format.getName(spot)} category={spot.category} />
         <ListRow icon="location-outline" title={address} subtitle={spot.municipalityEn ?? undefined} />
       </Card>
       {spot.coordinatePrecision === 'area' && <Notice message={t('spots.approximatePin')} />}
@@ -61,7 +63,7 @@ export const SpotOverview = memo(function SpotOverview({ spot }: { spot: Spot })
               <Button
                 variant="link"
                 label={t('spots.showMore')}
-                onPress={() => setShownVisitCount(shownVisitCount + MORE_VISIT_COUNT)}
+                onPress={() => setShownVisitCount(shownVisitCount + VISIT_PAGE_SIZE)}
               />
             )}
           </RowGroup>

@@ -1,31 +1,39 @@
 import type { SpotCategory } from '@meguricho/domain/catalog/spot';
 import type { Coordinates } from '@meguricho/domain/geography/coordinates';
 import { fitViewport } from '@meguricho/domain/map/viewport';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SpotMarker } from '../../../components/map/SpotMarker';
-import { ThemedMapView } from '../../../components/map/ThemedMapView';
+import { SpotMarker } from './SpotMarker';
+import { ThemedMapView } from './ThemedMapView';
 
-const STREET_SPAN_DEGREES = 0.01;
+/** About 1 km. */
+const SPAN_DEGREES = 0.01;
 
-interface PinMapProps {
-  /** Null shows all of Japan. */
+interface SinglePinMapProps {
+  /** The map moves whenever this object changes. Null shows all of Japan. */
   center: Coordinates | null;
   pin: Coordinates | null;
+  pinLabel: string;
   category: SpotCategory;
   /** Makes the map interactive. */
   onPress?: (coordinates: Coordinates) => void;
 }
 
-export function PinMap({ center, pin, category, onPress }: PinMapProps) {
-  const { t } = useTranslation();
-  const viewport = useMemo(() => fitViewport(center ? [center] : [], STREET_SPAN_DEGREES), [center]);
+/** Fills its parent. */
+export const SinglePinMap = memo(function SinglePinMap({
+  center,
+  pin,
+  pinLabel,
+  category,
+  onPress,
+}: SinglePinMapProps) {
+  const viewport = useMemo(() => fitViewport(center ? [center] : [], SPAN_DEGREES), [center]);
   const marker = pin && {
-    ...pin,
     key: category,
-    accessibilityLabel: t('spotRequests.pin.label'),
+    lat: pin.lat,
+    lng: pin.lng,
+    accessibilityLabel: pinLabel,
     view: <SpotMarker category={category} variant="visited" />,
   };
 
@@ -38,4 +46,4 @@ export function PinMap({ center, pin, category, onPress }: PinMapProps) {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});
