@@ -22,8 +22,7 @@ export function AppProviders({ services, children }: { services: AppServices; ch
           <ServicesContext value={services}>
             <PreferencesProvider>
               <ConfirmContext value={confirmStore}>
-                {children}
-                <ConfirmHost />
+                <ConfirmHost>{children}</ConfirmHost>
                 <ToastHost />
               </ConfirmContext>
             </PreferencesProvider>

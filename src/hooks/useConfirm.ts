@@ -10,8 +10,12 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+export interface ConfirmRequest extends ConfirmOptions {
+  settle: (isConfirmed: boolean) => void;
+}
+
 interface ConfirmState {
-  request: (ConfirmOptions & { settle: (isConfirmed: boolean) => void }) | null;
+  request: ConfirmRequest | null;
   /** The mounted `ConfirmHost` components. The last one is on top and shows the dialog. */
   hostIds: string[];
   confirm: (options: ConfirmOptions) => Promise<boolean>;

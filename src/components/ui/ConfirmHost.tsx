@@ -1,20 +1,15 @@
-import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import { useConfirmStore } from '../../hooks/useConfirm';
-import { Button } from './Button';
-import { Card } from './Card';
-import { Text } from './Text';
+import { ConfirmDialog } from './ConfirmDialog';
 
 /**
- * Shows the dialog of `useConfirm()`. The app and each open sheet mount one, because a view at the root
- * cannot cover a native modal, and iOS does not present two sibling modals at once.
+ * Shows the dialog of `useConfirm()` above its children. The app and each open sheet mount one, because a view
+ * at the root cannot cover a native modal, and iOS does not present two sibling modals at once.
  */
-export function ConfirmHost() {
-  const { t } = useTranslation();
+export function ConfirmHost({ children }: { children: ReactNode }) {
   const hostId = useId();
   const store = useConfirmStore();
   const request = useStore(store, (state) => (state.hostIds.at(-1) === hostId ? state.request : null));
@@ -24,60 +19,20 @@ export function ConfirmHost() {
     return () => store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [store, hostId]);
 
-  useEffect(() => {
-    if (!request) return;
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      request.settle(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [request]);
-
-  if (!request) return null;
-
   return (
-    <View
-      testID="confirm-dialog"
-      role="alertdialog"
-      accessibilityViewIsModal
-      onAccessibilityEscape={() => request.settle(false)}
-      style={styles.scrim}
-    >
-      <Card style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.text}>
-          <Text role="heading" variant="subheading" isCentered>
-            {request.title}
-          </Text>
-          {!!request.message && (
-            <Text color="textSecondary" isCentered>
-              {request.message}
-            </Text>
-          )}
-        </ScrollView>
-        <Button
-          label={request.confirmLabel}
-          variant={request.isDestructive ? 'danger' : 'accent'}
-          onPress={() => request.settle(true)}
-        />
-        <Button
-          label={request.cancelLabel ?? t('common.cancel')}
-          variant="outline"
-          onPress={() => request.settle(false)}
-        />
-      </Card>
-    </View>
+    <>
+      <View
+        // A flattened view would be created when the dialog opens, and its native children moved into it.
+        collapsable={false}
+        // Android has no `accessibilityViewIsModal`, so TalkBack would reach the content behind the dialog.
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      {request && <ConfirmDialog request={request} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.lg,
-    backgroundColor: FIXED_COLORS.scrim,
-  },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '85%', gap: SPACING.sm, paddingTop: SPACING.xl },
-  text: { gap: SPACING.sm, paddingBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });

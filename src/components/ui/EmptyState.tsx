@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { EmptyPicture, type EmptyPictureName } from '../art/EmptyPicture';
 import { Button } from './Button';
 import type { Action } from './Notice';
-import { Text } from './Text';
+import { Paragraph } from './Paragraph';
 
 interface EmptyStateProps {
   picture: EmptyPictureName;
@@ -17,13 +17,13 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
   return (
     <View style={styles.container}>
       <EmptyPicture name={picture} />
-      <Text role="heading" variant="heading" isCentered style={styles.title}>
+      <Paragraph role="heading" variant="heading" style={styles.title}>
         {title}
-      </Text>
+      </Paragraph>
       {!!message && (
-        <Text color="textSecondary" isCentered style={styles.message}>
+        <Paragraph color="textSecondary" style={styles.message}>
           {message}
-        </Text>
+        </Paragraph>
       )}
       {action && <Button {...action} style={styles.action} />}
     </View>

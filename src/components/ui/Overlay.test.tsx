@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { pressButton } from '../../../tests/support/interactions';
@@ -27,6 +27,15 @@ it('closes on Android’s back button', async () => {
   await pressAndroidBack();
 
   expect(onClose).toHaveBeenCalled();
+});
+
+it('hides its content from TalkBack while a dialog is open', async () => {
+  await renderWithProviders(<OverlayWithDialog onClose={jest.fn()} />);
+
+  await pressButton('Delete');
+
+  const hiddenView = screen.UNSAFE_getAllByProps({ importantForAccessibility: 'no-hide-descendants' })[0]!;
+  expect(within(hiddenView).getByText('Delete', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('cancels only its open dialog on Android’s back button', async () => {

@@ -32,8 +32,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
       onRequestClose={closeTopLayer}
     >
       <GestureHandlerRootView style={styles.fill}>
-        {children}
-        <ConfirmHost />
+        <ConfirmHost>{children}</ConfirmHost>
         <ToastHost />
       </GestureHandlerRootView>
     </Modal>

@@ -42,6 +42,8 @@ export function Screen({
   const banner = useContext(BannerContext);
   const contentStyle = useListContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
+  // Above the keyboard, the footer's room for the home bar slides under it.
+  const keyboardOffset = footer ? footerHeight - insets.bottom : 0;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -52,7 +54,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.lg}
+          bottomOffset={keyboardOffset + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}
@@ -61,7 +63,7 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
           {children}
         </KeyboardAvoidingView>
       )}

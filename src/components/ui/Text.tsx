@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, TYPOGRAPHY } from '../../constants/theme';
@@ -19,6 +20,13 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   counter: 1.6,
 };
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALE[variant] ?? 2;
+}
+
+/** Whether the text inside follows the system's font size. Text that is part of a picture does not. */
+export const FontScalingContext = createContext(true);
+
 /** A fixed line height does not shrink, so iOS takes the font down to 4 pt when the frame is rounded below it. */
 const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
@@ -27,9 +35,11 @@ const BALANCED_LINE_BREAKS = { textBreakStrategy: 'balanced', lineBreakStrategyI
 
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const allowFontScaling = useContext(FontScalingContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...(isCentered && BALANCED_LINE_BREAKS)}
       style={[
         TYPOGRAPHY[variant],

@@ -19,7 +19,7 @@ export const auth: JapaneseMessages<typeof english> = {
   or: 'または',
   continueWith: { apple: 'Appleで続ける', google: 'Googleで続ける' },
   agreement: '続けると、以下に同意したものとみなされます。',
-  offline: 'オフラインです。\nログインには通信が必要です。',
+  offline: 'オフラインです。ログインには通信が必要です。',
   profileUnavailable: 'アカウントを\n読み込めませんでした',
   failure: {
     wrongCredentials: 'メールアドレスまたはパスワードが違います。',
@@ -43,7 +43,7 @@ export const auth: JapaneseMessages<typeof english> = {
   },
   profile: {
     welcome: 'ようこそ',
-    intro: 'お名前を教えてください。\n名前と写真はあとで変更できます。',
+    intro: 'お名前を教えてください。名前と写真はあとで変更できます。',
     name: '表示名',
     nameHint: '公開した記録と一緒に表示されます。',
     nameInvalid: '1〜{{maxLength}}文字で入力してください。',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { NavySurface } from '../../../components/ui/NavySurface';
+import { Paragraph } from '../../../components/ui/Paragraph';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
@@ -53,9 +54,7 @@ export function SyncSummary() {
       <Text role="heading" accessibilityLiveRegion="polite" variant="heading" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered>
-        {message}
-      </Text>
+      <Paragraph color="textSecondary">{message}</Paragraph>
       {upload && <ProgressBar value={upload.uploadedCount} max={upload.totalCount} style={styles.progress} />}
     </NavySurface>
   );
