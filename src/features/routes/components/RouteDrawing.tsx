@@ -12,6 +12,7 @@ import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 
 const CENTER = DRAWING_SIZE / 2;
+const DOT_OUTLINE_WIDTH = 0.5;
 const GRID_PATH = Array.from({ length: 9 }, (_, index) => (DRAWING_SIZE * (index + 1)) / 10)
   .map((offset) => `M${offset},0V${DRAWING_SIZE}M0,${offset}H${DRAWING_SIZE}`)
   .join('');
@@ -27,18 +28,21 @@ interface RouteDrawingProps {
 }
 
 function getDotRadius({ siteCount, region }: Route): number {
-  if (siteCount <= 15) return 4.5;
-  if (siteCount <= 40) return 3.2;
-  return region === 'nationwide' ? 1.8 : 2.4;
+  if (siteCount <= 15) return 4.2;
+  if (siteCount <= 40) return 2.9;
+  return region === 'nationwide' ? 1.5 : 2.1;
 }
 
-/** Memoised, because every saved visit renders each mounted drawing again. */
-const SiteDot = memo(function SiteDot({ x, y, radius, fill }: Point & { radius: number; fill: string }) {
-  return <Circle cx={x} cy={y} r={radius} fill={fill} stroke={FIXED_COLORS.navy} strokeWidth={0.6} />;
-});
+/** One path for all of `points`, because each SVG element is a native view and a route has up to 200 sites. */
+function createDotsPath(points: readonly Point[], radius: number): string {
+  const arc = `a${radius},${radius} 0 1 0`;
+  return points
+    .map(({ x, y }) => `M${x - radius},${y}${arc} ${2 * radius},0${arc} ${-2 * radius},0`)
+    .join('');
+}
 
 /** The sites on their land, with a grid behind a small route. Drawn for a navy background. */
-export function RouteDrawing({
+export const RouteDrawing = memo(function RouteDrawing({
   route,
   visitedSpotIds,
   nextSpotId,
@@ -59,7 +63,13 @@ export function RouteDrawing({
   const unvisitedPoints = points.filter(({ spotId }) => !visitedSpotIds.has(spotId));
 
   function renderDots(dots: typeof points, fill: string) {
-    return dots.map(({ x, y }, index) => <SiteDot key={index} x={x} y={y} radius={dotRadius} fill={fill} />);
+    if (dots.length === 0) return null;
+    return (
+      <>
+        <Path d={createDotsPath(dots, dotRadius + DOT_OUTLINE_WIDTH)} fill={FIXED_COLORS.navy} />
+        <Path d={createDotsPath(dots, dotRadius)} fill={fill} />
+      </>
+    );
   }
 
   return (
@@ -123,7 +133,7 @@ export function RouteDrawing({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 1 },

@@ -1,4 +1,5 @@
-import { filterRoutes, sortRoutesByPopularity, type RouteFilter } from '@meguricho/domain/routes/routeList';
+import { filterRoutes, type RouteFilter } from '@meguricho/domain/routes/routeList';
+import { sortRoutesByPopularity } from '@meguricho/domain/routes/routePopularity';
 import { searchRoutes } from '@meguricho/domain/search/routeSearch';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
