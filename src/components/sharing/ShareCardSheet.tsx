@@ -1,26 +1,34 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { RADIUS } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { FontScalingContext } from '../ui/Text';
 import { showToast } from '../ui/Toast';
+import { ScaledPreview } from './ScaledPreview';
+
+/** The shared image is the same on every phone. */
+const CARD_WIDTH = 360;
+/** Leaves room for the sheet's title and buttons on a short phone. */
+const PREVIEW_HEIGHT_RATIO = 0.52;
 
 interface ShareCardSheetProps {
   isVisible: boolean;
   onClose: () => void;
   /** A deep link, offered as an alternative to the image. */
   link?: string;
-  /** The card. It is captured as previewed, without the rounded corners, so it needs its own background. */
+  /** The card. It is captured without the preview's rounded corners, so it needs its own background. */
   children: ReactNode;
 }
 
 export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCardSheetProps) {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
+  const { width, height } = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const [isSharing, setIsSharing] = useState(false);
 
@@ -45,11 +53,15 @@ export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCard
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('common.share')} footer={footer}>
-      <View style={styles.preview}>
+      <ScaledPreview
+        contentWidth={CARD_WIDTH}
+        maxWidth={width - 2 * SPACING.lg}
+        maxHeight={height * PREVIEW_HEIGHT_RATIO}
+      >
         <View ref={cardRef} collapsable={false}>
-          {children}
+          <FontScalingContext value={false}>{children}</FontScalingContext>
         </View>
-      </View>
+      </ScaledPreview>
       {!!link && (
         <Button
           variant="outline"
@@ -61,13 +73,3 @@ export function ShareCardSheet({ isVisible, onClose, link, children }: ShareCard
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 360,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
-});
