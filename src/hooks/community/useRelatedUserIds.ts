@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { fetchBlockedUserIds } from '../../services/community/blocks';
 import { fetchFolloweeIds } from '../../services/community/follows';
-import { useStoredCopy } from '../useStoredCopy';
+import { useStoredCopy, useStoredValue } from '../useStoredCopy';
 
 const RELATIONS = {
   followees: { queryKey: queryKeys.followeeIds(), fetchUserIds: fetchFolloweeIds },
@@ -15,20 +15,22 @@ const RELATIONS = {
 };
 type Relation = keyof typeof RELATIONS;
 
-const userIdsSchema = z.array(z.string());
+const userIdsSchema = z.array(z.string()).readonly();
 
-/** The users whom the signed-in user follows or blocks. Read once a launch, and kept for offline use. */
+/** The users whom the signed-in user follows or blocks. Checked once a launch, and kept for offline use. */
 export function useRelatedUserIds(relation: Relation) {
   const { firestore } = useServices();
   const { uid } = useSession();
   const { queryKey, fetchUserIds } = RELATIONS[relation];
 
+  const storedUserIds = useStoredValue(relation, userIdsSchema);
   const { data, isError, refetch } = useQuery({
     queryKey,
-    queryFn: () => fetchUserIds(firestore, uid),
+    queryFn: () => fetchUserIds(firestore, uid, storedUserIds ?? []),
+    enabled: storedUserIds !== undefined,
     staleTime: Infinity,
   });
-  const storedUserIds = useStoredCopy(relation, userIdsSchema, data);
+  useStoredCopy(relation, userIdsSchema, data);
 
   return { userIds: data ?? storedUserIds ?? undefined, isError, refetch };
 }
@@ -40,7 +42,7 @@ export function useSetRelatedUser(relation: Relation) {
   return useCallback(
     (userId: string, isRelated: boolean) => {
       const { queryKey } = RELATIONS[relation];
-      const userIds = queryClient.getQueryData<string[]>(queryKey);
+      const userIds = queryClient.getQueryData<readonly string[]>(queryKey);
       // With only the stored copy at hand, there is no list in the cache to change.
       if (!userIds) return queryClient.invalidateQueries({ queryKey });
 

@@ -13,12 +13,12 @@ import { getPagedListStatus, usePages, type PageControls, type PagedList } from 
 import { useVisitViewer } from './useVisitViewer';
 
 /** Loads the server's pages of `scope`. A null scope delays the first request. */
-export function useVisitPages(scope: VisitScope | null) {
+export function useVisitPages(scope: VisitScope | null, storedLikedIds?: readonly string[]) {
   const viewer = useVisitViewer();
   const { blockedUserIds } = useBlocks();
   return usePages<PublicVisit>({
     queryKey: queryKeys.publicVisits(scope),
-    fetchPage: scope && ((cursor) => fetchVisitPage(viewer, scope, cursor)),
+    fetchPage: scope && ((cursor) => fetchVisitPage(viewer, scope, cursor, storedLikedIds)),
     isItemVisible: (visit) => !blockedUserIds.has(visit.userId),
   });
 }

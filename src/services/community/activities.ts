@@ -17,9 +17,6 @@ import { runWithTimeout } from '../runWithTimeout';
 import { fetchPageDocuments, getNextCursor, type Page, type PageCursor } from './paging';
 import { fetchUsers } from './users';
 
-/** Enough to find a visible activity behind a few hidden ones, at a small cost on every launch. */
-const LATEST_ACTIVITY_COUNT = 3;
-
 function buildActivityQuery(firestore: Firestore, uid: string) {
   return query(collection(firestore, 'activities'), where('userId', '==', uid), orderBy('createdAt', 'desc'));
 }
@@ -44,15 +41,16 @@ export async function fetchActivityPage(
   };
 }
 
-export function subscribeToLatestActivities(
+/** The server deletes the activities that the app hides, so the newest one stands for the whole list. */
+export function subscribeToNewestActivity(
   firestore: Firestore,
   uid: string,
-  onActivities: (activities: Activity[]) => void,
+  onActivity: (activity: Activity | null) => void,
 ): () => void {
   return onSnapshot(
-    query(buildActivityQuery(firestore, uid), limit(LATEST_ACTIVITY_COUNT)),
-    (snapshot) => onActivities(parseSnapshots(activitySchema, snapshot.docs)),
-    () => onActivities([]),
+    query(buildActivityQuery(firestore, uid), limit(1)),
+    (snapshot) => onActivity(parseSnapshots(activitySchema, snapshot.docs)[0] ?? null),
+    () => onActivity(null),
   );
 }
 

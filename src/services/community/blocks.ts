@@ -1,8 +1,7 @@
 import { collection, doc, query, where, type Firestore } from 'firebase/firestore';
 
-import { fetchDocuments } from '../firestore/fetchDocuments';
-import { getStringFields } from '../firestore/getStringFields';
 import { setDocumentPresence } from '../firestore/setDocumentPresence';
+import { fetchRelatedUserIds } from './relatedUserIds';
 
 export function setBlock(firestore: Firestore, uid: string, blockedUserId: string, isBlocked: boolean) {
   return setDocumentPresence(doc(firestore, 'blocks', `${uid}_${blockedUserId}`), isBlocked, {
@@ -11,7 +10,11 @@ export function setBlock(firestore: Firestore, uid: string, blockedUserId: strin
   });
 }
 
-export async function fetchBlockedUserIds(firestore: Firestore, uid: string): Promise<string[]> {
-  const blocks = await fetchDocuments(query(collection(firestore, 'blocks'), where('userId', '==', uid)));
-  return getStringFields(blocks, 'blockedUserId');
+export function fetchBlockedUserIds(
+  firestore: Firestore,
+  uid: string,
+  storedUserIds: readonly string[] = [],
+) {
+  const blocks = query(collection(firestore, 'blocks'), where('userId', '==', uid));
+  return fetchRelatedUserIds(blocks, 'blockedUserId', storedUserIds);
 }

@@ -1,10 +1,10 @@
 import type { User } from '@meguricho/domain/users/user';
 import { collection, doc, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import { fetchDocuments } from '../firestore/fetchDocuments';
 import { getStringFields } from '../firestore/getStringFields';
 import { setDocumentPresence } from '../firestore/setDocumentPresence';
 import { fetchPageDocuments, getNextCursor, type Page, type PageCursor } from './paging';
+import { fetchRelatedUserIds } from './relatedUserIds';
 import { fetchUserList } from './users';
 
 const RELATION_FIELDS = {
@@ -20,11 +20,9 @@ export function setFollow(firestore: Firestore, uid: string, followeeId: string,
   });
 }
 
-export async function fetchFolloweeIds(firestore: Firestore, uid: string): Promise<string[]> {
-  const follows = await fetchDocuments(
-    query(collection(firestore, 'follows'), where('followerId', '==', uid)),
-  );
-  return getStringFields(follows, 'followeeId');
+export function fetchFolloweeIds(firestore: Firestore, uid: string, storedUserIds: readonly string[]) {
+  const follows = query(collection(firestore, 'follows'), where('followerId', '==', uid));
+  return fetchRelatedUserIds(follows, 'followeeId', storedUserIds);
 }
 
 /** Lists the users who follow `userId`, or whom `userId` follows, most recent first. */

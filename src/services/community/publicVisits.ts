@@ -19,10 +19,11 @@ export interface VisitViewer {
   isSpotOnDevice: (spotId: string) => boolean;
 }
 
-/** Takes one round trip. Omits a visit whose author has been deleted. */
+/** Omits a visit whose author has been deleted. */
 export async function fetchCardDetails(
   { firestore, uid, isSpotOnDevice }: VisitViewer,
   visits: readonly Visit[],
+  storedLikedIds: readonly string[] = [],
 ): Promise<PublicVisit[]> {
   const authorIds = visits.map((visit) => visit.userId);
   const visitIds = visits.map((visit) => visit.id);
@@ -30,7 +31,7 @@ export async function fetchCardDetails(
 
   const [authorsById, likedVisitIds, spotsById] = await Promise.all([
     fetchUsers(firestore, authorIds),
-    fetchLikedVisitIds(firestore, uid, visitIds),
+    fetchLikedVisitIds(firestore, uid, visitIds, storedLikedIds),
     fetchDocumentsById(firestore, 'spots', spotSchema, missingSpotIds),
   ]);
 
@@ -46,18 +47,19 @@ export async function fetchCardDetails(
   });
 }
 
-/** Takes two sequential round trips, however many `userIds` the scope has. */
+/** Takes two sequential round trips, however many `userIds` the scope has, and a third when a stored like is gone. */
 export async function fetchVisitPage(
   viewer: VisitViewer,
   scope: VisitScope,
   cursor: PageCursor | null,
+  storedLikedIds?: readonly string[],
 ): Promise<Page<PublicVisit>> {
   const results = await Promise.all(
     buildVisitQueries(viewer.firestore, scope).map((visits) => fetchPageDocuments(visits, cursor)),
   );
   const snapshots = mergeVisitResults(results).slice(0, PAGE_SIZE);
   return {
-    items: await fetchCardDetails(viewer, parseSnapshots(visitSchema, snapshots)),
+    items: await fetchCardDetails(viewer, parseSnapshots(visitSchema, snapshots), storedLikedIds),
     nextCursor: getNextCursor(snapshots),
   };
 }

@@ -1,5 +1,6 @@
 import { parseSnapshots } from '@meguricho/domain/firestore/parseSnapshot';
 import { chunk } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
 import {
   collection,
   documentId,
@@ -11,6 +12,7 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import { countDocuments } from './countDocuments';
 import { fetchDocuments } from './fetchDocuments';
 
 /** Firestore allows 30 disjunctions in one query. */
@@ -28,6 +30,10 @@ export async function fetchDocumentsIn(source: Query, field: string | FieldPath,
     buildInQueries(source, field, values).map((inQuery) => fetchDocuments(inQuery)),
   );
   return results.flat();
+}
+
+export async function countDocumentsIn(source: Query, field: string, values: readonly string[]) {
+  return sum(await Promise.all(buildInQueries(source, field, values).map(countDocuments)));
 }
 
 /** Takes one round trip. The result has no entry for a missing or malformed document. */

@@ -4,15 +4,15 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useIsActivityVisible } from '../../../hooks/community/useIsActivityVisible';
-import { subscribeToLatestActivities } from '../../../services/community/activities';
+import { subscribeToNewestActivity } from '../../../services/community/activities';
 
 export function useHasUnreadActivity(): boolean {
   const { firestore } = useServices();
   const { uid } = useSession();
   const isActivityVisible = useIsActivityVisible();
-  const [latestActivities, setLatestActivities] = useState<Activity[]>([]);
+  const [activity, setActivity] = useState<Activity | null>(null);
 
-  useEffect(() => subscribeToLatestActivities(firestore, uid, setLatestActivities), [firestore, uid]);
+  useEffect(() => subscribeToNewestActivity(firestore, uid, setActivity), [firestore, uid]);
 
-  return latestActivities.some((activity) => !activity.isRead && isActivityVisible(activity));
+  return activity !== null && !activity.isRead && isActivityVisible(activity);
 }

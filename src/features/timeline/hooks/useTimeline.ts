@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import type { PagedList } from '../../../hooks/community/usePages';
 import { useVisitCards, useVisitPages } from '../../../hooks/community/useVisitPages';
-import { useStoredCopy } from '../../../hooks/useStoredCopy';
+import { useStoredCopy, useStoredValue } from '../../../hooks/useStoredCopy';
 import { PAGE_SIZE } from '../../../services/community/paging';
 import { useLiveFirstPage } from './useLiveFirstPage';
 
@@ -17,7 +17,10 @@ const storedVisitsSchema = z.array(publicVisitSchema);
 
 /** Shows the tab's stored cards until the server answers. A null scope delays the first request. */
 export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedList<CardVisit> {
-  const { pages, controls } = useVisitPages(scope);
+  const storageName = `timeline/${tab}`;
+  const storedVisits = useStoredValue(storageName, storedVisitsSchema);
+  const storedLikedIds = storedVisits?.filter((visit) => visit.isLiked).map((visit) => visit.id);
+  const { pages, controls } = useVisitPages(storedVisits === undefined ? null : scope, storedLikedIds);
   const { firstVisits, hasListenerFailed } = useLiveFirstPage(tab === 'following' ? scope : null, pages?.[0]);
 
   // Only the unfiltered page is stored; a filter is applied to it on the device.
@@ -26,7 +29,7 @@ export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedLi
     () => (isFiltered ? undefined : firstVisits?.slice(0, PAGE_SIZE)),
     [isFiltered, firstVisits],
   );
-  const storedVisits = useStoredCopy(`timeline/${tab}`, storedVisitsSchema, visitsToStore);
+  useStoredCopy(storageName, storedVisitsSchema, visitsToStore);
 
   const visits = useMemo(() => {
     if (!pages || !firstVisits) return storedVisits ?? [];
