@@ -33,16 +33,17 @@ export function SyncBanner() {
   const { syncNow, isRunning } = useSyncNow();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
-  const { pendingCount, refusedCount, hasSyncFailed, upload } = status;
+  const { pendingCount, refusedCount, unreadableCount, hasSyncFailed, upload } = status;
+  const attentionCount = refusedCount + unreadableCount;
 
   const isDisconnected = !isOnline || (hasSyncFailed && pendingCount > 0);
   const isBusy = upload !== null || pendingCount >= MIN_ANNOUNCED_WRITE_COUNT;
-  const isRefusalShown = refusedCount > 0 && !isDisconnected && !isBusy;
+  const isRefusalShown = attentionCount > 0 && !isDisconnected && !isBusy;
   if (route.name === 'SyncStatus' || !(isDisconnected || isBusy || isRefusalShown)) return null;
 
   const { background, foreground } = TONE_COLORS[isRefusalShown ? 'danger' : 'accent'];
   const connectionIcon = isDisconnected ? 'cloud-offline-outline' : 'cloud-upload-outline';
-  const statusText = isRefusalShown ? t('sync.refusedCount', { count: refusedCount }) : progressText;
+  const statusText = isRefusalShown ? t('sync.refusedCount', { count: attentionCount }) : progressText;
   const canSyncNow = isDisconnected && pendingCount > 0;
   const openSyncStatus = () => navigation.navigate('SyncStatus');
 

@@ -1,21 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
+import type { FakeSettings } from '../../dev/fakes/fakeSettings';
+import { getImagePath } from '../../src/services/files/filePaths';
 import { createJournal } from '../../src/services/journal/createJournal';
 import { createFirestoreJournalRemote } from '../../src/services/journal/firestoreJournalRemote';
+import { getUserKey } from '../../src/services/storage/storedValues';
 import { readUserDocuments } from '../support/admin';
 import { backgroundAndForegroundApp } from '../support/appState';
 import { buildImage, buildVisitContent } from '../support/builders';
 import { getSpot } from '../support/catalogSpots';
+import { createJpegBytes } from '../support/fakeImageLibrary';
 import { pressButton, pressDialogButton } from '../support/interactions';
 import { setNetInfoConnected } from '../support/jest/netInfo';
 import { launchApp } from '../support/launchApp';
 import { createTestPhone } from '../support/testPhone';
 import { createTestUser, setPlan, type TestUser } from '../support/testUsers';
-import { getImagePath } from '../../src/services/files/filePaths';
-import { createJpegBytes } from '../support/fakeImageLibrary';
-import type { FakeSettings } from '../../dev/fakes/fakeSettings';
 
 /** Well below the journal's own first retry, so that only the trigger under test can explain a sync. */
 const TRIGGER_TIMEOUT = { timeout: 3000 };
@@ -97,6 +99,36 @@ describe('a private visit in the outbox at a lapse', () => {
 
     await screen.findByText('Everything is synced');
     await waitForServerVisits(user, []);
+  });
+});
+
+describe('an outbox entry that cannot be read', () => {
+  const TRUNCATED_JSON = '{"kind":"create","visit":{"note":"Half a no';
+
+  async function openUnreadableEntry() {
+    const user = await createTestUser();
+    const phone = await createTestPhone({ user });
+    await phone.keyValueStore.setItem(getUserKey(user.uid, `outbox/visits/${randomUUID()}`), TRUNCATED_JSON);
+    await launchApp({ phone });
+    await pressButton('Review');
+  }
+
+  it('can be shared as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await openUnreadableEntry();
+
+    await pressButton('Save a copy');
+
+    expect(share).toHaveBeenCalledWith({ message: TRUNCATED_JSON });
+  });
+
+  it('can be discarded', async () => {
+    await openUnreadableEntry();
+
+    await pressButton('Discard');
+    await pressDialogButton('Discard');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 });
 

@@ -6,8 +6,8 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useRefusalFixes } from '../../hooks/journal/useRefusalFixes';
 import { isSaveEntry, type OutboxEntry, type Refusal } from '../../services/journal/outboxEntries';
 import { applyEntry } from '../../services/journal/pendingVisits';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { FixButtons } from './FixButtons';
 import { VisitImageView } from './VisitImageView';
 
 interface RefusalPanelProps {
@@ -55,17 +55,7 @@ export function RefusalPanel({ entry, refusal }: RefusalPanelProps) {
       />
       {isStillPublic(entry, refusal) && <Notice icon="earth-outline" message={t('sync.stillPublic')} />}
       <RefusedImage entry={entry} refusal={refusal} />
-      <View style={styles.fixes}>
-        {fixes.map((fix, index) => (
-          <Button
-            key={fix.label}
-            isCompact
-            variant={index === 0 ? 'primary' : 'outline'}
-            {...fix}
-            style={styles.fix}
-          />
-        ))}
-      </View>
+      <FixButtons fixes={fixes} />
     </View>
   );
 }
@@ -73,6 +63,4 @@ export function RefusalPanel({ entry, refusal }: RefusalPanelProps) {
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md },
   image: { alignSelf: 'center', width: 120, height: 120, borderRadius: RADIUS.tile },
-  fixes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  fix: { flexGrow: 1 },
 });

@@ -17,6 +17,7 @@ export const sync = {
     waitingMessage: 'Everything is saved on this phone, and will be sent when you have signal.',
     sendingMessage: 'You can keep using the app in the meantime.',
     refusedMessage: 'Nothing is lost, and your other changes sync as usual.',
+    unreadableMessage: 'Your other changes sync as usual.',
     stillUnreachable: 'Couldn’t sync yet. Your changes are safe on this phone.',
   },
   device: {
@@ -68,6 +69,11 @@ export const sync = {
       message: 'Check that your phone’s date is right, and that no date here is in the future.',
     },
   },
+  unreadable: {
+    title: 'A change on this phone is damaged',
+    message:
+      'It can’t be read, so it hasn’t been sent. Save a copy to recover any note in it, then record it again.',
+  },
   stillPublic: 'Until then, the earlier version of this visit is still public.',
   fixes: {
     renew: 'Renew Premium',
@@ -75,6 +81,7 @@ export const sync = {
     edit: 'Edit visit',
     removeImage: 'Remove the image',
     restore: 'Keep as a new visit',
+    saveCopy: 'Save a copy',
     discard: 'Discard',
   },
   confirm: {

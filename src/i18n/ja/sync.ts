@@ -17,6 +17,7 @@ export const sync: JapaneseMessages<typeof english> = {
     waitingMessage: 'すべてこの端末に保存済みです。\n電波が届くと自動で送信します。',
     sendingMessage: '送信中もアプリはそのまま使えます。',
     refusedMessage: '内容は失われていません。\nほかの変更は同期されます。',
+    unreadableMessage: 'ほかの変更は同期されます。',
     stillUnreachable: 'まだ同期できません。変更はこの端末に保存されています。',
   },
   device: {
@@ -67,6 +68,11 @@ export const sync: JapaneseMessages<typeof english> = {
       message: '端末の日付が正しいか、未来の日付になっていないかをご確認ください。',
     },
   },
+  unreadable: {
+    title: '読み込めない変更があります',
+    message:
+      '端末のデータが壊れているため、送信できていません。コピーを保存すると、残っているメモを取り出せます。',
+  },
   stillPublic: 'それまでは、変更前の記録が公開されたままです。',
   fixes: {
     renew: 'プレミアムを再開',
@@ -74,6 +80,7 @@ export const sync: JapaneseMessages<typeof english> = {
     edit: '記録を編集',
     removeImage: '画像を外す',
     restore: '新しい記録として残す',
+    saveCopy: 'コピーを保存',
     discard: '破棄する',
   },
   confirm: {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { VisitContent } from '@meguricho/domain/visits/visit';
 
+import { DEMO_LOGINS } from '../../../dev/demo/demoLogins';
 import { getEntryKey, type OutboxEntry } from '../../../src/services/journal/outboxEntries';
 import { getUserKey } from '../../../src/services/storage/storedValues';
 import type { OpenedApp } from '../../browser/openApp';
@@ -99,4 +100,16 @@ export const scenes: Scene[] = [
   createOutboxScene('pending-list', { isOffline: true, screenName: 'JournalSearch' }),
   createOutboxScene('refused', { isOffline: false, screenName: 'SyncStatus' }),
   createOutboxScene('refused-visit', { isOffline: false, screenName: 'VisitDetail' }),
+  {
+    name: 'unreadable',
+    user: 'empty',
+    async run(app) {
+      await app.page.evaluate(
+        (key) => globalThis.devEnvironment.services.keyValueStore.setItem(key, '{"kind":'),
+        getUserKey(DEMO_LOGINS.empty.uid, `outbox/visits/${randomUUID()}`),
+      );
+      await app.page.reload();
+      await app.press(app.t('sync.review'));
+    },
+  },
 ];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../../components/ui/Icon';
@@ -57,10 +58,10 @@ function DocumentEntryRow({ record }: { record: DocumentRecord }) {
   );
 }
 
-export function OutboxEntryRow({ entry }: { entry: OutboxEntry }) {
+export const OutboxEntryRow = memo(function OutboxEntryRow({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   if (entry.kind === 'document') return <DocumentEntryRow record={entry.record} />;
   if (entry.kind === 'delete')
     return <ListRow isDestructive icon="trash-outline" title={t('sync.entries.delete')} />;
   return <SaveEntryRow entry={entry} />;
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,80 +9,70 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { NO_SCROLL_ANCHOR } from '../../../constants/lists';
 import { SPACING } from '../../../constants/theme';
-import { useOutbox } from '../../../hooks/journal/useJournal';
+import { useOutbox, useUnreadableEntries } from '../../../hooks/journal/useJournal';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
-import { getEntryKey, type OutboxEntry } from '../../../services/journal/outboxEntries';
+import { listOutboxRows, type OutboxRow } from '../listOutboxRows';
 import { DeviceContents } from './DeviceContents';
 import { OutboxEntryRow } from './OutboxEntryRow';
 import { SyncSummary } from './SyncSummary';
+import { UnreadableEntryCard } from './UnreadableEntryCard';
 
-interface SectionRow {
-  entry: OutboxEntry;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function listSectionRows(entries: OutboxEntry[]): SectionRow[] {
-  return entries
-    .sort((a, b) => a.queuedAt - b.queuedAt)
-    .map((entry, index) => ({ entry, isFirst: index === 0, isLast: index === entries.length - 1 }));
-}
-
-const OutboxListItem = memo(function OutboxListItem({ entry, isFirst, isLast }: SectionRow) {
+function OutboxListItem({ row }: { row: OutboxRow }) {
   const { t } = useTranslation();
-  const { refusal } = entry;
 
-  return (
-    <>
-      {isFirst && (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={t(refusal ? 'sync.refusedSection' : 'sync.pendingSection')} />
+  switch (row.type) {
+    case 'heading':
+      return (
+        <View style={styles.heading}>
+          <SectionHeader title={t(`sync.${row.key}`)} />
         </View>
-      )}
-      {refusal ? (
-        <Card isFlush style={!isLast && styles.refusedCard}>
-          <OutboxEntryRow entry={entry} />
+      );
+    case 'unreadable':
+      return (
+        <View style={styles.separateCard}>
+          <UnreadableEntryCard entry={row.entry} />
+        </View>
+      );
+    case 'refused':
+      return (
+        <Card isFlush style={styles.separateCard}>
+          <OutboxEntryRow entry={row.entry} />
           <View style={styles.refusal}>
-            <RefusalPanel entry={entry} refusal={refusal} />
+            <RefusalPanel entry={row.entry} refusal={row.refusal} />
           </View>
         </Card>
-      ) : (
-        <CardListItem isFirst={isFirst} isLast={isLast}>
-          <OutboxEntryRow entry={entry} />
+      );
+    case 'pending':
+      return (
+        <CardListItem isFirst={row.isFirst} isLast={row.isLast}>
+          <OutboxEntryRow entry={row.entry} />
         </CardListItem>
-      )}
-    </>
-  );
-});
+      );
+  }
+}
 
-/** The summary, then the refused entries, then those that are waiting. */
 export function OutboxList() {
   const outbox = useOutbox();
+  const unreadableEntries = useUnreadableEntries();
   const contentStyle = useListContentStyle();
-  const rows = useMemo(
-    () => [
-      ...listSectionRows(outbox.filter((entry) => entry.refusal)),
-      ...listSectionRows(outbox.filter((entry) => !entry.refusal)),
-    ],
-    [outbox],
-  );
+  const rows = useMemo(() => listOutboxRows(outbox, unreadableEntries), [outbox, unreadableEntries]);
 
   return (
     <FlashList
       data={rows}
-      keyExtractor={({ entry }) => getEntryKey(entry)}
-      getItemType={({ entry }) => (entry.refusal ? 'refused' : 'pending')}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={SyncSummary}
       ListEmptyComponent={DeviceContents}
-      renderItem={({ item }) => <OutboxListItem {...item} />}
+      renderItem={({ item }) => <OutboxListItem row={item} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { marginTop: SPACING.md, marginBottom: SPACING.xs },
-  refusedCard: { marginBottom: SPACING.md },
+  heading: { marginTop: SPACING.md, marginBottom: SPACING.xs },
+  separateCard: { marginBottom: SPACING.md },
   refusal: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -21,7 +21,8 @@ export function SyncSummary() {
   const { t } = useTranslation();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
-  const { refusedCount, hasSyncFailed, upload } = status;
+  const { refusedCount, unreadableCount, hasSyncFailed, upload } = status;
+  const attentionCount = refusedCount + unreadableCount;
   const isDisconnected = !useIsOnline() || hasSyncFailed;
 
   function getSummary(): Summary {
@@ -30,9 +31,12 @@ export function SyncSummary() {
         ? { icon: 'cloud-offline-outline', title: progressText, message: t('sync.summary.waitingMessage') }
         : { icon: 'cloud-upload-outline', title: progressText, message: t('sync.summary.sendingMessage') };
     }
-    if (refusedCount > 0) {
-      const title = t('sync.refusedCount', { count: refusedCount });
-      return { icon: 'alert-circle-outline', title, message: t('sync.summary.refusedMessage') };
+    if (attentionCount > 0) {
+      const title = t('sync.refusedCount', { count: attentionCount });
+      const message = t(
+        unreadableCount > 0 ? 'sync.summary.unreadableMessage' : 'sync.summary.refusedMessage',
+      );
+      return { icon: 'alert-circle-outline', title, message };
     }
     if (isDisconnected) {
       const title = t('sync.summary.nothingWaitingTitle');
