@@ -9,14 +9,21 @@ export function createEmulatorSocialSignIn(
   subject: string,
   settings: FakeSettingsStore,
 ): SocialSignIn {
+  /** Resolves to false when the fake user cancels. */
+  async function openProviderScreen(): Promise<boolean> {
+    const { socialSignInOutcome } = settings.getState();
+    if (socialSignInOutcome === 'failure') throw new Error('socialSignInOutcome is "failure"');
+    return socialSignInOutcome === 'success';
+  }
+
   return {
     providers,
     async requestCredential(provider) {
-      const { socialSignInOutcome } = settings.getState();
-      if (socialSignInOutcome === 'failure') throw new Error('socialSignInOutcome is "failure"');
-      if (socialSignInOutcome === 'cancel') return null;
+      if (!(await openProviderScreen())) return null;
       const claims = { sub: subject, email: `${subject}.${provider}@example.com`, email_verified: true };
       return new OAuthProvider(`${provider}.com`).credential({ idToken: JSON.stringify(claims) });
     },
+    // The Auth emulator has no endpoint that revokes a token.
+    revokeAppleToken: openProviderScreen,
   };
 }
