@@ -1,13 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../components/ui/Toast';
-import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import type { Billing } from '../../../services/billing/Billing';
 import { purchasePremium, restorePremium } from '../../../services/billing/purchases';
-import { runWithTimeout } from '../../../services/runWithTimeout';
 
 export const PURCHASE_MUTATION_KEY = ['purchase'];
 
@@ -18,10 +16,6 @@ export function usePurchase(billing: Billing) {
   const { functions, keyValueStore } = useServices();
   const { uid } = useSession();
 
-  const offer = useQuery({
-    queryKey: queryKeys.premiumOffer(),
-    queryFn: () => runWithTimeout(billing.getOffer()),
-  });
   const mutation = useMutation({
     mutationKey: PURCHASE_MUTATION_KEY,
     mutationFn: (action: keyof typeof ACTIONS) => ACTIONS[action]({ billing, functions, keyValueStore, uid }),
@@ -31,7 +25,6 @@ export function usePurchase(billing: Billing) {
   });
 
   return {
-    offer,
     runAction: mutation.mutate,
     pendingAction: mutation.isPending ? mutation.variables : null,
     outcome: mutation.isError ? ('failed' as const) : mutation.data,
