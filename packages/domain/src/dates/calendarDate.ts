@@ -5,6 +5,11 @@ import { z } from 'zod';
 export const calendarDateSchema = z.iso.date();
 export type CalendarDate = string;
 
+/** The test that `calendarDateSchema` applies, without the cost of building an error. */
+export function isCalendarDate(text: string): boolean {
+  return z.regexes.date.test(text);
+}
+
 /** Returns the date that `instant` has in the device's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
   return dayjs(instant).format('YYYY-MM-DD');

@@ -1,8 +1,8 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 
 import type { SpreadsheetRow } from './readSpreadsheet';
 
-const IMPORT_NAMESPACE = '6f1d3c52-8a47-4b9e-b2d6-0c5e7a91f438';
+const IMPORT_NAMESPACE = parseUuid('6f1d3c52-8a47-4b9e-b2d6-0c5e7a91f438');
 
 /**
  * Returns a function to call for each row of one file, in order. A row's visit id depends only on the user and

@@ -1,51 +1,51 @@
+import { memoize } from 'es-toolkit/function';
+
 import type { Catalog } from '../catalog/catalog';
 import type { Spot } from '../catalog/spot';
 import type { CalendarDate } from '../dates/calendarDate';
-import { createSpotNameMatcher } from '../search/matchSpotName';
+import { matchSpotName } from '../search/matchSpotName';
+import { suggestSpots } from '../search/suggestSpots';
 import { findVisitDateError, isNoteValid } from '../visits/visitForm';
 import { parsePrefectureText } from './prefectureText';
 import type { SpreadsheetRow } from './readSpreadsheet';
 import { getPossibleDates, readSpreadsheetDate, type DateOrder, type DateReadings } from './spreadsheetDate';
 
-export interface SpotMatch {
+export interface MatchedRow extends SpreadsheetRow {
   /** Null when the row names no prefecture, or none that exists. */
   prefectureCode: number | null;
-  hasUnknownPrefecture: boolean;
   /** Set only when exactly one place has the row's name or id. */
   spot: Spot | null;
-  /** True when every candidate has the row's name; otherwise the candidates are loose suggestions. */
-  hasNamesakes: boolean;
-  candidates: readonly Spot[];
-}
-
-export interface MatchedRow extends SpreadsheetRow, SpotMatch {
+  /** Every place that has the row's name. */
+  namesakes: readonly Spot[];
   dateReadings: DateReadings;
 }
 
 /** Returns a function that reads a row's date and looks up its place, once for each distinct place. */
 export function createRowMatcher(catalog: Catalog, today: CalendarDate): (row: SpreadsheetRow) => MatchedRow {
-  const matchSpotName = createSpotNameMatcher(catalog);
-  const matchesByPlace = new Map<string, SpotMatch>();
-
-  function matchSpot({ place, prefecture, spotId }: SpreadsheetRow): SpotMatch {
-    const prefectureCode = parsePrefectureText(prefecture);
-    const hasUnknownPrefecture = prefectureCode === null && /[^\s\-ー－?？]/.test(prefecture);
-    const noMatch = { prefectureCode, hasUnknownPrefecture, spot: null, hasNamesakes: false, candidates: [] };
-    // An exported spot that is not on the device must not fall back to another place of the same name.
-    if (spotId) return { ...noMatch, spot: catalog.getSpot(spotId) ?? null };
-
-    const match = matchSpotName(place, prefectureCode);
-    return match.status === 'exact'
-      ? { ...noMatch, spot: match.spot }
-      : { ...noMatch, hasNamesakes: match.status === 'ambiguous', candidates: match.candidates };
-  }
+  const getPrefectureCode = memoize(parsePrefectureText);
+  const getNamesakes = memoize(
+    ({ place, prefecture }: SpreadsheetRow) => matchSpotName(catalog, place, getPrefectureCode(prefecture)),
+    { getCacheKey: ({ place, prefecture }) => `${getPrefectureCode(prefecture)}/${place}` },
+  );
 
   return (row) => {
-    const placeKey = JSON.stringify([row.place, row.prefecture, row.spotId]);
-    const spotMatch = matchesByPlace.get(placeKey) ?? matchSpot(row);
-    matchesByPlace.set(placeKey, spotMatch);
-    return { ...row, ...spotMatch, dateReadings: readSpreadsheetDate(row.date, today) };
+    // An exported spot that is not on the device must not fall back to another place of the same name.
+    const namesakes = row.spotId ? [] : getNamesakes(row);
+    const spot = namesakes.length === 1 ? namesakes[0] : catalog.getSpot(row.spotId);
+    return {
+      ...row,
+      prefectureCode: getPrefectureCode(row.prefecture),
+      spot: spot ?? null,
+      namesakes,
+      dateReadings: readSpreadsheetDate(row.date, today),
+    };
   };
+}
+
+/** Returns the row's namesakes or, failing those, similar spots. It scans the catalogue, so call it for one row at a time. */
+export function listRowCandidates(catalog: Catalog, row: MatchedRow): readonly Spot[] {
+  if (row.spotId || row.namesakes.length > 0) return row.namesakes;
+  return suggestSpots(catalog, row.place, row.prefectureCode);
 }
 
 export type InvalidCause =
@@ -63,6 +63,8 @@ export type RowResolution =
   | { status: 'ambiguousDate'; visitDate: null }
   | { status: 'invalid'; cause: InvalidCause; visitDate: CalendarDate | null };
 
+const BLANK_PREFECTURE = /^[\s\-ー－?？]*$/;
+
 function findInvalidCause(
   row: MatchedRow,
   dates: readonly CalendarDate[],
@@ -73,7 +75,7 @@ function findInvalidCause(
   if (!row.date) return 'missingDate';
   if (dates.every((date) => findVisitDateError(date, today)))
     return findVisitDateError(dates[0] ?? '', today);
-  if (row.hasUnknownPrefecture) return 'unknownPrefecture';
+  if (row.prefectureCode === null && !BLANK_PREFECTURE.test(row.prefecture)) return 'unknownPrefecture';
   return isNoteValid(row.note) ? null : 'noteTooLong';
 }
 
@@ -90,5 +92,5 @@ export function resolveRow(
   if (cause) return { status: 'invalid', cause, visitDate };
   if (visitDate === null) return { status: 'ambiguousDate', visitDate };
   if (row.spot) return { status: 'matched', spot: row.spot, visitDate };
-  return { status: row.hasNamesakes ? 'ambiguousPlace' : 'unmatched', visitDate };
+  return { status: row.namesakes.length > 1 ? 'ambiguousPlace' : 'unmatched', visitDate };
 }

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { calendarDateSchema, getYear, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
+import { getYear, isCalendarDate, toCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import { JAPANESE_ERAS } from '../dates/japaneseEra';
 import { KANJI_DIGITS } from '../search/numerals';
 
@@ -57,7 +57,7 @@ function readDate(parts: readonly string[], order: DateOrder, today: CalendarDat
   const [year = '', month = '', day = ''] = ['y', 'm', 'd'].map((field) => parts[order.indexOf(field)]);
   const monthNumber = String(MONTH_NAMES.indexOf(month.slice(0, 3)) + 1 || month);
   const date = `${expandYear(year, today)}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return calendarDateSchema.safeParse(date).data;
+  return isCalendarDate(date) ? date : undefined;
 }
 
 function readInEveryOrder(date: CalendarDate | undefined): DateReadings {

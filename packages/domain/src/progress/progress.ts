@@ -31,7 +31,7 @@ export function computeProgress(visits: readonly ProgressVisit[]): Progress {
     if (spot) {
       spot.visitCount += 1;
       if (visitDate < spot.firstVisitDate) spot.firstVisitDate = visitDate;
-      if (visitDate > spot.lastVisitDate) spot.lastVisitDate = visitDate;
+      else if (visitDate > spot.lastVisitDate) spot.lastVisitDate = visitDate;
     } else {
       visitedSpots.set(spotId, {
         prefectureCode,

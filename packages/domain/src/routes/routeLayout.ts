@@ -5,6 +5,7 @@ import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
 import { PREFECTURE_OUTLINES, type PrefectureOutline } from '../geography/prefectureOutlines';
 import type { Point } from '../map/viewBox';
 import { fitViewport } from '../map/viewport';
+import { memoizeWeakly } from '../memoizeWeakly';
 
 /** A route is drawn in a disc with this diameter. */
 export const DRAWING_SIZE = 200;
@@ -52,14 +53,12 @@ function fitProjection(spots: readonly Coordinates[], center: Coordinates): GeoP
     ]);
 }
 
-const boundsByOutline = new Map<PrefectureOutline, [[number, number], [number, number]]>();
+const getOutlineBounds = memoizeWeakly((outline: PrefectureOutline) => geoPath().bounds(outline));
 
 /** Projecting an outline is slow, so those that cannot be in the drawing are skipped. */
 function findOutlinesNear({ lat, lng }: Coordinates, reachDegrees: number): PrefectureOutline[] {
   return PREFECTURE_OUTLINES.features.filter((outline) => {
-    const bounds = boundsByOutline.get(outline) ?? geoPath().bounds(outline);
-    boundsByOutline.set(outline, bounds);
-    const [[west, south], [east, north]] = bounds;
+    const [[west, south], [east, north]] = getOutlineBounds(outline);
     return Math.max(west - lng, lng - east, south - lat, lat - north) < reachDegrees;
   });
 }

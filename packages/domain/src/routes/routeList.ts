@@ -2,7 +2,6 @@ import type { Catalog } from '../catalog/catalog';
 import type { Route, RouteKind, RouteRegion } from '../catalog/route';
 import { getDistanceMeters, type Coordinates } from '../geography/coordinates';
 import { countVisitedSites, type SpotIdLookup } from '../progress/progress';
-import { getRoutePopularity } from './routePopularity';
 
 /** In the order of the list's sections. */
 export const ROUTE_STATUSES = ['started', 'completed', 'notStarted'] as const;
@@ -20,17 +19,6 @@ export interface RouteSummary {
 export interface RouteFilter {
   region: RouteRegion | null;
   kind: RouteKind | null;
-}
-
-/** Puts the best-known routes first, by the total popularity of their sites. */
-export function sortRoutesByPopularity(catalog: Catalog): Route[] {
-  return catalog.routes
-    .map((route) => ({
-      route,
-      popularity: getRoutePopularity(catalog, route),
-    }))
-    .sort((a, b) => b.popularity - a.popularity)
-    .map(({ route }) => route);
 }
 
 export function filterRoutes(routes: readonly Route[], { region, kind }: RouteFilter): Route[] {

@@ -1,7 +1,16 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { Catalog } from '../catalog/catalog';
 import type { Route } from '../catalog/route';
+import { memoizeWeakly } from '../memoizeWeakly';
 
-/** Returns the total popularity of the route's spots. */
-export function getRoutePopularity(catalog: Catalog, route: Route): number {
-  return route.spotIds.reduce((sum, spotId) => sum + (catalog.getSpot(spotId)?.popularity ?? 0), 0);
-}
+/** Returns the routes with the best-known first, by the total popularity of their spots. */
+export const sortRoutesByPopularity = memoizeWeakly((catalog: Catalog): readonly Route[] =>
+  catalog.routes
+    .map((route) => ({
+      route,
+      popularity: sumBy(route.spotIds, (spotId) => catalog.getSpot(spotId)?.popularity ?? 0),
+    }))
+    .sort((a, b) => b.popularity - a.popularity)
+    .map(({ route }) => route),
+);

@@ -1,6 +1,6 @@
 import { SPOT_CATEGORIES, type SpotCategory } from '../catalog/spot';
 
-/** The normalised words that end a name and say what it is. A longer word precedes the words that it ends with. */
+/** The normalised words that end a name and say what it is. */
 export const CATEGORY_SUFFIXES: Record<SpotCategory, readonly string[]> = {
   shrine: [
     'grandshrine',
@@ -34,11 +34,16 @@ export interface SuffixedName {
   category: SpotCategory;
 }
 
+const CATEGORIES_BY_SUFFIX = new Map(
+  SPOT_CATEGORIES.flatMap((category) =>
+    CATEGORY_SUFFIXES[category].map((suffix) => [suffix, category] as const),
+  ),
+);
+const SUFFIX_PATTERN = new RegExp(`(?:${[...CATEGORIES_BY_SUFFIX.keys()].join('|')})$`);
+
 /** Splits `hasedera` into `hase` and `dera`. Returns null when the normalised `name` has no category suffix. */
 export function splitCategorySuffix(name: string): SuffixedName | null {
-  for (const category of SPOT_CATEGORIES) {
-    const suffix = CATEGORY_SUFFIXES[category].find((candidate) => name.endsWith(candidate));
-    if (suffix) return { stem: name.slice(0, -suffix.length), suffix, category };
-  }
-  return null;
+  const suffix = SUFFIX_PATTERN.exec(name)?.[0] ?? '';
+  const category = CATEGORIES_BY_SUFFIX.get(suffix);
+  return category ? { stem: name.slice(0, -suffix.length), suffix, category } : null;
 }

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
 import { SPOT_CATEGORIES, type Spot, type SpotCategory } from '../catalog/spot';
 import { getShortPrefectureName, PREFECTURES, type Region } from '../geography/prefectures';
+import { memoizeWeakly } from '../memoizeWeakly';
 import { CATEGORY_SUFFIXES } from './categoryWords';
 import { createKeyList, toExactPattern, toPrefixPattern, type KeyList } from './keyList';
 import { isSelectiveText, normalizeSearchText } from './normalize';
@@ -18,7 +19,7 @@ const REGION_KEYS: Record<Region, readonly string[]> = {
 };
 
 /** Indexed by prefecture code minus 1. A prefecture's reading normalises to the same key as its English name. */
-export const PREFECTURE_KEYS: readonly KeyList[] = PREFECTURES.map((prefecture) =>
+const PREFECTURE_KEYS: readonly KeyList[] = PREFECTURES.map((prefecture) =>
   createKeyList([
     prefecture.name,
     getShortPrefectureName(prefecture),
@@ -27,6 +28,8 @@ export const PREFECTURE_KEYS: readonly KeyList[] = PREFECTURES.map((prefecture) 
     ...REGION_KEYS[prefecture.region],
   ]),
 );
+
+export const ALL_PREFECTURE_KEYS: KeyList = PREFECTURE_KEYS.join('');
 
 const CATEGORY_KEYS: Record<SpotCategory, KeyList> = {
   shrine: createKeyList([...CATEGORY_SUFFIXES.shrine, 'shrines', 'grand', 'shinto']),
@@ -47,10 +50,16 @@ const ROMAJI_PLACE_SUFFIX = /(?:shi|ken|fu|to|ku|cho|machi|mura)$/;
 export type ContextMatcher = (spot: Spot, keys: SpotSearchKeys) => boolean;
 
 export function isPrefectureOrRegion(text: string): boolean {
-  return PREFECTURE_KEYS.some((keys) => keys.includes(toExactPattern(text)));
+  return ALL_PREFECTURE_KEYS.includes(toExactPattern(text));
 }
 
-function collectRouteSpotIds(catalog: Catalog, pattern: string): Set<string> {
+const getAllRouteKeys = memoizeWeakly((catalog: Catalog): KeyList =>
+  catalog.routes.map(getRouteSearchKeys).join(''),
+);
+
+/** Returns null when no route has a name that contains `pattern`. */
+function collectRouteSpotIds(catalog: Catalog, pattern: string): Set<string> | null {
+  if (!getAllRouteKeys(catalog).includes(pattern)) return null;
   const routes = catalog.routes.filter((route) => getRouteSearchKeys(route).includes(pattern));
   return new Set(routes.flatMap((route) => route.spotIds));
 }
@@ -68,13 +77,17 @@ export function createContextMatcher(catalog: Catalog, word: string, hasOtherWor
   const barePattern = toExactPattern(municipality ?? word.replace(ROMAJI_PLACE_SUFFIX, ''));
   const matchesPlace = (keys: KeyList) => keys.includes(pattern) || keys.includes(barePattern);
 
-  const prefectureMatches = PREFECTURE_KEYS.map(matchesPlace);
+  const prefectureMatches = matchesPlace(ALL_PREFECTURE_KEYS) ? PREFECTURE_KEYS.map(matchesPlace) : null;
   const categories = SPOT_CATEGORIES.filter((category) => CATEGORY_KEYS[category].includes(pattern));
-  const namesRoute = hasOtherWords && isSelectiveText(word) && !prefectureMatches.includes(true);
-  const routeSpotIds = namesRoute ? collectRouteSpotIds(catalog, pattern) : undefined;
+  const namesRoute = hasOtherWords && isSelectiveText(word) && !prefectureMatches;
+  const routeSpotIds = namesRoute ? collectRouteSpotIds(catalog, pattern) : null;
 
+  // Most words name no prefecture, category or route, and this test runs for every spot.
+  if (!prefectureMatches && categories.length === 0 && !routeSpotIds) {
+    return (_spot, { places }) => places.includes(pattern) || places.includes(barePattern);
+  }
   return (spot, keys) =>
-    prefectureMatches[spot.prefectureCode - 1] === true ||
+    prefectureMatches?.[spot.prefectureCode - 1] === true ||
     categories.includes(spot.category) ||
     matchesPlace(keys.places) ||
     routeSpotIds?.has(spot.id) === true;

@@ -27,5 +27,7 @@ const STANDARD_FORMS = new Map(
 );
 
 export function standardizeKanji(text: string): string {
-  return Array.from(text, (character) => STANDARD_FORMS.get(character) ?? character).join('');
+  let standardText = '';
+  for (const character of text) standardText += STANDARD_FORMS.get(character) ?? character;
+  return standardText;
 }

@@ -1,5 +1,10 @@
 import type { Spot } from '../catalog/spot';
-import { CATEGORY_SUFFIXES, ENGLISH_CATEGORY_WORDS, splitCategorySuffix } from './categoryWords';
+import {
+  CATEGORY_SUFFIXES,
+  ENGLISH_CATEGORY_WORDS,
+  splitCategorySuffix,
+  type SuffixedName,
+} from './categoryWords';
 import { toExactPattern, toPrefixPattern } from './keyList';
 import type { SpotSearchKeys } from './searchKeys';
 
@@ -41,6 +46,24 @@ function findFirstIndex(names: string, patterns: readonly string[]): number {
   }, Infinity);
 }
 
+/**
+ * "Shrine" translates jinja, jingū and taisha alike, so "Sumiyoshi Shrine" is an exact name of Sumiyoshi Taisha.
+ * A castle's suffixes all mean the same.
+ */
+function hasGenericSuffix({ suffix, category }: SuffixedName): boolean {
+  return category === 'castle' || suffix === ENGLISH_CATEGORY_WORDS[category];
+}
+
+function listSuffixVariants({ stem, category }: SuffixedName): string[] {
+  return CATEGORY_SUFFIXES[category].map((suffix) => stem + suffix);
+}
+
+/** Returns the keys of which a spot needs one to match the normalised `name` exactly. */
+export function listEquivalentNames(name: string): string[] {
+  const suffixedName = splitCategorySuffix(name);
+  return suffixedName && hasGenericSuffix(suffixedName) ? listSuffixVariants(suffixedName) : [name];
+}
+
 /** Returns a function that scores a spot's names against the normalised `name`. */
 export function createNameMatcher(name: string): NameMatcher {
   const exactPattern = toExactPattern(name);
@@ -49,15 +72,8 @@ export function createNameMatcher(name: string): NameMatcher {
 
   const suffixedName = splitCategorySuffix(name);
   const stemPattern = toPrefixPattern(suffixedName?.stem ?? name);
-  const otherSuffixPatterns = suffixedName
-    ? CATEGORY_SUFFIXES[suffixedName.category].map((suffix) => toExactPattern(suffixedName.stem + suffix))
-    : [];
-  // "Shrine" translates jinja, jingū and taisha alike, so "Sumiyoshi Shrine" is an exact name of Sumiyoshi Taisha.
-  // A castle's suffixes all mean the same.
-  const areSuffixesEquivalent =
-    suffixedName &&
-    (suffixedName.category === 'castle' ||
-      suffixedName.suffix === ENGLISH_CATEGORY_WORDS[suffixedName.category]);
+  const otherSuffixPatterns = suffixedName ? listSuffixVariants(suffixedName).map(toExactPattern) : [];
+  const areSuffixesEquivalent = suffixedName !== null && hasGenericSuffix(suffixedName);
 
   return (spot, { names, aliasOffset }) => {
     if (!names.includes(stemPattern)) return hasSubstring(names) ? MATCH_SCORES.substring : MATCH_SCORES.none;

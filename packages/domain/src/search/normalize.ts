@@ -26,6 +26,11 @@ const ROMAJI_FOLDS: readonly (readonly [RegExp, string])[] = [
   [/([a-z])\1+/g, '$1'],
 ];
 
+function foldRomaji(text: string): string {
+  if (!/[a-z]/.test(text)) return text;
+  return ROMAJI_FOLDS.reduce((folded, fold) => folded.replace(fold[0], fold[1]), text);
+}
+
 /**
  * Returns the form in which names and queries are compared. Kana becomes romaji, so ぜんつうじ, ｾﾞﾝﾂｳｼﾞ,
  * Zentsū-ji and zentuuzi all give `zentsuji`. Kanji stays kanji, in its standard form.
@@ -36,10 +41,7 @@ export function normalizeSearchText(text: string): string {
     .replace(IGNORED_CHARACTERS, '')
     .replace(LINKING_PARTICLES, '$1')
     .replace(KANA_RUNS, (kana) => toRomaji(kana));
-  return ROMAJI_FOLDS.reduce(
-    (folded, [pattern, replacement]) => folded.replace(pattern, replacement),
-    romanizedText,
-  );
+  return foldRomaji(romanizedText);
 }
 
 /** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
@@ -63,7 +65,8 @@ export function splitSearchWords(query: string): string[] {
 
 /** Joins normalised words. Folds apply across the join: `fushimi` and `inari` give `fushiminari`. */
 export function joinSearchWords(words: readonly string[]): string {
-  return normalizeSearchText(words.join(''));
+  const text = words.join('');
+  return words.length > 1 ? foldRomaji(text.replace(LINKING_PARTICLES, '$1')) : text;
 }
 
 /** Whether normalised `text` is long enough to narrow a search: three letters, or two kanji. */

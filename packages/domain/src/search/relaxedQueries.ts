@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/catalog';
+import { memoizeWeakly } from '../memoizeWeakly';
 import { splitCategorySuffix } from './categoryWords';
-import { PREFECTURE_KEYS } from './contextMatcher';
+import { ALL_PREFECTURE_KEYS } from './contextMatcher';
 import { splitKeyList } from './keyList';
 import { isSelectiveText } from './normalize';
 import { getSpotSearchKeys } from './searchKeys';
@@ -12,22 +13,12 @@ const MOUNTAIN_SUFFIX = /(?:山|[sz]an)$/;
 
 const MAX_SHORTENED_WORD_COUNT = 4;
 
-const placeNamesCache = new WeakMap<Catalog, ReadonlySet<string>>();
-
-/** Returns the catalogue's normalised place names, with and without 市, 区 or 町. Memoised per catalogue. */
-function getPlaceNames(catalog: Catalog): ReadonlySet<string> {
-  const cachedNames = placeNamesCache.get(catalog);
-  if (cachedNames) return cachedNames;
-
-  const keyLists = [
-    ...PREFECTURE_KEYS,
-    ...new Set(catalog.spots.map((spot) => getSpotSearchKeys(spot).places)),
-  ];
-  const allKeys = keyLists.join('');
-  const placeNames = new Set(splitKeyList(allKeys + allKeys.replace(/[市区町]\|/g, '|')));
-  placeNamesCache.set(catalog, placeNames);
-  return placeNames;
-}
+/** Returns the catalogue's normalised place names, with and without 市, 区 or 町. */
+const getPlaceNames = memoizeWeakly((catalog: Catalog): ReadonlySet<string> => {
+  const spotPlaceKeys = new Set(catalog.spots.map((spot) => getSpotSearchKeys(spot).places));
+  const allKeys = ALL_PREFECTURE_KEYS + [...spotPlaceKeys].join('');
+  return new Set(splitKeyList(allKeys + allKeys.replace(/[市区町]\|/g, '|')));
+});
 
 /** Splits a word that joins a place and a name without a space: 京都八坂神社 gives 京都 and 八坂神社. */
 function splitPlaceFromName(catalog: Catalog, word: string): string[][] {

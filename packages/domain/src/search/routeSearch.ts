@@ -8,10 +8,12 @@ import { getRouteSearchKeys } from './searchKeys';
 export function createRouteScorer(words: readonly string[]): (route: Route) => number {
   const wordsWithDigits = words.map(convertKanjiNumbers);
   const wholeName = joinSearchWords(wordsWithDigits);
+  const exactPattern = toExactPattern(wholeName);
+  const prefixPattern = toPrefixPattern(wholeName);
   return (route) => {
     const keys = getRouteSearchKeys(route);
-    if (keys.includes(toExactPattern(wholeName))) return 3;
-    if (keys.includes(toPrefixPattern(wholeName))) return 2;
+    if (keys.includes(exactPattern)) return 3;
+    if (keys.includes(prefixPattern)) return 2;
     return wordsWithDigits.every((word) => keys.includes(word)) ? 1 : 0;
   };
 }

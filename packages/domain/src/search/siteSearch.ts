@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Route, RouteKind, RouteSite } from '../catalog/route';
 import type { Spot } from '../catalog/spot';
 import { findPrimaryRouteSite } from '../routes/primaryRouteSite';
-import { getRoutePopularity } from '../routes/routePopularity';
+import { sortRoutesByPopularity } from '../routes/routePopularity';
 import { toPrefixPattern } from './keyList';
 import { isSelectiveText, joinSearchWords, splitSearchWords } from './normalize';
 import { convertKanjiNumbers } from './numerals';
@@ -43,17 +43,12 @@ function listSpots(catalog: Catalog, spotIds: readonly string[]): Spot[] {
 const KIND_PRIORITIES: Partial<Record<RouteKind, number>> = { henro: 2, kannon: 1 };
 
 /** Returns the routes that match the normalised `words`, by match, then kind, then the popularity of their spots. */
-function rankRoutes(catalog: Catalog, routes: readonly Route[], words: readonly string[]): Route[] {
+function rankRoutes(catalog: Catalog, words: readonly string[]): Route[] {
   const scoreRoute = createRouteScorer(words);
-  return routes
+  return sortRoutesByPopularity(catalog)
     .filter((route) => scoreRoute(route) > 0)
-    .map((route) => ({
-      route,
-      score: scoreRoute(route),
-      priority: KIND_PRIORITIES[route.kind] ?? 0,
-      popularity: getRoutePopularity(catalog, route),
-    }))
-    .sort((a, b) => b.score - a.score || b.priority - a.priority || b.popularity - a.popularity)
+    .map((route) => ({ route, score: scoreRoute(route), priority: KIND_PRIORITIES[route.kind] ?? 0 }))
+    .sort((a, b) => b.score - a.score || b.priority - a.priority)
     .map(({ route }) => route);
 }
 
@@ -63,7 +58,6 @@ export function findSitesByNumber(catalog: Catalog, query: string): Spot[] {
   if (!siteQuery) return [];
   const { label, wordsBefore, wordsAfter } = siteQuery;
   const getSiteId = (route: Route) => route.sites.find((site) => site.label === label)?.spotId ?? [];
-  const routes = catalog.routes.filter((route) => route.isNumbered);
 
   // The words on each side of the number name either the route or the spot.
   const allWords = [...wordsBefore, ...wordsAfter];
@@ -74,7 +68,10 @@ export function findSitesByNumber(catalog: Catalog, query: string): Spot[] {
     { routeWords: [], spotWords: allWords },
   ];
   for (const { routeWords, spotWords } of readings) {
-    const spots = listSpots(catalog, rankRoutes(catalog, routes, routeWords).flatMap(getSiteId));
+    const routes = rankRoutes(catalog, routeWords).filter((route) => route.isNumbered);
+    const spots = listSpots(catalog, routes.flatMap(getSiteId));
+    if (spots.length === 0) continue;
+
     // A sign adds titles that the catalogue lacks, as in 秩父15番 母巣山 少林寺, so one word of the name is enough.
     const nameWords = routeWords.length > 0 ? spotWords.map((word) => [word]) : [spotWords];
     const scorers = nameWords.map((words) => createSpotScorer(catalog, words));
@@ -89,7 +86,7 @@ export function findSitesByNumber(catalog: Catalog, query: string): Spot[] {
 /** Lists, in order, the sites of the route that the normalised `words` name best. */
 export function findSitesByRouteName(catalog: Catalog, words: readonly string[]): Spot[] {
   if (joinSearchWords(words).length < 3) return [];
-  const [route] = rankRoutes(catalog, catalog.routes, words);
+  const [route] = rankRoutes(catalog, words);
   return listSpots(catalog, route?.spotIds ?? []);
 }
 
@@ -99,7 +96,7 @@ export function findSitesByLabel(catalog: Catalog, words: readonly string[]): Sp
   if (parts.length !== 2 || !parts.every(isSelectiveText)) return [];
 
   const spotIds = [parts, [...parts].reverse()].flatMap(([routeWord = '', labelWord = '']) =>
-    rankRoutes(catalog, catalog.routes, [routeWord])
+    rankRoutes(catalog, [routeWord])
       .flatMap((route) => route.sites)
       .filter((site) => getLabelSearchKeys(site).includes(toPrefixPattern(labelWord)))
       .map((site) => site.spotId),

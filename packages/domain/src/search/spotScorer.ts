@@ -15,7 +15,7 @@ interface NameSpan {
   endIndex: number;
 }
 
-function listNameSpans(words: readonly string[]): NameSpan[] {
+export function listNameSpans(words: readonly string[]): NameSpan[] {
   return words.flatMap((_, startIndex) =>
     words.slice(startIndex).map((_word, offset) => {
       const endIndex = startIndex + offset + 1;

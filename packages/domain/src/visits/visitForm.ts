@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema, type CalendarDate } from '../dates/calendarDate';
+import { isCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import { goshuinSchema, MIN_VISIT_DATE, visitContentSchema, type VisitContent } from './visit';
 import { exceedsPhotoLimit, needsPremiumForPrivacy } from './visitLimits';
 
@@ -15,7 +15,7 @@ export const visitFormSchema = visitContentSchema
 export type VisitFormValues = z.infer<typeof visitFormSchema>;
 
 export function findVisitDateError(visitDate: string, today: CalendarDate) {
-  if (!calendarDateSchema.safeParse(visitDate).success || visitDate < MIN_VISIT_DATE) return 'invalidDate';
+  if (!isCalendarDate(visitDate) || visitDate < MIN_VISIT_DATE) return 'invalidDate';
   return visitDate > today ? 'futureDate' : null;
 }
 

@@ -1,5 +1,6 @@
 import type { Catalog } from '../catalog/catalog';
 import { getYear } from '../dates/calendarDate';
+import { memoizeWeakly } from '../memoizeWeakly';
 import { splitSearchWords } from '../search/normalize';
 import { createSpotScorer } from '../search/spotScorer';
 import type { VisitContent } from './visit';
@@ -10,18 +11,12 @@ const MAX_TERM_COUNT = 8;
 /** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
 const UNCOMPOSED_CONSONANTS = /([ぁ-ー])[b-df-hj-np-tv-z]{1,3}$/;
 
-const foldedNotes = new WeakMap<VisitContent, string>();
-
 /** The romanisation that names get is too slow for thousands of notes. */
 function foldText(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 
-function getFoldedNote(visit: VisitContent): string {
-  const foldedNote = foldedNotes.get(visit) ?? foldText(visit.note);
-  foldedNotes.set(visit, foldedNote);
-  return foldedNote;
-}
+const getFoldedNote = memoizeWeakly((visit: VisitContent) => foldText(visit.note));
 
 /** Memoised by spot, because a journal returns to the same spots. */
 function createSpotTest(catalog: Catalog, text: string): (spotId: string) => boolean {

@@ -84,7 +84,7 @@ function RowTags({ item: { row, resolution, group, isSameDayRepeat } }: { item: 
   return (
     <View style={styles.tags}>
       {isUndecided && resolution.status === 'ambiguousPlace' && (
-        <Tag label={t('importing.row.ambiguousPlace', { count: row.candidates.length })} />
+        <Tag label={t('importing.row.ambiguousPlace', { count: row.namesakes.length })} />
       )}
       {isUndecided && resolution.status === 'ambiguousDate' && (
         <Tag label={t('importing.row.ambiguousDate')} />

@@ -1,6 +1,7 @@
 import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { ReviewItem } from '@meguricho/domain/importing/importReview';
-import { useState } from 'react';
+import { listRowCandidates } from '@meguricho/domain/importing/matchRows';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
 import { joinDetails } from '../../../i18n/createFormatter';
@@ -29,6 +31,7 @@ interface SpotChooserSheetProps {
 export function SpotChooserSheet({ item, items, onChoose, onClose }: SpotChooserSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const catalog = useCatalog();
   const contentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
   // Off by default: two rows with one name can mean two places.
@@ -39,7 +42,8 @@ export function SpotChooserSheet({ item, items, onChoose, onClose }: SpotChooser
     (other) =>
       other.group === group && other.row.place === row.place && other.row.prefecture === row.prefecture,
   );
-  const candidates = row.spot && row.candidates.length === 0 ? [row.spot] : row.candidates;
+  const rowCandidates = useMemo(() => listRowCandidates(catalog, row), [catalog, row]);
+  const candidates = row.spot && rowCandidates.length === 0 ? [row.spot] : rowCandidates;
 
   function chooseSpot(spot: Spot | null) {
     onChoose(
@@ -80,7 +84,7 @@ export function SpotChooserSheet({ item, items, onChoose, onClose }: SpotChooser
             <>
               <SectionHeader
                 title={t(
-                  row.hasNamesakes || row.spot
+                  row.namesakes.length > 0 || row.spot
                     ? 'importing.chooser.namesakes'
                     : 'importing.chooser.suggestions',
                 )}

@@ -52,7 +52,7 @@ export function RoutesScreen() {
       <JournalGate skeleton={<SkeletonRows rowCount={8} />}>
         <RouteList
           routes={routes}
-          ListHeaderComponent={isFiltered ? null : <RouteHighlights location={location} />}
+          ListHeaderComponent={isFiltered ? null : <RouteHighlights routes={routes} location={location} />}
           ListEmptyComponent={
             <EmptyState
               picture="search"

@@ -1,0 +1,12 @@
+/** Memoises `compute` for each object, without keeping the object alive. */
+export function memoizeWeakly<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return (key) => {
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
