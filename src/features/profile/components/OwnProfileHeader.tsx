@@ -7,8 +7,8 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournalStatus } from '../../../hooks/journal/useJournal';
-import { useEarnedBadgeCodes, useProgress } from '../../../hooks/progress/useProgress';
-import { BadgeStrip } from './BadgeStrip';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { OwnBadgeStrip } from './OwnBadgeStrip';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
 
@@ -17,7 +17,6 @@ export function OwnProfileHeader() {
   const navigation = useNavigation();
   const { profile } = useSession();
   const { visitCount, spotCount } = useProgress();
-  const badgeCodes = useEarnedBadgeCodes();
   // The device's counts include pending visits. A new phone shows the server's until its journal has downloaded.
   const user = useJournalStatus() === 'ready' ? { ...profile, visitCount, spotCount } : profile;
   const openSearch = () => navigation.navigate('JournalSearch');
@@ -39,7 +38,7 @@ export function OwnProfileHeader() {
           </>
         }
       />
-      <BadgeStrip badgeCodes={badgeCodes} isOwner />
+      <OwnBadgeStrip />
       <ProfileLinks />
       <SectionHeader
         title={t('profile.visits')}

@@ -1,0 +1,70 @@
+import type { BadgeGoal } from '@meguricho/domain/progress/badgeGoals';
+import { getBadgeCode, type Badge } from '@meguricho/domain/progress/badges';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BadgeTile } from '../../../components/badges/BadgeTile';
+import { formatRemaining } from '../../../components/badges/formatRemaining';
+import { Card } from '../../../components/ui/Card';
+import { Paragraph } from '../../../components/ui/Paragraph';
+import { SPACING } from '../../../constants/theme';
+import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+
+const MIN_TILE_WIDTH = 80;
+const SEAL_SIZE = 58;
+
+interface BadgeStripProps {
+  badges: readonly Badge[];
+  /** Takes the last column, as a locked seal. */
+  nextGoal?: BadgeGoal | null;
+  emptyMessage: string;
+  onPress: () => void;
+}
+
+/** As many of `badges` as fit in one row. */
+export function BadgeStrip({ badges, nextGoal, emptyMessage, onPress }: BadgeStripProps) {
+  const { t } = useTranslation();
+  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const hasLargeText = useHasLargeText();
+  const tileProps = {
+    columnCount,
+    sealSize: SEAL_SIZE,
+    maxNameLineCount: hasLargeText ? undefined : 2,
+    onPress,
+  };
+
+  return (
+    <Card isFlush style={styles.tiles}>
+      {badges.slice(0, nextGoal ? columnCount - 1 : columnCount).map((badge) => (
+        <BadgeTile key={getBadgeCode(badge)} badge={badge} {...tileProps} />
+      ))}
+      {nextGoal && (
+        <BadgeTile badge={nextGoal.badge} isLocked caption={formatRemaining(nextGoal, t)} {...tileProps} />
+      )}
+      {badges.length === 0 && (
+        <Paragraph color="textSecondary" style={[styles.emptyMessage, hasLargeText && styles.fullWidth]}>
+          {emptyMessage}
+        </Paragraph>
+      )}
+    </Card>
+  );
+}
+
+export function BadgeGrid({ badges }: { badges: readonly Badge[] }) {
+  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+
+  return (
+    <Card isFlush style={styles.tiles}>
+      {badges.map((badge) => (
+        <BadgeTile key={getBadgeCode(badge)} badge={badge} columnCount={columnCount} sealSize={SEAL_SIZE} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
+  emptyMessage: { flex: 1, alignSelf: 'center', padding: SPACING.lg },
+  fullWidth: { minWidth: '100%' },
+});
