@@ -106,6 +106,17 @@ it('renames a book', async () => {
   expect(await screen.findByLabelText('納経帳 · 2 pages · 2024')).toBeOnTheScreen();
 });
 
+it('asks before discarding a typed name', async () => {
+  await openAlbum();
+  await pressButton('Stamp books');
+  await pressButton('New stamp book');
+  await fillField('Name', '納経帳');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('refuses a name of more than 40 characters', async () => {
   await openAlbum();
   await pressButton('Stamp books');

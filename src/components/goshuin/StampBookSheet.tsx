@@ -8,6 +8,7 @@ import { Overlay } from '../ui/Overlay';
 import { RowGroup } from '../ui/RowGroup';
 import { SheetPanel } from '../ui/Sheet';
 import { StampBookFormPanel } from './StampBookFormSheet';
+import { useStampBookForm } from './useStampBookForm';
 
 interface StampBookSheetProps {
   title: string;
@@ -20,13 +21,13 @@ interface StampBookSheetProps {
 /** Chooses a book, no book or a new book. Open for as long as it is mounted. */
 export function StampBookSheet(props: StampBookSheetProps) {
   const [isCreating, setIsCreating] = useState(false);
-  const stopCreating = () => setIsCreating(false);
+  const form = useStampBookForm({ onSaved: props.onSelect, onClose: () => setIsCreating(false) });
 
   // One overlay holds both steps, because saving a book ends both and nested modals cannot close together.
   return (
-    <Overlay onClose={isCreating ? stopCreating : props.onClose}>
+    <Overlay onClose={isCreating ? form.requestClose : props.onClose}>
       {isCreating ? (
-        <StampBookFormPanel onSaved={props.onSelect} onClose={stopCreating} />
+        <StampBookFormPanel form={form} />
       ) : (
         <StampBookListPanel {...props} onCreate={() => setIsCreating(true)} />
       )}

@@ -15,10 +15,12 @@ import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PAGE_ASPECT_RATIO, PAGE_RADIUS } from '../components/pageDimensions';
 import { StampBookPager } from '../components/StampBookPager';
 import { usePagesByStampBook } from '../hooks/usePagesByStampBook';
+import { useStampBooksStatus } from '../hooks/useStampBooksStatus';
 
 export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'StampBookReader'>) {
   const { t } = useTranslation();
   const { stampBookId } = route.params;
+  const status = useStampBooksStatus();
   const stampBook = useStampBooks().find(({ id }) => id === stampBookId);
   const pages = usePagesByStampBook()[stampBookId ?? NO_STAMP_BOOK];
 
@@ -47,7 +49,9 @@ export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'St
   return (
     <ThemeContext value={DARK_THEME}>
       <Screen hasNavyTop header={<Header title={stampBookId ? stampBook?.name : t('goshuin.books.none')} />}>
-        <JournalGate skeleton={skeleton}>{renderContent()}</JournalGate>
+        <JournalGate status={status} skeleton={skeleton}>
+          {renderContent()}
+        </JournalGate>
       </Screen>
     </ThemeContext>
   );

@@ -22,11 +22,13 @@ import { StampBookTile, type StampBookItem } from '../components/StampBookTile';
 import { TileRow } from '../components/TileRow';
 import { TileSkeleton } from '../components/TileSkeleton';
 import { usePagesByStampBook } from '../hooks/usePagesByStampBook';
+import { useStampBooksStatus } from '../hooks/useStampBooksStatus';
 
 export function StampBooksScreen() {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const columnCount = useColumnCount(MIN_PAGE_WIDTH);
+  const status = useStampBooksStatus();
   const stampBooks = useStampBooks();
   const pagesByStampBook = usePagesByStampBook();
   const [isCreating, setIsCreating] = useState(false);
@@ -60,7 +62,7 @@ export function StampBooksScreen() {
         </Header>
       }
     >
-      <JournalGate skeleton={<TileSkeleton />}>
+      <JournalGate status={status} skeleton={<TileSkeleton />}>
         {items.length === 0 ? (
           <ScrollableBody>
             <EmptyState
