@@ -13,6 +13,7 @@ export const account = {
   subscription:
     'Deleting your account doesn’t stop a Premium subscription. Cancel it in the App Store or Google Play.',
   needsConnection: 'Deleting your account needs a connection. Try again when you have signal.',
+  failed: 'Couldn’t delete your account. Check your connection and try again.',
   confirmTitle: 'Delete your account?',
   confirmMessage: 'All your visits, photos and goshuin will be lost for good.',
   confirm: 'Delete for good',

@@ -75,7 +75,7 @@ export const legal = {
       },
       control: {
         heading: 'Export and deletion',
-        body: 'Export your book or delete your account in Settings. Deletion is complete within 30 days. Only a record that it was requested remains, and any places added to the catalogue at your request, without your name.',
+        body: 'Export your journal or delete your account in Settings. Deletion is complete within 30 days. Only a record that it was requested remains, and any places added to the catalogue at your request, without your name.',
       },
       contact: { heading: 'Contact', body: '{{supportEmail}}' },
     },

@@ -5,7 +5,7 @@ export const settings = {
   sections: { preferences: 'Preferences', data: 'Your journal', about: 'About' },
   language: { title: 'Language', system: 'Same as phone', en: 'English', ja: '日本語' },
   theme: { title: 'Theme', system: 'Same as phone', light: 'Light', dark: 'Dark' },
-  mapsApp: { title: 'Maps app', ask: 'Not chosen' },
+  mapsApp: { title: 'Maps app', automatic: 'Automatic' },
   syncStatus: 'Sync status',
   synced: 'Up to date',
   unsyncedCount: '{{count, number}} waiting',

@@ -15,6 +15,7 @@ export const account: JapaneseMessages<typeof english> = {
   subscription:
     'アカウントを削除しても、プレミアムの定期購入は解約されません。App Store または Google Play で解約してください。',
   needsConnection: '削除にはインターネット接続が必要です。\n電波の届く場所でお試しください。',
+  failed: 'アカウントを削除できませんでした。\n通信状況を確認してお試しください。',
   confirmTitle: 'アカウントを削除しますか？',
   confirmMessage: 'すべての記録、写真、御朱印が\n失われ、元に戻せません。',
   confirm: '完全に削除する',

@@ -8,7 +8,7 @@ export const settings: JapaneseMessages<typeof english> = {
   sections: { preferences: '表示と動作', data: 'データ', about: 'このアプリについて' },
   language: { title: '言語', system: '端末の設定', en: 'English', ja: '日本語' },
   theme: { title: 'テーマ', system: '端末の設定', light: 'ライト', dark: 'ダーク' },
-  mapsApp: { title: '地図アプリ', ask: '未選択' },
+  mapsApp: { title: '地図アプリ', automatic: '自動' },
   syncStatus: '同期の状況',
   synced: '同期済み',
   unsyncedCount: '{{count, number}}件が未同期',

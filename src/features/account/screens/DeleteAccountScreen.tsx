@@ -5,10 +5,10 @@ import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
+import { Paragraph } from '../../../components/ui/Paragraph';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
@@ -43,9 +43,9 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       footer={
         <>
           {(deletion.isError || !isOnline) && (
-            <Text role="alert" variant="caption" color="seal" isCentered maxFontSizeMultiplier={1.4}>
-              {t('account.needsConnection')}
-            </Text>
+            <Paragraph role="alert" variant="caption" color="seal" maxFontSizeMultiplier={1.4}>
+              {t(isOnline ? 'account.failed' : 'account.needsConnection')}
+            </Paragraph>
           )}
           <Button
             variant="danger"
@@ -70,7 +70,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       <SectionHeader title={t('account.beforeYouGo')} />
       <RowGroup>
         <ListRow
-          icon="download-outline"
+          icon="archive-outline"
           title={t('account.exportTitle')}
           subtitle={t('account.exportDetail')}
           onPress={() => navigation.navigate('Export')}

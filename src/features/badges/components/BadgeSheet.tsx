@@ -8,6 +8,7 @@ import { BadgeSeal } from '../../../components/art/BadgeSeal';
 import { formatRemaining } from '../../../components/badges/formatRemaining';
 import { Button } from '../../../components/ui/Button';
 import type { Action } from '../../../components/ui/Notice';
+import { Paragraph } from '../../../components/ui/Paragraph';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
@@ -69,11 +70,11 @@ export function BadgeSheet({ goal, earnedDate, onClose }: BadgeSheetProps) {
         <Text role="heading" variant="title" isCentered>
           {name}
         </Text>
-        <Text color="textSecondary" isCentered>
+        <Paragraph color="textSecondary">
           {status === 'needsPremium'
             ? t('badges.routeCompleted')
             : t(`badges.requirement.${badge.kind}`, { name, count: targetCount })}
-        </Text>
+        </Paragraph>
         {status === 'earned' && (
           <Text variant="bodyStrong" color="accentText" isCentered>
             {earnedDate ? t('badges.earnedOn', { date: format.formatDate(earnedDate) }) : t('badges.earned')}

@@ -33,7 +33,7 @@ export function PreferenceList() {
         icon="navigate-outline"
         title={t('settings.mapsApp.title')}
         options={[
-          { value: null, label: t('settings.mapsApp.ask') },
+          { value: null, label: t('settings.mapsApp.automatic') },
           ...installedMapsApps.map((value) => ({ value, label: t(`visits.mapsApps.${value}`) })),
         ]}
         value={mapsApp}

@@ -24,9 +24,9 @@ const LEGAL_DOCUMENTS = [
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { profile, email } = useSession();
-  const { pendingCount, refusedCount } = useSyncStatus();
-  const unsyncedCount = pendingCount + refusedCount;
-  const { confirmSignOut, isSigningOut } = useSignOut(unsyncedCount);
+  const { pendingCount, refusedCount, unreadableCount } = useSyncStatus();
+  const unsyncedCount = pendingCount + refusedCount + unreadableCount;
+  const { confirmSignOut, isSigningOut } = useSignOut(pendingCount + refusedCount);
 
   return (
     <Screen isScrollable header={<Header title={t('settings.title')} />}>
@@ -54,12 +54,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('SyncStatus')}
         />
         <ListRow
-          icon="grid-outline"
+          icon="download-outline"
           title={t('settings.import')}
           onPress={() => navigation.navigate('Import')}
         />
         <ListRow
-          icon="download-outline"
+          icon="archive-outline"
           title={t('settings.export')}
           onPress={() => navigation.navigate('Export')}
         />

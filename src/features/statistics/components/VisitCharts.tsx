@@ -25,18 +25,21 @@ export function VisitCharts() {
   const today = toCalendarDate(new Date());
   const { months, years, categories } = useMemo(() => computeVisitStatistics(visits, today), [visits, today]);
 
-  const busiestMonth = findBusiestBucket(months);
+  const formatYear = (year: string) => t('statistics.year', { year });
   const formatTotal = (buckets: readonly VisitBucket[]) =>
     t('common.visitCount', { count: sumVisitCounts(buckets) });
+
+  function formatBusiest(buckets: readonly VisitBucket[], formatPeriod: (key: string) => string) {
+    const busiest = findBusiestBucket(buckets);
+    return busiest ? t('statistics.busiest', { period: formatPeriod(busiest.key) }) : undefined;
+  }
 
   return (
     <>
       <ChartCard
         title={t('statistics.byMonth')}
         summary={t('statistics.lastTwelveMonths', { visits: formatTotal(months) })}
-        highlight={
-          busiestMonth ? t('statistics.busiest', { period: formatMonth(busiestMonth.key) }) : undefined
-        }
+        highlight={formatBusiest(months, formatMonth)}
       >
         <VisitBarChart
           testID="month-chart"
@@ -49,13 +52,14 @@ export function VisitCharts() {
       <ChartCard
         title={t('statistics.byYear')}
         summary={t('statistics.since', { visits: formatTotal(years), year: years[0]?.key })}
+        highlight={formatBusiest(years, formatYear)}
       >
         <VisitBarChart
           testID="year-chart"
           buckets={years}
           minSlotWidth={MIN_YEAR_SLOT_WIDTH}
           formatAxisLabel={(year) => year}
-          formatPeriod={(year) => t('statistics.year', { year })}
+          formatPeriod={formatYear}
         />
       </ChartCard>
       <ChartCard title={t('statistics.byCategory')}>
