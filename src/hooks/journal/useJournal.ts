@@ -8,11 +8,12 @@ import { useJournalContext } from '../../contexts/JournalContext';
 import { useSession } from '../../contexts/SessionContext';
 import type { Journal } from '../../services/journal/createJournal';
 import type { JournalState, JournalStatus, UploadProgress } from '../../services/journal/journalState';
-import type { OutboxEntry } from '../../services/journal/outboxEntries';
+import type { OutboxEntry, UnreadableEntry } from '../../services/journal/outboxEntries';
 
 export interface SyncStatus {
   pendingCount: number;
   refusedCount: number;
+  unreadableCount: number;
   isSyncing: boolean;
   hasSyncFailed: boolean;
   upload: UploadProgress | null;
@@ -38,14 +39,25 @@ export function useVisit(visitId: string): JournalVisit | undefined {
   return useMemo(() => visits.find(({ id }) => id === visitId), [visits, visitId]);
 }
 
+function getDownloadStatus(state: JournalState, collection: string, canShowList: boolean): JournalStatus {
+  if (state.storageStatus !== 'ready') return state.storageStatus;
+  if (canShowList || state.downloadedCollections.includes(collection)) return 'ready';
+  return state.hasSyncFailed && !state.isSyncing ? 'error' : 'loading';
+}
+
 /** A new phone is `loading` until the first visits arrive, and `error` when they cannot be downloaded. */
 export function useJournalStatus(): JournalStatus {
   const hasVisitsOnServer = useSession().profile.visitCount > 0;
-  return useJournalState(({ storageStatus, visits, hasDownloadedVisits, hasSyncFailed, isSyncing }) => {
-    if (storageStatus !== 'ready') return storageStatus;
-    if (visits.length > 0 || hasDownloadedVisits || !hasVisitsOnServer) return 'ready';
-    return hasSyncFailed && !isSyncing ? 'error' : 'loading';
-  });
+  return useJournalState((state) =>
+    getDownloadStatus(state, 'visits', state.visits.length > 0 || !hasVisitsOnServer),
+  );
+}
+
+/** As `useJournalStatus`, for a collection that is downloaded after the visits. */
+export function useOwnedDocumentsStatus(collection: OwnedCollection): JournalStatus {
+  return useJournalState((state) =>
+    getDownloadStatus(state, collection, state.documents[collection].length > 0),
+  );
 }
 
 /** Returns the user's documents in `collection`, oldest first. */
@@ -59,12 +71,23 @@ export function useOutbox(): readonly OutboxEntry[] {
   return useJournalState((state) => state.outbox);
 }
 
-/** `pendingCount` excludes refused entries. */
+export function useUnreadableEntries(): readonly UnreadableEntry[] {
+  return useJournalState((state) => state.unreadableEntries);
+}
+
+/** Each entry is in one of the three counts. */
 export function useSyncStatus(): SyncStatus {
   return useJournalState(
-    useShallow(({ outbox, isSyncing, hasSyncFailed, upload }) => {
+    useShallow(({ outbox, unreadableEntries, isSyncing, hasSyncFailed, upload }) => {
       const refusedCount = outbox.filter((entry) => entry.refusal).length;
-      return { pendingCount: outbox.length - refusedCount, refusedCount, isSyncing, hasSyncFailed, upload };
+      return {
+        pendingCount: outbox.length - refusedCount,
+        refusedCount,
+        unreadableCount: unreadableEntries.length,
+        isSyncing,
+        hasSyncFailed,
+        upload,
+      };
     }),
   );
 }

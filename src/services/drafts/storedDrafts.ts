@@ -7,7 +7,7 @@ import { getUserKey, readStoredValue, writeStoredValue } from '../storage/stored
 // One malformed draft must not discard the others.
 const storedDraftsSchema = z.array(visitDraftSchema.nullable().catch(null));
 
-function getDraftsKey(uid: string): string {
+export function getDraftsKey(uid: string): string {
   return getUserKey(uid, 'drafts');
 }
 

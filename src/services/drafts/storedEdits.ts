@@ -13,6 +13,13 @@ function getEditKey(uid: string, visitId: string): string {
   return getUserKey(uid, `unsavedEdits/${visitId}`);
 }
 
+/** Returns the key of each stored edit, with the id of its visit. */
+export async function listUnsavedEditKeys(store: KeyValueStore, uid: string) {
+  const keyPrefix = getEditKey(uid, '');
+  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  return keys.map((key) => ({ key, visitId: key.slice(keyPrefix.length) }));
+}
+
 export function readUnsavedEdit(
   store: KeyValueStore,
   uid: string,

@@ -9,6 +9,14 @@ export function getImageDirectory(uid: string): string {
   return `${getUserDirectory(uid)}/images`;
 }
 
+export function getImageFileName(imageId: string, size: ImageSize): string {
+  return `${imageId}.${size}.jpg`;
+}
+
+export function getImageId(fileName: string): string {
+  return fileName.replace(/\.(full|thumbnail)\.jpg$/, '');
+}
+
 export function getImagePath(uid: string, imageId: string, size: ImageSize): string {
-  return `${getImageDirectory(uid)}/${imageId}.${size}.jpg`;
+  return `${getImageDirectory(uid)}/${getImageFileName(imageId, size)}`;
 }

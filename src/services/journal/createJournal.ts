@@ -1,4 +1,5 @@
 import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
+import { once } from 'es-toolkit/function';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { removeImageFiles } from '../images/removeImageFiles';
@@ -7,6 +8,7 @@ import { createJournalCommands, type JournalCommands } from './journalCommands';
 import { createJournalDatabase } from './journalDatabase';
 import type { JournalDependencies } from './JournalEnvironment';
 import { isVisitDeleted, type JournalState } from './journalState';
+import { removeAbandonedImages } from './removeAbandonedImages';
 import { runSync } from './runSync';
 
 export interface Journal extends JournalCommands {
@@ -53,7 +55,9 @@ export function createJournal(dependencies: JournalDependencies): Journal {
   const { store, tables } = database;
   let isRefusedRetryRequested = false;
 
-  const reconcileImageFiles = createImageReconciler(environment);
+  // One listing serves both, since the directory can hold thousands of files. Without it, each image is checked.
+  const cleanImageDirectory = once(() => removeAbandonedImages(environment).catch(() => []));
+  const reconcileImageFiles = createImageReconciler(environment, cleanImageDirectory);
   // Whatever fails here is attempted again after the next sync.
   const requestImageReconciliation = createCoalescedRunner(() => Promise.allSettled([reconcileImageFiles()]));
 
@@ -64,6 +68,7 @@ export function createJournal(dependencies: JournalDependencies): Journal {
     store.setState({ isSyncing: true });
     try {
       await database.ensureLoaded();
+      void cleanImageDirectory();
       const isComplete = await runSync(environment, shouldRetryRefused);
       store.setState({ isSyncing: false, hasSyncFailed: !isComplete });
       void requestImageReconciliation();

@@ -2,7 +2,7 @@ import type { VisitImage } from '@meguricho/domain/visits/visit';
 import { listImages } from '@meguricho/domain/visits/visitImages';
 import { chunk } from 'es-toolkit/array';
 
-import { getImageDirectory, getImagePath } from '../files/filePaths';
+import { getImageFileName, getImageId, getImagePath, type ImageSize } from '../files/filePaths';
 import { DOWNLOAD_TIMEOUT_MS } from '../files/FileStore';
 import { runWithTimeout } from '../runWithTimeout';
 import type { JournalDependencies, JournalEnvironment } from './JournalEnvironment';
@@ -41,36 +41,31 @@ async function reconcileImage(environment: JournalEnvironment, { id, thumbnailUr
   if (!database.isOpen()) await fileStore.removeFile(thumbnailPath);
 }
 
-async function listReconciledImageIds({ uid, fileStore }: JournalEnvironment, images: readonly VisitImage[]) {
-  const directory = getImageDirectory(uid);
-  const paths = new Set((await fileStore.listFiles(directory)).map((name) => `${directory}/${name}`));
-  return images
-    .map(({ id }) => id)
-    .filter(
-      (id) => paths.has(getImagePath(uid, id, 'thumbnail')) && !paths.has(getImagePath(uid, id, 'full')),
-    );
+function getReconciledImageIds(fileNames: readonly string[]): Set<string> {
+  const nameSet = new Set(fileNames);
+  const hasFile = (id: string, size: ImageSize) => nameSet.has(getImageFileName(id, size));
+  return new Set(fileNames.map(getImageId).filter((id) => hasFile(id, 'thumbnail') && !hasFile(id, 'full')));
 }
 
 /**
  * Returns a function that reconciles the files of every image on the server, newest visits first. Other
  * files belong to drafts or to the outbox and are never touched.
  */
-export function createImageReconciler(environment: JournalEnvironment): () => Promise<void> {
+export function createImageReconciler(
+  environment: JournalEnvironment,
+  listFilesAtLaunch: () => Promise<string[]>,
+): () => Promise<void> {
   const { store, isOpen } = environment.database;
-  /** Spares later runs the listing of a directory with thousands of files. */
   let reconciledIds: Set<string> | undefined;
 
   return async () => {
+    const knownIds = (reconciledIds ??= getReconciledImageIds(await listFilesAtLaunch()));
     const images = store
       .getState()
       .visits.flatMap(listImages)
-      .filter(({ url }) => url);
-    const knownIds = (reconciledIds ??= new Set(await listReconciledImageIds(environment, images)));
+      .filter(({ id, url }) => url && !knownIds.has(id));
 
-    for (const batch of chunk(
-      images.filter(({ id }) => !knownIds.has(id)),
-      DOWNLOAD_CONCURRENCY,
-    )) {
+    for (const batch of chunk(images, DOWNLOAD_CONCURRENCY)) {
       if (!isOpen()) return;
       await Promise.allSettled(
         batch.map(async (image) => {

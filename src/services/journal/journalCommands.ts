@@ -37,6 +37,7 @@ export interface JournalCommands {
   retryEntry: (entryKey: string) => Promise<void>;
   /** Drops an entry's unsent changes. A visit that never reached the server is deleted. */
   discardEntry: (entryKey: string) => Promise<void>;
+  discardUnreadableEntry: (id: string) => Promise<void>;
   /** Saves an edit of a visit that was deleted on another phone as a new visit. */
   restoreVisit: (visitId: string) => Promise<void>;
 }
@@ -159,6 +160,7 @@ export function createJournalCommands(
     removeDocument: createCommand(removeDocument),
     retryEntry: createCommand(retryEntry),
     discardEntry: createCommand(discardEntry),
+    discardUnreadableEntry: createCommand((id: string) => tables.unreadableEntries.remove([id])),
     restoreVisit: createCommand(restoreVisit),
   };
 }

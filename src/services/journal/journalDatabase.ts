@@ -1,4 +1,3 @@
-import { listImages } from '@meguricho/domain/visits/visitImages';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../storage/KeyValueStore';
@@ -11,10 +10,10 @@ import {
 import {
   createJournalTables,
   listOutboxEntries,
+  listReferencedImageIds,
   loadJournalTables,
   type JournalTables,
 } from './journalTables';
-import { isSaveEntry } from './outboxEntries';
 
 export interface JournalDatabase {
   /** Read at any time; write only inside `update`. */
@@ -33,26 +32,15 @@ export interface JournalDatabase {
 interface JournalDatabaseOptions {
   uid: string;
   keyValueStore: KeyValueStore;
+  createUuid: () => string;
   /** Receives the images that a visit referred to before an update and no longer does. */
   onImagesOrphaned: (imageIds: string[]) => Promise<void>;
-}
-
-/** Includes images that a pending edit removes, because the edit can still be discarded. */
-function listReferencedImageIds({ visits, visitOutbox }: JournalTables, visitId: string): string[] {
-  const cachedVisit = visits.rows.get(visitId);
-  const entry = visitOutbox.rows.get(visitId);
-  const images = cachedVisit ? listImages(cachedVisit) : [];
-  if (isSaveEntry(entry)) {
-    images.push(...listImages(entry.visit));
-    for (const edit of entry.edits)
-      images.push(...(edit.photos?.after ?? []), ...(edit.goshuin?.after ?? []));
-  }
-  return images.map(({ id }) => id);
 }
 
 export function createJournalDatabase({
   uid,
   keyValueStore,
+  createUuid,
   onImagesOrphaned,
 }: JournalDatabaseOptions): JournalDatabase {
   const store = createStore(() => INITIAL_JOURNAL_STATE);
@@ -79,16 +67,20 @@ export function createJournalDatabase({
   }
 
   function publishChanges() {
-    const { visits, earnedBadgeCodes } = store.getState();
+    const { visits, earnedBadgeCodes, unreadableEntries } = store.getState();
     const haveVisitsChanged = previousImageIds.size > 0;
     const badgeRows = tables.earnedBadgeCodes.rows;
+    const unreadableRows = tables.unreadableEntries.rows;
     store.setState({
       storageStatus: 'ready',
-      hasDownloadedVisits: tables.cursors.rows.has('visits'),
+      downloadedCollections: [...tables.cursors.rows.keys()],
       ...(haveVisitsChanged && { visits: updateVisitList(visits, tables, [...previousImageIds.keys()]) }),
       ...(haveDocumentsChanged && { documents: listOwnedDocuments(tables) }),
       ...((haveVisitsChanged || haveDocumentsChanged) && { outbox: listOutboxEntries(tables) }),
       ...(badgeRows.size !== earnedBadgeCodes.length && { earnedBadgeCodes: [...badgeRows.keys()] }),
+      ...(unreadableRows.size !== unreadableEntries.length && {
+        unreadableEntries: [...unreadableRows.values()],
+      }),
     });
     previousImageIds.clear();
     haveDocumentsChanged = false;
@@ -97,7 +89,7 @@ export function createJournalDatabase({
   async function loadTables() {
     store.setState({ storageStatus: 'loading' });
     try {
-      await loadJournalTables(keyValueStore, tables);
+      await loadJournalTables({ keyValueStore, createUuid }, tables);
     } catch (error) {
       store.setState({ storageStatus: 'error' });
       throw error;

@@ -3,7 +3,7 @@ import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import type { OwnedCollection, OwnedDocument } from '@meguricho/domain/visits/ownedDocuments';
 
 import type { JournalTables } from './journalTables';
-import { isSaveEntry, type OutboxEntry } from './outboxEntries';
+import { isSaveEntry, type OutboxEntry, type UnreadableEntry } from './outboxEntries';
 import { applyEntry } from './pendingVisits';
 import { mergeDocumentRecord } from './writeRules';
 
@@ -26,8 +26,11 @@ export interface JournalState {
   /** Each list is oldest first. */
   documents: OwnedDocumentLists;
   outbox: readonly OutboxEntry[];
+  /** They are never sent, and stay until the user discards them. */
+  unreadableEntries: readonly UnreadableEntry[];
   earnedBadgeCodes: readonly string[];
-  hasDownloadedVisits: boolean;
+  /** The collections of which at least the first page has been downloaded. */
+  downloadedCollections: readonly string[];
   isSyncing: boolean;
   hasSyncFailed: boolean;
   upload: UploadProgress | null;
@@ -38,8 +41,9 @@ export const INITIAL_JOURNAL_STATE: JournalState = {
   visits: [],
   documents: { bookmarks: [], stampBooks: [], routeCircuits: [] },
   outbox: [],
+  unreadableEntries: [],
   earnedBadgeCodes: [],
-  hasDownloadedVisits: false,
+  downloadedCollections: [],
   isSyncing: false,
   hasSyncFailed: false,
   upload: null,

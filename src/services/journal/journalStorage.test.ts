@@ -153,6 +153,47 @@ describe('opening', () => {
   });
 });
 
+describe('an outbox value that cannot be parsed', () => {
+  const json = '{"kind":"edit","note":"Rain';
+
+  async function openWithMalformedEntry() {
+    const { server, phone, saveSyncedVisit } = await createJournalFixture();
+    const visitId = await saveSyncedVisit();
+    const key = getUserKey(server.uid, `outbox/visits/${visitId}`);
+    phone.keyValueStore.values.set(key, json);
+    async function listEntriesAfterRestart() {
+      phone.restart();
+      await settle();
+      return phone.journal.store.getState().unreadableEntries;
+    }
+    return { phone, visitId, key, entries: await listEntriesAfterRestart(), listEntriesAfterRestart };
+  }
+
+  it('is reported with its text', async () => {
+    const { key, entries } = await openWithMalformedEntry();
+
+    expect(entries).toMatchObject([{ key, json }]);
+  });
+
+  it('outlasts a later edit of the same visit', async () => {
+    const { phone, visitId, entries, listEntriesAfterRestart } = await openWithMalformedEntry();
+
+    await phone.journal.editVisit(visitId, { note: 'Sun' });
+    await settle();
+
+    expect(await listEntriesAfterRestart()).toEqual(entries);
+  });
+
+  it('is gone once the user discards it', async () => {
+    const { phone, entries, listEntriesAfterRestart } = await openWithMalformedEntry();
+
+    await phone.journal.discardUnreadableEntry(entries[0]!.id);
+
+    expect(phone.journal.store.getState().unreadableEntries).toEqual([]);
+    expect(await listEntriesAfterRestart()).toEqual([]);
+  });
+});
+
 describe('accounts', () => {
   it('known fault 23: the next account neither sees nor sends the previous one’s visits', async () => {
     const { phone, saveVisit } = await createJournalFixture();

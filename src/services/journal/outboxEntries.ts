@@ -65,6 +65,10 @@ export type DocumentEntry = z.infer<typeof documentEntrySchema>;
 /** The outbox has at most one entry per visit and per owned document. */
 export type OutboxEntry = VisitEntry | DocumentEntry;
 
+/** An outbox value that failed its schema: the storage key that it had, and its text. */
+export const unreadableEntrySchema = z.object({ id: z.string(), key: z.string(), json: z.string() });
+export type UnreadableEntry = z.infer<typeof unreadableEntrySchema>;
+
 export function getDocumentKey(collection: DocumentRecord['collection'], id: string): string {
   return `${collection}/${id}`;
 }

@@ -7,11 +7,16 @@ import { parseStoredValue } from '../storage/storedValues';
 /** Bounds the JavaScript time between two frames while thousands of rows are parsed. */
 const READ_CHUNK_SIZE = 250;
 
+export interface MalformedValue {
+  key: string;
+  json: string;
+}
+
 /** Rows stored one key each and mirrored in memory. The mirror changes only after the store has. */
 export interface StoredTable<Row> {
   rows: ReadonlyMap<string, Row>;
-  /** A malformed value is counted and left in the store untouched. */
-  load: (allKeys: readonly string[]) => Promise<{ malformedCount: number }>;
+  /** Resolves to the values that fail the schema, and leaves them in the store. */
+  load: (allKeys: readonly string[]) => Promise<MalformedValue[]>;
   put: (rows: readonly Row[]) => Promise<void>;
   remove: (ids: readonly string[]) => Promise<void>;
 }
@@ -41,15 +46,15 @@ export function createStoredTable<Row>(
 
     async load(allKeys) {
       const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
-      let malformedCount = 0;
+      const malformedValues: MalformedValue[] = [];
       for (const keyChunk of chunk(keys, READ_CHUNK_SIZE)) {
-        for (const [, json] of await store.multiGet(keyChunk)) {
+        for (const [key, json] of await store.multiGet(keyChunk)) {
           const row = parseStoredValue(schema, json);
-          if (row === null) malformedCount += 1;
-          else setRow(row);
+          if (row !== null) setRow(row);
+          else if (json !== null) malformedValues.push({ key, json });
         }
       }
-      return { malformedCount };
+      return malformedValues;
     },
 
     async put(newRows) {
