@@ -7,13 +7,17 @@ import { getUserDirectory } from '../files/filePaths';
 import { NETWORK_TIMEOUT_MS, runWithTimeout } from '../runWithTimeout';
 import { getDeviceKey, getUserKeyPrefix, listStoredUids } from '../storage/storedValues';
 import { signOutAccount } from './account';
+import { APPLE_PROVIDER_ID } from './SocialSignIn';
 
 /** Holds the uid of a deleted account until its data is gone from the device. */
 const DELETED_UID_KEY = getDeviceKey('deletedUid');
 
 const deletionCheckSchema = z.object({ isDeleted: z.boolean() });
 
-type DeletionServices = Pick<AppServices, 'auth' | 'firestore' | 'functions' | 'keyValueStore' | 'fileStore'>;
+type DeletionServices = Pick<
+  AppServices,
+  'auth' | 'firestore' | 'functions' | 'keyValueStore' | 'fileStore' | 'socialSignIn'
+>;
 
 async function signOutDeletedAccount(services: DeletionServices, uid: string): Promise<void> {
   try {
@@ -23,8 +27,22 @@ async function signOutDeletedAccount(services: DeletionServices, uid: string): P
   }
 }
 
-/** Rejects without a connection. A transaction is used because `setDoc` would commit later, unannounced. */
+/** Only an iPhone can ask Apple for the authorization that a revocation needs. */
+async function hasRevocableAppleToken({ auth, socialSignIn }: DeletionServices): Promise<boolean> {
+  await runWithTimeout(auth.authStateReady());
+  const providerIds = auth.currentUser?.providerData.map(({ providerId }) => providerId) ?? [];
+  return providerIds.includes(APPLE_PROVIDER_ID) && socialSignIn.providers.includes('apple');
+}
+
+/** Rejects without a connection. Resolves without deleting when the user closes Apple's screen. */
 export async function deleteAccount(services: DeletionServices, uid: string): Promise<void> {
+  // The revocation needs the session, which the deletion ends.
+  if (await hasRevocableAppleToken(services)) {
+    const isConfirmed = await services.socialSignIn.revokeAppleToken(services.auth);
+    if (!isConfirmed) return;
+  }
+
+  // A transaction is used because `setDoc` would commit later, unannounced.
   const reference = doc(services.firestore, 'deletionRequests', uid);
   await runWithTimeout(
     runTransaction(services.firestore, async (transaction) => {

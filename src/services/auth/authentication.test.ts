@@ -37,7 +37,7 @@ it('known fault 18: the timeout excludes time on the provider’s screen', async
   const requestCredential = () =>
     new Promise<typeof credential>((resolve) => setTimeout(resolve, 60_000, credential));
 
-  const signIn = signInWithProvider(auth, { providers: ['google'], requestCredential }, 'google');
+  const signIn = signInWithProvider(auth, { requestCredential }, 'google');
   await jest.advanceTimersByTimeAsync(60_000);
   await signIn;
 

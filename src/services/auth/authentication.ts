@@ -27,7 +27,7 @@ export async function signUpWithEmail(auth: Auth, { email, password }: EmailCred
 /** Resolves without signing in when the user cancels. The timeout excludes time on the provider's screen. */
 export async function signInWithProvider(
   auth: Auth,
-  socialSignIn: SocialSignIn,
+  socialSignIn: Pick<SocialSignIn, 'requestCredential'>,
   provider: SocialProvider,
 ): Promise<void> {
   const credential = await socialSignIn.requestCredential(provider);

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { signInAsync } from 'expo-apple-authentication';
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
+import type { Auth } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { createSocialSignIn } from './createSocialSignIn';
@@ -67,4 +68,48 @@ it('gives Apple the hash of the nonce that it gives Firebase', async () => {
   expect(signInAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ nonce: createHash('sha256').update(nonce).digest('hex') }),
   );
+});
+
+describe('revoking the Apple token', () => {
+  const auth = {
+    config: { apiScheme: 'https', apiHost: 'auth.invalid', apiKey: 'api-key' },
+    currentUser: { providerData: [{ uid: 'apple-user' }], getIdToken: async () => 'id-token' },
+  } as Auth;
+  const revokeAppleToken = () => createSocialSignIn(SETTINGS).revokeAppleToken(auth);
+  const mockFetch = (status: number) =>
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('{}', { status }));
+
+  beforeEach(() => {
+    jest.mocked(signInAsync).mockResolvedValue({ user: 'apple-user', authorizationCode: 'code' } as never);
+  });
+
+  it('sends a new authorization code to Firebase Auth', async () => {
+    const fetchMock = mockFetch(200);
+
+    expect(await revokeAppleToken()).toBe(true);
+
+    const [url, request] = fetchMock.mock.calls[0]!;
+    expect(url).toBe('https://auth.invalid/v2/accounts:revokeToken?key=api-key');
+    expect(JSON.parse(String(request?.body))).toEqual({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: 'code',
+      idToken: 'id-token',
+    });
+  });
+
+  it('rejects when Firebase Auth refuses', async () => {
+    mockFetch(400);
+
+    await expect(revokeAppleToken()).rejects.toThrow('status 400');
+  });
+
+  it('leaves the token of another Apple Account alone', async () => {
+    const fetchMock = mockFetch(200);
+    jest.mocked(signInAsync).mockResolvedValue({ user: 'other-user', authorizationCode: 'code' } as never);
+
+    await revokeAppleToken();
+
+    expect(fetchMock).not.toHaveBeenCalled();
+  });
 });

@@ -1,12 +1,11 @@
-import * as AppleAuthentication from 'expo-apple-authentication';
 import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { type AuthCredential, GoogleAuthProvider, OAuthProvider } from 'firebase/auth';
+import { type AuthCredential, GoogleAuthProvider } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { runWithTimeout } from '../runWithTimeout';
+import { requestAppleCredential, revokeAppleToken } from './appleSignIn';
 import type { SocialSignIn } from './SocialSignIn';
 
 interface SocialSignInSettings {
@@ -46,21 +45,6 @@ async function requestGoogleCredential(clientId: string): Promise<AuthCredential
   return GoogleAuthProvider.credential(idToken);
 }
 
-async function requestAppleCredential(): Promise<AuthCredential | null> {
-  // Apple signs the nonce's hash into the token, and Firebase checks it against the raw value.
-  const rawNonce = randomUUID();
-  try {
-    const { identityToken } = await AppleAuthentication.signInAsync({
-      requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
-      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
-    });
-    return new OAuthProvider('apple.com').credential({ idToken: identityToken ?? undefined, rawNonce });
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') return null;
-    throw error;
-  }
-}
-
 export function createSocialSignIn({
   googleIosClientId,
   googleAndroidClientId,
@@ -72,5 +56,6 @@ export function createSocialSignIn({
     providers: isIos ? ['apple', 'google'] : ['google'],
     requestCredential: (provider) =>
       provider === 'apple' ? requestAppleCredential() : requestGoogleCredential(googleClientId),
+    revokeAppleToken,
   };
 }
