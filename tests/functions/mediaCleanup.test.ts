@@ -6,9 +6,19 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { firestore } from '../../functions/src/firebase';
 import { readMedia } from '../../functions/src/media/readMedia';
 import { removeUnusedMedia } from '../../functions/src/media/removeUnusedMedia';
+import { CHUNK_BYTE_COUNT } from '../../functions/src/media/storedMedia';
+import { storeMedia } from '../../functions/src/media/storeMedia';
 import { buildImage } from '../support/builders';
 import { deleteDocument, deliverInOrder, runTrigger, writeDocument } from './support/documentEvents';
-import { findDocuments, readFields, seedMedia, seedSpot, seedUser, writeVisit } from './support/serverData';
+import {
+  buildJpeg,
+  findDocuments,
+  readFields,
+  seedMedia,
+  seedSpot,
+  seedUser,
+  writeVisit,
+} from './support/serverData';
 
 let userId: string;
 let spot: Spot;
@@ -171,5 +181,36 @@ describe('the daily check of uploads', () => {
     await runTrigger(removeUnusedMedia, {});
 
     expect(await readFields(`media/${mediaId}`)).not.toHaveProperty('usageCheckAt');
+  });
+});
+
+describe('an upload that is interrupted between two chunks', () => {
+  const bytes = buildJpeg(CHUNK_BYTE_COUNT + 1);
+
+  beforeEach(async () => {
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    // The first transaction charges the quota, and the second writes a chunk.
+    const spy = jest
+      .spyOn(firestore, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('The function was stopped'));
+    await expect(storeMedia(userId, 'photo.jpg', bytes)).rejects.toThrow('stopped');
+    spy.mockRestore();
+  });
+
+  it('is deleted by the daily check', async () => {
+    const { docs } = await firestore.collection('media').where('userId', '==', userId).get();
+    for (const { ref } of docs) await ref.update({ usageCheckAt: Timestamp.fromMillis(0) });
+
+    await runTrigger(removeUnusedMedia, {});
+
+    expect(await findDocuments('mediaChunks', 'userId', userId)).toEqual([]);
+  });
+
+  it('is completed by a retry', async () => {
+    const mediaId = await storeMedia(userId, 'photo.jpg', bytes);
+
+    expect((await readMedia(mediaId))?.equals(bytes)).toBe(true);
   });
 });

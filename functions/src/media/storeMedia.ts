@@ -1,3 +1,4 @@
+import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { UNUSED_UPLOAD_RETENTION_MS } from '@meguricho/domain/media/uploadLifetime';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
@@ -5,7 +6,7 @@ import { runAccountTransaction } from '../accountDeletion/runAccountTransaction'
 import { computeSha256 } from '../computeSha256';
 import { chargeUploadQuota } from './chargeUploadQuota';
 import { HttpError } from './HttpError';
-import { CHUNK_BYTE_COUNT, getChunkRefs, getMediaRef } from './storedMedia';
+import { CHUNK_BYTE_COUNT, getChunkRefs, getMediaRef, mediaMetadataSchema } from './storedMedia';
 
 export const MAX_MEDIA_BYTE_COUNT = 5_000_000;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -39,11 +40,12 @@ export async function storeMedia(userId: string, path: string, bytes: Buffer): P
   };
 
   const isStored = await runUploadTransaction(userId, async (transaction) => {
-    const { exists } = await transaction.get(mediaRef);
+    const isComplete =
+      parseSnapshot(mediaMetadataSchema, await transaction.get(mediaRef))?.isComplete ?? false;
     // The update tells a delayed clean-up that the image is needed again.
-    if (exists) transaction.update(mediaRef, uploadTimes);
+    if (isComplete) transaction.update(mediaRef, uploadTimes);
     else await chargeUploadQuota(transaction, userId, bytes.length);
-    return exists;
+    return isComplete;
   });
   if (isStored) return mediaId;
 
@@ -52,9 +54,8 @@ export async function storeMedia(userId: string, path: string, bytes: Buffer): P
     await runUploadTransaction(userId, async (transaction) => {
       const offset = index * CHUNK_BYTE_COUNT;
       transaction.set(chunkRef, { userId, bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT) });
-      if (index === chunkCount - 1) {
-        transaction.set(mediaRef, { userId, chunkCount, byteCount: bytes.length, ...uploadTimes });
-      }
+      const isComplete = index === chunkCount - 1;
+      transaction.set(mediaRef, { userId, chunkCount, byteCount: bytes.length, isComplete, ...uploadTimes });
     });
   }
   return mediaId;

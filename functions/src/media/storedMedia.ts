@@ -6,8 +6,12 @@ import { firestore } from '../firebase';
 /** A Firestore document holds at most 1 MiB. */
 export const CHUNK_BYTE_COUNT = 900_000;
 
-/** `media/{mediaId}`. It is written after the chunks, so its existence means that the image is complete. */
-export const mediaMetadataSchema = z.object({ userId: z.string(), chunkCount: z.int().positive() });
+/** `media/{mediaId}`. It is written with each chunk, so that the clean-up finds an upload that never finished. */
+export const mediaMetadataSchema = z.object({
+  userId: z.string(),
+  chunkCount: z.int().positive(),
+  isComplete: z.boolean().default(true),
+});
 
 export function getMediaRef(mediaId: string): DocumentReference {
   return firestore.collection('media').doc(mediaId);
