@@ -11,5 +11,6 @@ export { onLikeWritten } from './community/onLikeWritten';
 export { deleteMedia, getMedia, uploadMedia } from './media/mediaEndpoints';
 export { removeUnusedMedia } from './media/removeUnusedMedia';
 export { onPushTokenWritten } from './push/onPushTokenWritten';
+export { removePushToken } from './push/removePushToken';
 export { onUserUpdated } from './users/onUserUpdated';
 export { onVisitWritten } from './visits/onVisitWritten';

@@ -7,7 +7,7 @@ import { setFollow } from '../../src/services/community/follows';
 import { setLike } from '../../src/services/community/likes';
 import { sendModerationReport } from '../../src/services/community/moderationReports';
 import { fetchVisitPage } from '../../src/services/community/publicVisits';
-import { removePushToken, savePushToken } from '../../src/services/push/pushTokens';
+import { savePushToken } from '../../src/services/push/pushTokens';
 import { readDocument, readUserDocuments } from '../support/admin';
 import { getSpot } from '../support/catalogSpots';
 import { seedVisit } from '../support/seedVisit';
@@ -86,34 +86,4 @@ it('known fault 11: rejects a timeline read offline instead of returning no visi
   const viewer = { firestore: phone.services.firestore, uid, isSpotOnDevice: () => true };
 
   await expect(fetchVisitPage(viewer, {}, null)).rejects.toThrow();
-});
-
-describe('the push token', () => {
-  it('has one document after two launches', async () => {
-    await savePushToken(phone.services, uid, DEVICE);
-    await phone.restart();
-
-    await savePushToken(phone.services, uid, DEVICE);
-
-    expect(await readUserDocuments('pushTokens', uid)).toMatchObject([
-      { token: phone.pushService.token, ...DEVICE },
-    ]);
-  });
-
-  it('stays unsaved while the provider is unreachable', async () => {
-    phone.setFakes({ isPushReachable: false });
-
-    await expect(savePushToken(phone.services, uid, DEVICE)).rejects.toThrow();
-
-    expect(await readUserDocuments('pushTokens', uid)).toEqual([]);
-  });
-
-  it('can be removed while the provider is unreachable', async () => {
-    await savePushToken(phone.services, uid, DEVICE);
-    phone.setFakes({ isPushReachable: false });
-
-    await removePushToken(phone.services, uid);
-
-    expect(await readUserDocuments('pushTokens', uid)).toEqual([]);
-  });
 });

@@ -1,19 +1,18 @@
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { firestore } from '../firebase';
 import { HTTPS_OPTIONS } from '../options';
+import { parseCallableData, uidSchema } from '../parseCallableData';
 
-const accountSchema = z.object({ uid: z.string().regex(/^[\w-]{1,128}$/) });
+const accountSchema = z.object({ uid: uidSchema });
 
 /** Needs no sign-in: a phone that was offline during the deletion has lost its session when it asks. */
 export const checkAccountDeletion = onCall<unknown, Promise<{ isDeleted: boolean }>>(
   HTTPS_OPTIONS,
   async ({ data }) => {
-    const account = accountSchema.safeParse(data);
-    if (!account.success) throw new HttpsError('invalid-argument', z.prettifyError(account.error));
-
-    const request = await firestore.collection('deletionRequests').doc(account.data.uid).get();
+    const { uid } = parseCallableData(accountSchema, data);
+    const request = await firestore.collection('deletionRequests').doc(uid).get();
     return { isDeleted: request.exists };
   },
 );

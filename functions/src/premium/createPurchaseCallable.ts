@@ -2,6 +2,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { HTTPS_OPTIONS } from '../options';
+import { parseCallableData } from '../parseCallableData';
 import { grantPremium } from './grantPremium';
 import type { ReceiptVerifier } from './ReceiptVerifier';
 
@@ -13,10 +14,8 @@ export function createPurchaseCallable(receiptVerifier: ReceiptVerifier | null) 
     if (!auth) throw new HttpsError('unauthenticated', 'verifyPurchase requires a signed-in user');
     if (!receiptVerifier) throw new HttpsError('failed-precondition', 'No ReceiptVerifier is configured');
 
-    const purchase = purchaseSchema.safeParse(data);
-    if (!purchase.success) throw new HttpsError('invalid-argument', z.prettifyError(purchase.error));
-
-    const subscription = await receiptVerifier.verify(purchase.data.receipt);
+    const { receipt } = parseCallableData(purchaseSchema, data);
+    const subscription = await receiptVerifier.verify(receipt);
     if (!subscription) throw new HttpsError('invalid-argument', 'receipt was not issued by the store');
     if (subscription.expiresAt <= Date.now()) {
       const expiryTime = new Date(subscription.expiresAt).toISOString();

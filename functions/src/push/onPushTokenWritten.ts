@@ -4,10 +4,7 @@ import { firestore } from '../firebase';
 import { deleteOlderDocuments } from '../firestore/deleteOlderDocuments';
 import { TRIGGER_OPTIONS } from '../options';
 
-/**
- * A phone that signs out offline cannot delete its token. When the next account registers that token,
- * the previous account must stop sending notifications to the phone.
- */
+/** The next account can sign in before the phone has removed the previous account's registration of this token. */
 export const onPushTokenWritten = onDocumentWritten(
   { ...TRIGGER_OPTIONS, document: 'pushTokens/{pushTokenId}' },
   async ({ data: change }) => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
 import type { AppServices } from '../AppServices';
-import { runWithTimeout } from '../runWithTimeout';
-import { getDeviceKey, readStoredValue, writeStoredValue } from '../storage/storedValues';
+import { NETWORK_TIMEOUT_MS, runWithTimeout } from '../runWithTimeout';
+import { getDeviceKey, listStoredUids, readStoredValue, writeStoredValue } from '../storage/storedValues';
 
-type PushServices = Pick<AppServices, 'firestore' | 'keyValueStore' | 'pushService'>;
+type PushServices = Pick<AppServices, 'firestore' | 'functions' | 'keyValueStore' | 'pushService'>;
 
 export interface PushDevice {
   platform: 'ios' | 'android';
@@ -36,4 +37,20 @@ export async function savePushToken(services: PushServices, uid: string, device:
 export async function removePushToken(services: PushServices, uid: string): Promise<void> {
   if (!services.pushService) return;
   await runWithTimeout(deleteDoc(await getTokenReference(services, uid)));
+}
+
+/**
+ * For a phone that is signed out, in whatever way: removes the token of each account that has data on it.
+ * Rejects when the server is unreachable.
+ */
+export async function removePushTokens(services: PushServices): Promise<void> {
+  const { functions, keyValueStore, pushService } = services;
+  if (!pushService) return;
+  const installationId = await readStoredValue(keyValueStore, INSTALLATION_ID_KEY, z.uuid());
+  if (installationId === null) return;
+
+  const removeToken = httpsCallable(functions, 'removePushToken', { timeout: NETWORK_TIMEOUT_MS });
+  for (const uid of await listStoredUids(keyValueStore)) {
+    await runWithTimeout(removeToken({ uid, installationId }));
+  }
 }
