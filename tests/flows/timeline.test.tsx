@@ -58,7 +58,7 @@ it('filters by category and prefecture', async () => {
   await openFollowing();
 
   fireEvent.press(screen.getByLabelText('Filter'));
-  for (const label of ['Castle', 'Kyūshū', 'Okinawa', 'Show visits'])
+  for (const label of ['Castle', 'Kyushu', 'Okinawa', 'Show visits'])
     fireEvent.press(screen.getByLabelText(label));
 
   await findCard(castleVisitId);

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '../../constants/theme';
 import { Seal } from '../art/Seal';
+import { Paragraph } from '../ui/Paragraph';
 import { Text } from '../ui/Text';
 
 const SEAL_SIZE = 88;
@@ -57,9 +58,9 @@ export function OutcomeHeading({ inscription, title, subtitle }: OutcomeHeadingP
       <Animated.View style={sealStyle}>
         <Seal inscription={inscription} size={SEAL_SIZE} />
       </Animated.View>
-      <Text role="heading" variant="title" isCentered>
+      <Paragraph role="heading" variant="title">
         {title}
-      </Text>
+      </Paragraph>
       <Text variant="caption" color="textSecondary" isCentered>
         {subtitle}
       </Text>

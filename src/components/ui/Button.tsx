@@ -3,7 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { getMaxFontScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ButtonColors {
@@ -69,7 +69,7 @@ export function Button({
         variant={isCompact ? 'captionStrong' : 'button'}
         color={labelColor}
         isCentered
-        maxFontSizeMultiplier={isCompact ? 1.6 : 1.8}
+        maxFontSizeMultiplier={getMaxFontScale('button')}
         style={styles.label}
       >
         {label}

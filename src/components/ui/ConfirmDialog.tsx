@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     backgroundColor: FIXED_COLORS.scrim,
   },
-  dialog: { width: '100%', maxWidth: 400, maxHeight: '85%', gap: SPACING.sm, paddingTop: SPACING.xl },
+  dialog: { width: '100%', maxWidth: 344, maxHeight: '92%', gap: SPACING.sm, paddingTop: SPACING.xl },
   text: { gap: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { EmptyPicture, type EmptyPictureName } from '../art/EmptyPicture';
 import { Button } from './Button';
 import type { Action } from './Notice';
 import { Paragraph } from './Paragraph';
+
+/** In points per unit of font scale. Below it, the picture would push the action off the screen. */
+const MIN_PICTURE_WINDOW_HEIGHT = 360;
 
 interface EmptyStateProps {
   picture: EmptyPictureName;
@@ -14,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, action }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <EmptyPicture name={picture} />
+      {height / fontScale >= MIN_PICTURE_WINDOW_HEIGHT && <EmptyPicture name={picture} />}
       <Paragraph role="heading" variant="heading" style={styles.title}>
         {title}
       </Paragraph>

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_COLORS } from './Tag';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Action {
   label: string;
@@ -24,22 +25,32 @@ interface NoticeProps {
 export function Notice({ message, title, icon, tone = 'accent', action }: NoticeProps) {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
   const isError = tone === 'danger';
 
   return (
     <View
       role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'polite' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon
-        name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
-        size={22}
-        color={foreground}
-      />
+      {!hasLargeText && (
+        <Icon
+          name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
+          size={22}
+          color={foreground}
+        />
+      )}
       <View style={styles.text}>
         {!!title && <Text variant="bodyStrong">{title}</Text>}
         <Text>{message}</Text>
-        {action && <Button variant="link" {...action} style={styles.action} />}
+        {action && (
+          <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="button" color="accentText">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -54,5 +65,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   text: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginLeft: -SPACING.xs, marginBottom: -SPACING.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -7,18 +7,19 @@ import { getMaxFontScale, Text, type TextProps } from './Text';
 const HORIZONTAL_INSET = 2 * (SPACING.lg + SPACING.xl);
 
 /**
- * A centred message. Japanese messages contain line breaks between phrases, which apply only while every
- * phrase fits on a line: a phrase that wraps would leave a few characters on a line of their own.
+ * A centred message. In Japanese messages, a line break marks the end of a phrase. The breaks apply when the
+ * message needs several lines and every phrase fits on one, because a phrase that wraps leaves a ragged line.
  */
 export function Paragraph({ children, variant = 'body', ...props }: TextProps & { children: string }) {
   const { width, fontScale } = useWindowDimensions();
   const characterWidth = TYPOGRAPHY[variant].fontSize * Math.min(fontScale, getMaxFontScale(variant));
-  const maxLineLength = (width - HORIZONTAL_INSET) / characterWidth;
-  const lines = children.split('\n');
+  const fitsOnLine = (text: string) => text.length * characterWidth <= width - HORIZONTAL_INSET;
+  const phrases = children.split('\n');
+  const joinedText = phrases.join('');
 
   return (
     <Text variant={variant} isCentered {...props}>
-      {lines.every((line) => line.length <= maxLineLength) ? children : lines.join('')}
+      {!fitsOnLine(joinedText) && phrases.every(fitsOnLine) ? children : joinedText}
     </Text>
   );
 }

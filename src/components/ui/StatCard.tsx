@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   },
   cell: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '18%',
     alignItems: 'center',
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,

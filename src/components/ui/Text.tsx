@@ -18,6 +18,7 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   subheading: 1.6,
   name: 1.7,
   counter: 1.6,
+  button: 1.6,
 };
 
 export function getMaxFontScale(variant: TextVariant): number {

@@ -8,6 +8,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { DetailLine } from '../DetailLine';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -22,6 +24,7 @@ export function DateField({ value, onChange }: DateFieldProps) {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const today = toCalendarDate(new Date());
@@ -38,12 +41,14 @@ export function DateField({ value, onChange }: DateFieldProps) {
         }}
         style={styles.card}
       >
-        <Icon name="calendar-outline" size={22} color="textSecondary" />
+        {!hasLargeText && <Icon name="calendar-outline" size={22} color="textSecondary" />}
         <View style={styles.text}>
-          <Text variant="bodyStrong">{dateText}</Text>
-          <Text variant="caption" color="textSecondary">
-            {formatEraDate(value)}
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.8}>
+            {hasLargeText ? date : dateText}
           </Text>
+          <DetailLine
+            details={[hasLargeText && value === today && t('common.today'), formatEraDate(value)]}
+          />
         </View>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Card>

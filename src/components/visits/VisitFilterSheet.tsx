@@ -88,12 +88,12 @@ function OpenFilterSheet({
             variant="outline"
             label={t('common.clear')}
             onPress={() => applyFilter(EMPTY_VISIT_FILTER)}
-            style={styles.button}
+            style={styles.clearButton}
           />
           <Button
             label={t('community.filter.apply')}
             onPress={() => applyFilter(draft)}
-            style={styles.button}
+            style={styles.applyButton}
           />
         </View>
       }
@@ -137,5 +137,6 @@ function OpenFilterSheet({
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  clearButton: { flexGrow: 1 },
+  applyButton: { flexGrow: 3, flexShrink: 1 },
 });

@@ -97,7 +97,7 @@ export const record = {
     retake: 'Retake',
     use: 'Use picture',
     deniedTitle: 'Allow access to the camera',
-    denied: 'Meguricho uses the camera only for your photos and goshuin. Turn on camera access in Settings.',
+    denied: 'To photograph your visit and goshuin, turn it on in Settings.',
     failed: 'The camera isn’t working. Try again, or choose from your library.',
   },
   note: { label: 'Note', placeholder: 'What do you want to remember?' },

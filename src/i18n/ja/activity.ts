@@ -13,7 +13,7 @@ export const activity: JapaneseMessages<typeof english> = {
     spotRequestRejected: '「{{place}}」の追加は見送りとなりました',
   },
   empty: {
-    title: 'お知らせはまだありません',
+    title: 'お知らせは\nまだありません',
     message: 'いいねや新しいフォロワー、\nリクエストの結果が届きます。',
     action: '記録する',
   },

@@ -37,7 +37,7 @@ export const auth: JapaneseMessages<typeof english> = {
     title: 'パスワードの再設定',
     intro: 'ご登録のメールアドレスに、再設定用のリンクをお送りします。',
     send: 'リンクを送信',
-    sentTitle: 'メールをご確認ください',
+    sentTitle: 'メールを\nご確認ください',
     sentMessage: '{{email}} が\n登録済みなら、リンクが届きます。\n迷惑メールもご確認ください。',
     backToSignIn: 'ログインに戻る',
   },

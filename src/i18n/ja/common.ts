@@ -23,12 +23,12 @@ export const common: JapaneseMessages<typeof english> = {
   offline: 'オフラインです',
   needsConnection: 'インターネット接続が必要です。電波の届く場所でもう一度お試しください。',
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
-  discardChanges: { title: '変更を破棄しますか？', confirm: '破棄する', cancel: '編集を続ける' },
+  discardChanges: { title: '変更を\n破棄しますか？', confirm: '破棄する', cancel: '編集を続ける' },
   error: {
     title: '読み込めませんでした',
     message: '通信状況を確認して、\nもう一度お試しください。',
     crashTitle: '問題が発生しました',
-    crashMessage: '記録はこの端末に保存されています。',
+    crashMessage: '記録はこの端末に\n保存されています。',
   },
   notAvailable: {
     title: '表示できません',

@@ -1,22 +1,14 @@
-import { GOSHUIN_TYPES, MAX_GOSHUIN_COUNT, type Goshuin } from '@meguricho/domain/visits/visit';
+import { MAX_GOSHUIN_COUNT } from '@meguricho/domain/visits/visit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/ui/Card';
-import { Chip, ChipGroup } from '../../../components/ui/Chip';
-import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
-import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { FIXED_COLORS, SPACING } from '../../../constants/theme';
-import { useSession } from '../../../contexts/SessionContext';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { SPACING } from '../../../constants/theme';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { AddImageTiles } from './AddImageTiles';
+import { GoshuinCard } from './GoshuinCard';
 import { PendingImageTiles } from './ImageTiles';
-import { StampBookPicker } from './StampBookPicker';
-
-const TYPE_ICONS = { handwritten: 'brush', preprinted: 'document-text' } as const;
 
 export function GoshuinField({ editor }: { editor: VisitEditor }) {
   const { t } = useTranslation();
@@ -55,70 +47,8 @@ export function GoshuinField({ editor }: { editor: VisitEditor }) {
   );
 }
 
-interface GoshuinCardProps {
-  goshuin: Goshuin;
-  name: string;
-  onChange: (goshuin: Goshuin) => void;
-  onRemove: () => void;
-}
-
-function GoshuinCard({ goshuin, name, onChange, onRemove }: GoshuinCardProps) {
-  const { t } = useTranslation();
-  const { uid } = useSession();
-  const hasLargeText = useHasLargeText();
-
-  return (
-    <Card isFlush style={[styles.card, !hasLargeText && styles.cardRow]}>
-      <View accessible role="img" aria-label={name}>
-        <VisitImageView
-          image={goshuin}
-          ownerId={uid}
-          size="thumbnail"
-          contentFit="contain"
-          style={styles.image}
-        />
-      </View>
-      <View style={[styles.options, !hasLargeText && styles.optionsColumn]}>
-        <ChipGroup>
-          {GOSHUIN_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={t(`common.goshuinType.${type}`)}
-              icon={goshuin.type === type ? TYPE_ICONS[type] : undefined}
-              isSelected={goshuin.type === type}
-              onPress={() => onChange({ ...goshuin, type })}
-            />
-          ))}
-        </ChipGroup>
-        <View style={styles.bookRow}>
-          <View style={styles.book}>
-            <StampBookPicker
-              stampBookId={goshuin.stampBookId}
-              onChange={(stampBookId) => onChange({ ...goshuin, stampBookId })}
-            />
-          </View>
-          <IconButton
-            isPlain
-            icon="trash-outline"
-            color="textSecondary"
-            label={t('record.images.remove', { name })}
-            onPress={onRemove}
-          />
-        </View>
-      </View>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  card: { gap: SPACING.md, padding: SPACING.md, paddingRight: SPACING.xs },
-  cardRow: { flexDirection: 'row', alignItems: 'center' },
-  image: { width: 80, height: 112, borderRadius: SPACING.sm, backgroundColor: FIXED_COLORS.paper },
-  options: { gap: SPACING.xs },
-  optionsColumn: { flex: 1 },
-  bookRow: { flexDirection: 'row', alignItems: 'center' },
-  book: { flex: 1, alignItems: 'flex-start' },
-  pendingTile: { height: 136 },
+  pendingTile: { height: 144 },
   addTiles: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { Sheet } from '../../../components/ui/Sheet';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { RADIUS } from '../../../constants/theme';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 
 /** Leaves room for all four actions on a short phone. */
@@ -24,7 +24,11 @@ interface PhotoOrderSheetProps {
 export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }: PhotoOrderSheetProps) {
   const { t } = useTranslation();
   const { uid } = useSession();
-  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(
+    (width - 2 * SPACING.lg) / photo.width,
+    (height * PREVIEW_HEIGHT_RATIO) / photo.height,
+  );
   const index = photos.findIndex(({ id }) => id === photo.id);
 
   function moveTo(targetIndex: number) {
@@ -40,8 +44,7 @@ export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }:
         image={photo}
         ownerId={uid}
         size="thumbnail"
-        contentFit="contain"
-        style={[styles.preview, { height: previewHeight }]}
+        style={[styles.preview, { width: photo.width * scale, height: photo.height * scale }]}
       />
       <RowGroup>
         {index > 0 && (
@@ -83,4 +86,4 @@ export function PhotoOrderSheet({ photo, photos, onReorder, onRemove, onClose }:
   );
 }
 
-const styles = StyleSheet.create({ preview: { width: '100%', borderRadius: RADIUS.tile } });
+const styles = StyleSheet.create({ preview: { alignSelf: 'center', borderRadius: RADIUS.tile } });

@@ -11,13 +11,12 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useConfirm } from '../../../hooks/useConfirm';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 import { AddImageTiles } from './AddImageTiles';
 import { PendingImageTiles } from './ImageTiles';
 import { PhotoOrderSheet } from './PhotoOrderSheet';
 import { PhotoTile } from './PhotoTile';
-
-const COLUMN_COUNT = 4;
 
 export function PhotosField({ editor }: { editor: VisitEditor }) {
   const { t } = useTranslation();
@@ -27,8 +26,9 @@ export function PhotosField({ editor }: { editor: VisitEditor }) {
   const { field, fieldState } = useController({ control: editor.form.control, name: 'photos' });
   const [openPhoto, setOpenPhoto] = useState<VisitImage | null>(null);
 
+  const columnCount = useHasLargeText() ? 3 : 4;
   const gridWidth = useWindowDimensions().width - 2 * SPACING.lg;
-  const tileSize = Math.floor((gridWidth - (COLUMN_COUNT - 1) * SPACING.sm) / COLUMN_COUNT);
+  const tileSize = Math.floor((gridWidth - (columnCount - 1) * SPACING.sm) / columnCount);
   const tileStyle = { width: tileSize, height: tileSize };
 
   const photos = field.value;

@@ -10,19 +10,21 @@ import { PrivacySwitch } from '../../../components/visits/PrivacySwitch';
 import { VisibilityNote } from '../../../components/visits/VisibilityNote';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { VisitEditor } from '../hooks/useVisitEditor';
 
 export function PrivacyField({ editor }: { editor: VisitEditor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasPremium } = useSession();
+  const hasLargeText = useHasLargeText();
   const { field, fieldState } = useController({ control: editor.form.control, name: 'isPrivate' });
   const wasPrivate = editor.original?.isPrivate ?? false;
   const openPremium = () => navigation.navigate('Premium');
 
   return (
-    <View>
-      <View style={styles.row}>
+    <>
+      <View style={hasLargeText ? styles.stack : styles.row}>
         <VisibilityNote isPrivate={field.value} />
         {hasPremium || field.value || wasPrivate ? (
           <PrivacySwitch isPrivate={field.value} onChange={field.onChange} />
@@ -42,18 +44,18 @@ export function PrivacyField({ editor }: { editor: VisitEditor }) {
           action={{ label: t('record.photos.seePremium'), onPress: openPremium }}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.xs,
+    gap: SPACING.sm,
     marginVertical: -SPACING.xs,
   },
+  stack: { alignItems: 'flex-start', gap: SPACING.xs },
   premiumOffer: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });

@@ -20,28 +20,30 @@ interface SpotCardProps {
 export function SpotCard({ category, name, details, onChange }: SpotCardProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const changeLabel = (
-    <Text variant="bodyStrong" color="accentText">
-      {t('record.spot.change')}
-    </Text>
-  );
 
   return (
-    <Card accessibilityHint={t('record.spot.changeHint')} onPress={onChange} style={styles.card}>
-      <IconTile size={48}>
-        <CategoryIcon category={category} size={28} />
-      </IconTile>
-      <View style={styles.text}>
+    <Card
+      accessibilityHint={t('record.spot.changeHint')}
+      onPress={onChange}
+      style={!hasLargeText && styles.row}
+    >
+      {!hasLargeText && (
+        <IconTile size={48}>
+          <CategoryIcon category={category} size={28} />
+        </IconTile>
+      )}
+      <View style={!hasLargeText && styles.text}>
         <Text variant="subheading">{name}</Text>
         <DetailLine details={details} />
-        {hasLargeText && changeLabel}
       </View>
-      {!hasLargeText && changeLabel}
+      <Text variant="bodyStrong" color="accentText">
+        {t('record.spot.change')}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });
