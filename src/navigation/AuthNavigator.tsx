@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { BannerContext } from '../components/ui/Screen';
 import { useDeletedAccountCleanup } from '../features/account/hooks/useDeletedAccountCleanup';
 import { OfflineNotice } from '../features/auth/components/OfflineNotice';
+import { usePushTokenRemoval } from '../features/auth/hooks/usePushTokenRemoval';
 import { ProfileSetupScreen } from '../features/auth/screens/ProfileSetupScreen';
 import { ResetPasswordScreen } from '../features/auth/screens/ResetPasswordScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
@@ -31,6 +32,7 @@ function OnboardingStack({ children }: { children: ReactNode }) {
 
 export function AuthNavigator() {
   useDeletedAccountCleanup();
+  usePushTokenRemoval();
 
   return (
     <OnboardingStack>
