@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
-import type { Change } from 'firebase-functions/v2/firestore';
+import type { Change } from 'firebase-functions/firestore';
 import { z } from 'zod';
 
 import { firestore } from '../firebase';

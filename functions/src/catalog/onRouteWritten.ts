@@ -2,7 +2,7 @@ import { routeSchema } from '@meguricho/domain/catalog/route';
 import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { xor } from 'es-toolkit/array';
 import { FieldValue } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { firestore } from '../firebase';
 import { TRIGGER_OPTIONS } from '../options';

@@ -1,7 +1,7 @@
 import { spotSchema } from '@meguricho/domain/catalog/spot';
 import { deriveUnbundledSpotFields } from '@meguricho/domain/catalog/spotIndexFields';
 import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
-import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { createSpotRequestActivity } from '../activities/createSpotRequestActivity';
 import { firestore } from '../firebase';

@@ -4,7 +4,7 @@ import { parseSnapshot } from '@meguricho/domain/firestore/parseSnapshot';
 import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
 import { chunk } from 'es-toolkit/array';
 import { FieldValue, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import { z } from 'zod';
 
 import { firestore } from '../firebase';
