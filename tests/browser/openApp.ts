@@ -36,6 +36,7 @@ export interface Login {
 export interface OpenAppOptions {
   language?: Language;
   fontScale?: number;
+  pixelRatio?: number;
   fakes?: Partial<FakeSettings>;
 }
 
@@ -63,10 +64,10 @@ async function loadApp(page: Page): Promise<void> {
 /** Opens the dev entry, signed out, in a browser context of its own. */
 export async function openApp(
   browser: Browser,
-  { language = 'en', fontScale = 1, fakes }: OpenAppOptions = {},
+  { language = 'en', fontScale = 1, pixelRatio = 2, fakes }: OpenAppOptions = {},
 ): Promise<OpenedApp> {
   const page = await browser.newPage({
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     locale: language === 'ja' ? 'ja-JP' : 'en-GB',
     timezoneId: 'Asia/Tokyo',
     reducedMotion: 'reduce',

@@ -17,6 +17,7 @@ export interface Variant {
   themes: readonly (typeof THEMES)[number][];
   widths: readonly PhoneWidth[];
   hasLargeText: boolean;
+  pixelRatio: number;
 }
 
 function getOutputPath(scene: Scene, { language, hasLargeText }: Variant, suffix: string): string {
@@ -38,7 +39,8 @@ async function playScene(app: OpenedApp, { user, run, showsLoading }: Scene): Pr
 /** Plays the scene once and captures it at each width in each theme. Returns the paths of the images. */
 export async function captureScene(browser: Browser, scene: Scene, variant: Variant): Promise<string[]> {
   const fontScale = variant.hasLargeText ? LARGE_FONT_SCALE : 1;
-  const app = await openApp(browser, { language: variant.language, fontScale, fakes: scene.fakes });
+  const { language, pixelRatio } = variant;
+  const app = await openApp(browser, { language, fontScale, pixelRatio, fakes: scene.fakes });
   const { page } = app;
   try {
     await playScene(app, scene);
@@ -48,6 +50,8 @@ export async function captureScene(browser: Browser, scene: Scene, variant: Vari
       await app.setPhoneWidth(width);
       for (const theme of variant.themes) {
         await page.emulateMedia({ colorScheme: theme });
+        // The page learns of the new theme in its next frame.
+        await page.evaluate('new Promise(requestAnimationFrame)');
         await app.waitUntilSettled();
         if (variant.hasLargeText) {
           await page.evaluate((scale) => globalThis.pageTools.scaleFonts(scale), fontScale);

@@ -22,6 +22,7 @@ const optionsSchema = z.object({
   theme: z.array(z.enum(THEMES)).default([...THEMES]),
   width: z.array(z.coerce.number().pipe(z.literal([320, 390]))).default([390]),
   'large-text': z.boolean().default(false),
+  'pixel-ratio': z.coerce.number().min(1).max(3).default(2),
   sheet: z.string().optional(),
 });
 
@@ -33,6 +34,7 @@ function parseCommandLine() {
       theme: { type: 'string', multiple: true },
       width: { type: 'string', multiple: true },
       'large-text': { type: 'boolean' },
+      'pixel-ratio': { type: 'string' },
       sheet: { type: 'string' },
     },
   });
@@ -42,6 +44,7 @@ function parseCommandLine() {
     themes: options.theme,
     widths: options.width,
     hasLargeText: options['large-text'],
+    pixelRatio: options['pixel-ratio'],
   }));
   return { prefixes: positionals.length > 0 ? positionals : [''], variants, sheetName: options.sheet };
 }
