@@ -42,6 +42,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // A native modal presentation would cover toasts and dialogs, so these screens only borrow its animation.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
+// Since iOS 26 a swipe anywhere goes back, which would compete with turning a page or dragging a map.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 /** No screen has `getId`: it reorders the stack, after which react-native-screens stops passing touches on. */
 export function RootNavigator() {
@@ -55,20 +57,20 @@ export function RootNavigator() {
         <Stack.Screen name="Record" component={RecordScreen} options={SLIDE_UP} />
         <Stack.Screen name="EditVisit" component={EditVisitScreen} options={SLIDE_UP} />
         <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="JournalSearch" component={JournalSearchScreen} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
         <Stack.Screen name="SpotHistory" component={SpotHistoryScreen} />
-        <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="Nearby" component={NearbyScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
-        <Stack.Screen name="RequestSpot" component={RequestSpotScreen} />
+        <Stack.Screen name="RequestSpot" component={RequestSpotScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="SpotRequests" component={SpotRequestsScreen} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
         <Stack.Screen name="TickRoute" component={TickRouteScreen} />
         <Stack.Screen name="GoshuinAlbum" component={GoshuinAlbumScreen} />
         <Stack.Screen name="StampBooks" component={StampBooksScreen} />
-        <Stack.Screen name="StampBookReader" component={StampBookReaderScreen} />
+        <Stack.Screen name="StampBookReader" component={StampBookReaderScreen} options={EDGE_SWIPE_ONLY} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Badges" component={BadgesScreen} />
         <Stack.Screen name="TimelineSearch" component={TimelineSearchScreen} />

@@ -42,7 +42,7 @@ describe('Export', () => {
     const phone = await launchApp({ user: await createTestUser() });
     await pressButton('Record a visit');
     phone.setNetwork('offline');
-    await fillField('Search shrines, temples and castles', '金刀比羅宮');
+    await fillField('Search for a place', '金刀比羅宮');
     await pressButton(/^Kotohira/);
     const photoBytes = await phone.fileStore.readBytes(phone.imageLibrary.queueImages(1)[0]!.uri);
     await pressButton('Photos: add from library');

@@ -9,7 +9,7 @@ import { fillField, pressButton, pressTab } from '../support/interactions';
 import { launchApp, relaunchApp } from '../support/launchApp';
 import { createTestUser } from '../support/testUsers';
 
-const SEARCH_LABEL = 'Search shrines, temples and castles';
+const SEARCH_LABEL = 'Search for a place';
 
 /** The emulators are shared, so each test requests a name that no other has. */
 function createSpotName(): string {

@@ -161,7 +161,7 @@ it('puts a new goshuin in the book used last', async () => {
   const { phone } = await openAlbum();
   await pressButton('Back');
   await pressButton('Record a visit');
-  await fillField('Search shrines, temples and castles', '金刀比羅宮');
+  await fillField('Search for a place', '金刀比羅宮');
   await pressButton(/^Kotohira/);
 
   phone.imageLibrary.queueImages(1);

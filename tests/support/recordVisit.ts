@@ -4,7 +4,7 @@ import type { PickedImage } from '../../src/services/images/ImageLibrary';
 import { fillField, pressButton } from './interactions';
 import type { TestPhone } from './testPhone';
 
-export const SPOT_SEARCH_LABEL = 'Search shrines, temples and castles';
+export const SPOT_SEARCH_LABEL = 'Search for a place';
 
 export async function searchAndChooseSpot(query: string, rowName: RegExp): Promise<void> {
   await fillField(SPOT_SEARCH_LABEL, query);

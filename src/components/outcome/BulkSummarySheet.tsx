@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BulkSummary } from '../../hooks/journal/useBulkSave';
-import { joinDetails } from '../../i18n/createFormatter';
 import { OTHER_INSCRIPTIONS } from '../art/sealInscriptions';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -23,10 +22,10 @@ export function BulkSummarySheet({ summary, onClose }: BulkSummarySheetProps) {
       <OutcomeHeading
         inscription={OTHER_INSCRIPTIONS.app}
         title={t('record.bulk.saved', { count: summary.savedCount })}
-        subtitle={joinDetails(
+        details={[
           t('record.bulk.newSpots', { count: summary.newSpotCount }),
           t('record.bulk.total', { count: summary.spotCount }),
-        )}
+        ]}
       />
       {summary.sameDayRepeatCount > 0 && (
         <Notice

@@ -28,7 +28,7 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
 
   return (
     <Card isFlush style={hasLargeText ? styles.stack : styles.row}>
-      <View style={[styles.map, { borderColor: colors.border }]}>
+      <View style={[styles.map, !hasLargeText && styles.mapColumn, { borderColor: colors.border }]}>
         <PrefectureMap
           spotCountByPrefecture={spotCountByPrefecture}
           focusRegion={onlyCode ? getPrefecture(onlyCode).region : undefined}
@@ -52,9 +52,10 @@ export function NewPrefectureCard({ outcome }: { outcome: SaveOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { padding: SPACING.lg, paddingBottom: SPACING.sm },
+  stack: { flexDirection: 'column-reverse', padding: SPACING.lg, paddingTop: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.sm },
-  map: { width: '38%', borderWidth: 1, borderRadius: RADIUS.tile, overflow: 'hidden' },
+  mapColumn: { width: '38%' },
+  map: { borderWidth: 1, borderRadius: RADIUS.tile, overflow: 'hidden' },
   text: { gap: 2, paddingVertical: SPACING.sm },
   textColumn: { flex: 1 },
 });

@@ -12,6 +12,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { joinDetails } from '../../i18n/createFormatter';
 import { Seal } from '../art/Seal';
 import { Paragraph } from '../ui/Paragraph';
 import { Text } from '../ui/Text';
@@ -28,11 +30,12 @@ function playStampHaptic() {
 interface OutcomeHeadingProps {
   inscription: string;
   title: string;
-  subtitle: string;
+  details: readonly string[];
 }
 
 /** A seal that stamps down above the title. Reanimated skips the movement when the user reduces motion. */
-export function OutcomeHeading({ inscription, title, subtitle }: OutcomeHeadingProps) {
+export function OutcomeHeading({ inscription, title, details }: OutcomeHeadingProps) {
+  const subtitle = useHasLargeText() ? details.join('\n') : joinDetails(...details);
   const stampProgress = useSharedValue(0);
   const sealStyle = useAnimatedStyle(() => ({
     opacity: stampProgress.get(),

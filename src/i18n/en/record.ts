@@ -6,7 +6,7 @@ export const record = {
   changesRestored: 'Continuing your unsaved changes.',
   changesSaved: 'Changes saved',
   chooser: {
-    search: 'Search shrines, temples and castles',
+    search: 'Search for a place',
     nearby: 'Nearby',
     nearest: 'Nearest to you',
     nearPhoto: 'Near where the photo was taken',
@@ -146,7 +146,7 @@ export const record = {
     newBadges_other: 'New badges',
     moreRoutes_one: 'and {{count}} more route',
     moreRoutes_other: 'and {{count}} more routes',
-    offline: 'Saved on this phone. It will sync when you have signal.',
+    offline: 'Saved. It will sync when you have signal.',
     recordAnother: 'Record another',
   },
   bulk: {

@@ -30,7 +30,7 @@ export const record: JapaneseMessages<typeof english> = {
     changeTitle: '場所を変更',
     changeHint: '場所を変更します',
     distance: '{{distance}}先',
-    sameDay: '同じ日に、この場所の記録があります。',
+    sameDay: '同じ日の記録があります。',
   },
   request: {
     unsent: 'リクエストの送信待ち',
@@ -58,9 +58,9 @@ export const record: JapaneseMessages<typeof english> = {
   },
   date: { label: '日付', today: '今日・{{date}}' },
   capture: {
-    date: '{{date}}に撮影された写真です。',
+    date: '撮影日は{{date}}です。',
     useDate: 'この日付にする',
-    position: '別の場所で撮影された写真です。',
+    position: '撮影場所が離れています。',
     showSpots: '撮影場所の近くを見る',
   },
   goshuin: '御朱印',
@@ -131,10 +131,10 @@ export const record: JapaneseMessages<typeof english> = {
     newRank: '「{{rank}}」に昇格',
     nextRank_other: '「{{rank}}」まであと{{count, number}}か所',
     routeComplete: '巡礼達成',
-    routeBadgeLocked: 'バッジはプレミアム限定です。',
+    routeBadgeLocked: 'バッジはプレミアム限定',
     newBadges_other: '新しいバッジ',
     moreRoutes_other: 'ほか{{count}}件の巡礼',
-    offline: '端末に保存済み。電波が戻ると同期します。',
+    offline: '保存済み。電波が戻ると同期します',
     recordAnother: '続けて記録',
   },
   bulk: {

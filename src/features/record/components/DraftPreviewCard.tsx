@@ -10,6 +10,7 @@ import { VisitImageView } from '../../../components/visits/VisitImageView';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../i18n/createFormatter';
 import { PendingImageTiles } from './ImageTiles';
 
@@ -25,39 +26,47 @@ export function DraftPreviewCard({ values, isPreparingImage, onDiscard }: DraftP
   const format = useFormat();
   const { uid } = useSession();
   const [image] = listImages(values);
+  const hasLargeText = useHasLargeText();
+  const summary = (
+    <>
+      <Text variant="bodyStrong">{t('record.chooser.whereWasThis')}</Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {joinDetails(format.formatDate(values.visitDate), values.note)}
+      </Text>
+    </>
+  );
 
   return (
     <Card isFlush style={styles.card}>
-      {image ? (
-        <VisitImageView
-          image={image}
-          ownerId={uid}
-          size="thumbnail"
-          contentFit="contain"
-          style={styles.image}
+      <View style={styles.row}>
+        {image ? (
+          <VisitImageView
+            image={image}
+            ownerId={uid}
+            size="thumbnail"
+            contentFit="contain"
+            style={styles.image}
+          />
+        ) : (
+          <PendingImageTiles count={isPreparingImage ? 1 : 0} style={styles.image} />
+        )}
+        {!hasLargeText && <View style={styles.text}>{summary}</View>}
+        <IconButton
+          isPlain
+          icon="trash-outline"
+          color="textSecondary"
+          label={t('record.draft.discard')}
+          onPress={onDiscard}
         />
-      ) : (
-        <PendingImageTiles count={isPreparingImage ? 1 : 0} style={styles.image} />
-      )}
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{t('record.chooser.whereWasThis')}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {joinDetails(format.formatDate(values.visitDate), values.note)}
-        </Text>
       </View>
-      <IconButton
-        isPlain
-        icon="trash-outline"
-        color="textSecondary"
-        label={t('record.draft.discard')}
-        onPress={onDiscard}
-      />
+      {hasLargeText && summary}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  card: { padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
   image: { width: 56, height: 56, borderRadius: SPACING.xs },
   text: { flex: 1 },
 });

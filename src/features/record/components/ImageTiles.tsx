@@ -42,7 +42,7 @@ export function PendingImageTiles({ count, style }: { count: number; style: Styl
   const { t } = useTranslation();
   const { colors } = useTheme();
   return Array.from({ length: count }, (_, index) => (
-    <View key={index} style={[styles.tile, { backgroundColor: colors.border }, style]}>
+    <View key={index} aria-busy style={[styles.tile, { backgroundColor: colors.border }, style]}>
       <ActivityIndicator accessibilityLabel={t('record.images.preparing')} color={colors.textSecondary} />
     </View>
   ));

@@ -17,7 +17,6 @@ import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../hooks/useTheme';
-import { joinDetails } from '../../../i18n/createFormatter';
 
 const SLIDE_IN = SlideInDown.duration(260).easing(Easing.out(Easing.cubic));
 
@@ -76,7 +75,7 @@ export function ResultSheet({ result: { spot, visitDate, outcome }, onRecordAnot
               <OutcomeHeading
                 inscription={VISIT_INSCRIPTIONS[spot.category]}
                 title={format.getName(spot)}
-                subtitle={joinDetails(ordinalText, format.formatDate(visitDate))}
+                details={[ordinalText, format.formatDate(visitDate)]}
               />
               <OutcomeCards
                 outcome={outcome}
