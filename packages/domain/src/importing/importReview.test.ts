@@ -169,3 +169,9 @@ describe('our own export', () => {
     expect(items).toMatchObject([{ group: 'recorded' }]);
   });
 });
+
+it('gives a row the id that earlier releases gave it', () => {
+  const [item] = reviewRows(['善通寺,2024/5/3,香川県,雨']);
+
+  expect(item?.row.importId).toBe('19ad6b8c-00f5-55f6-9f3f-653793c762b5');
+});

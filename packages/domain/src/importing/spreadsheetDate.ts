@@ -13,15 +13,16 @@ export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const EXCEL_EPOCH = '1899-12-30';
 
-const TIME_PATTERN = /(?:[\s,]+(?:at |午前|午後)?|(?<=\d)t|(?<=日))\d{1,2}[:時].*$/;
+const TIME_PATTERN = /(?:[\s,]+(?:at )?|午[前後]\s?|(?<=\d)t|(?<=[日)]))\d{1,2}[:時].*$/;
+const EXCEL_TIME_FRACTION = /(?<=^\d{5})[.,]\d+$/;
 const WEEKDAY_PATTERN =
-  /\(?[月火水木金土日]曜日?\)?|\([月火水木金土日祝・]+\)|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/g;
+  /\(?[月火水木金土日]曜日?\)?|\([月火水木金土日祝・]+\)|\s[月火水木金土]$|\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/g;
 const SEPARATOR_PATTERN = /[\s,./\-‐–−ー年月日]+/;
 
 /** Converts 二十三 to 23 and 二〇二四 to 2024. */
 function convertKanjiNumerals(text: string): string {
   return text
-    .replace('元年', '1年')
+    .replace('元', '1')
     .replace('廿', '二十')
     .replace(/[〇一二三四五六七八九]/g, (digit) => String(KANJI_DIGITS.indexOf(digit)))
     .replace(/(\d?)十(\d?)/g, (_match, tens: string, units: string) => `${tens || 1}${units || 0}`);
@@ -43,6 +44,7 @@ function splitDateParts(text: string): string[] {
     .replace(/(\d)(?:st|nd|rd|th)\b(?: of)?/, '$1')
     .replace(/^'/, '')
     .trim()
+    .replace(EXCEL_TIME_FRACTION, '')
     .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
   return convertEraYear(dateText).split(SEPARATOR_PATTERN).filter(Boolean);
 }
