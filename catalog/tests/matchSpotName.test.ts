@@ -50,3 +50,7 @@ it('never resolves the name and prefecture of a spot to another spot', () => {
 
   expect(misreadSpots).toEqual([]);
 });
+
+it('suggests spots in the given prefecture first', () => {
+  expect(suggestSpots(catalog, '長谷', 14)[0]).toMatchObject({ prefectureCode: 14 });
+});
