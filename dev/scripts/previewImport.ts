@@ -10,6 +10,7 @@ import {
 } from '@meguricho/domain/importing/readSpreadsheet';
 import { DATE_ORDERS, findPossibleOrders } from '@meguricho/domain/importing/spreadsheetDate';
 
+import { runCommand } from '../../catalog/lib/runCommand';
 import { loadBundledCatalog } from '../../src/services/catalog/bundledCatalog';
 
 const USAGE = `Usage: npm run -s import:preview -- <file> [--date-order ${DATE_ORDERS.join('|')}]`;
@@ -70,9 +71,4 @@ function previewImport(args: string[]): void {
   }
 }
 
-try {
-  previewImport(process.argv.slice(2));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+void runCommand(() => previewImport(process.argv.slice(2)));

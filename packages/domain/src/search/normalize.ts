@@ -44,8 +44,11 @@ export function normalizeSearchText(text: string): string {
   return foldRomaji(romanizedText);
 }
 
-/** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
-const UNCOMPOSED_CONSONANTS = /([ぁ-ー\u3400-\u9fff])[b-df-hj-np-tv-z]{1,3}$/i;
+/** Removes the consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
+export function removeUncomposedConsonants(query: string): string {
+  return query.replace(/([ぁ-ー\u3400-\u9fff])[b-df-hj-np-tv-z]{1,3}$/i, '$1');
+}
+
 const WORD_SEPARATORS = /[\s,、。・/()「」]+/;
 
 const MAX_QUERY_LENGTH = 100;
@@ -53,10 +56,7 @@ const MAX_WORD_COUNT = 8;
 
 /** Splits a query into normalised words. The limits bound the work that a pasted paragraph causes. */
 export function splitSearchWords(query: string): string[] {
-  return query
-    .slice(0, MAX_QUERY_LENGTH)
-    .normalize('NFKC')
-    .replace(UNCOMPOSED_CONSONANTS, '$1')
+  return removeUncomposedConsonants(query.slice(0, MAX_QUERY_LENGTH).normalize('NFKC'))
     .split(WORD_SEPARATORS)
     .map(normalizeSearchText)
     .filter((word) => word !== '')

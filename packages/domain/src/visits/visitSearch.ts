@@ -1,15 +1,12 @@
 import type { Catalog } from '../catalog/catalog';
 import { getYear } from '../dates/calendarDate';
 import { memoizeWeakly } from '../memoizeWeakly';
-import { splitSearchWords } from '../search/normalize';
+import { removeUncomposedConsonants, splitSearchWords } from '../search/normalize';
 import { createSpotScorer } from '../search/spotScorer';
 import type { VisitContent } from './visit';
 import { matchesVisitFilter, type VisitFilter } from './visitFilter';
 
 const MAX_TERM_COUNT = 8;
-
-/** Consonants that a Japanese keyboard shows after kana until their vowel is typed, as in きよm. */
-const UNCOMPOSED_CONSONANTS = /([ぁ-ー])[b-df-hj-np-tv-z]{1,3}$/;
 
 /** The romanisation that names get is too slow for thousands of notes. */
 function foldText(text: string): string {
@@ -41,8 +38,7 @@ export function searchVisits<Visit extends VisitContent>(
   query: string,
   filter: VisitFilter,
 ): Visit[] {
-  const terms = foldText(query)
-    .replace(UNCOMPOSED_CONSONANTS, '$1')
+  const terms = removeUncomposedConsonants(foldText(query))
     .split(/\s+/)
     .filter((text) => text !== '')
     .slice(0, MAX_TERM_COUNT)
