@@ -23,7 +23,7 @@ export function RouteBadgeCard({ route }: { route: Route }) {
   return (
     <Card isFlush>
       <ListRow
-        leading={<BadgeSeal badge={badge} isLocked={!isEarned} />}
+        leading={<BadgeSeal badge={badge} isLocked={!isEarned} size={52} />}
         title={t(`routes.badge.${state}Title`)}
         subtitle={t(`routes.badge.${state}Message`)}
         onPress={() => navigation.navigate(isEarned ? 'Badges' : 'Premium')}

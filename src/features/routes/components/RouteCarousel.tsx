@@ -10,6 +10,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { RouteDrawing } from './RouteDrawing';
 
 const CARD_WIDTH = 268;
@@ -29,6 +30,7 @@ export function RouteCarousel({ entries }: { entries: readonly CarouselEntry[] }
   const navigation = useNavigation();
   const format = useFormat();
   const { visitedSpots } = useProgress();
+  const drawingStyle = useHasLargeText() ? styles.smallDrawing : styles.drawing;
 
   function renderCard({ item: { route, caption } }: { item: CarouselEntry }) {
     const visitedCount = countVisitedSites(route, visitedSpots);
@@ -36,7 +38,7 @@ export function RouteCarousel({ entries }: { entries: readonly CarouselEntry[] }
       <Touchable onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}>
         <NavySurface style={styles.card}>
           <View style={styles.text}>
-            <Text variant="name" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            <Text variant="name" maxFontSizeMultiplier={1.3}>
               {format.getName(route)}
             </Text>
             <View style={styles.progress}>
@@ -46,7 +48,7 @@ export function RouteCarousel({ entries }: { entries: readonly CarouselEntry[] }
               {visitedCount > 0 && <ProgressBar value={visitedCount} max={route.siteCount} />}
             </View>
           </View>
-          <RouteDrawing route={route} visitedSpotIds={visitedSpots} style={styles.drawing} />
+          <RouteDrawing route={route} visitedSpotIds={visitedSpots} style={drawingStyle} />
         </NavySurface>
       </Touchable>
     );
@@ -90,4 +92,5 @@ const styles = StyleSheet.create({
   },
   progress: { gap: 6 },
   drawing: { alignSelf: 'center', width: 120 },
+  smallDrawing: { alignSelf: 'center', width: 88 },
 });

@@ -62,12 +62,12 @@ export const RouteDrawing = memo(function RouteDrawing({
   const visitedPoints = points.filter(({ spotId }) => visitedSpotIds.has(spotId));
   const unvisitedPoints = points.filter(({ spotId }) => !visitedSpotIds.has(spotId));
 
-  function renderDots(dots: typeof points, fill: string) {
+  function renderDots(dots: typeof points, fill: string, opacity: number) {
     if (dots.length === 0) return null;
     return (
       <>
         <Path d={createDotsPath(dots, dotRadius + DOT_OUTLINE_WIDTH)} fill={FIXED_COLORS.navy} />
-        <Path d={createDotsPath(dots, dotRadius)} fill={fill} />
+        <Path d={createDotsPath(dots, dotRadius)} fill={fill} fillOpacity={opacity} />
       </>
     );
   }
@@ -110,8 +110,8 @@ export const RouteDrawing = memo(function RouteDrawing({
             strokeDasharray={route.isNumbered ? undefined : [2, 3]}
           />
         )}
-        {renderDots(unvisitedPoints, FIXED_COLORS.onNavySecondary)}
-        {renderDots(visitedPoints, FIXED_COLORS.gold)}
+        {renderDots(unvisitedPoints, FIXED_COLORS.onNavySecondary, 0.72)}
+        {renderDots(visitedPoints, FIXED_COLORS.gold, 1)}
         {nextPoint && (
           <Circle
             cx={nextPoint.x}

@@ -28,7 +28,7 @@ export function RouteHero({ route, visitedSpotIds, nextSpotId, circuitName }: Ro
 
   return (
     <View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
         {format.getName(route)}
       </Text>
       <Text color="textSecondary" maxFontSizeMultiplier={1.3}>

@@ -15,7 +15,6 @@ import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useEarnedBadgeCodes } from '../../../hooks/progress/useProgress';
 import { useFormat } from '../../../hooks/useFormat';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useRouteAreaName } from '../hooks/useRouteAreaName';
 
 /** A free user sees progress only on the routes that they have started. */
@@ -24,30 +23,24 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
   const navigation = useNavigation();
   const format = useFormat();
   const { hasPremium } = useSession();
-  const hasLargeText = useHasLargeText();
   const areaName = useRouteAreaName(route);
   const badge: Badge = { kind: 'route', routeId: route.id };
   const isBadgeEarned = useEarnedBadgeCodes().has(getBadgeCode(badge));
   const isProgressShown = hasPremium || status !== 'notStarted';
+  const siteCountText = !isProgressShown && t('routes.siteCount', { count: route.siteCount });
 
   return (
     <Touchable onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })} style={styles.row}>
       <BadgeSeal badge={badge} isLocked={!isBadgeEarned} size={44} />
-      <View style={styles.body}>
-        <View style={!hasLargeText && styles.heading}>
-          <Text variant="name" style={!hasLargeText && styles.name}>
-            {format.getName(route)}
-          </Text>
-          {isProgressShown ? (
-            <Text variant="captionStrong">{`${visitedCount}/${route.siteCount}`}</Text>
-          ) : (
-            <Text variant="caption" color="textSecondary">
-              {t('routes.siteCount', { count: route.siteCount })}
-            </Text>
-          )}
-        </View>
-        <DetailLine details={[format.getSecondaryName(route), areaName]} />
-        {isProgressShown && <ProgressBar value={visitedCount} max={route.siteCount} style={styles.bar} />}
+      <View style={styles.fill}>
+        <Text variant="name">{format.getName(route)}</Text>
+        <DetailLine details={[format.getSecondaryName(route), areaName, siteCountText]} />
+        {isProgressShown && (
+          <View style={styles.progress}>
+            <ProgressBar value={visitedCount} max={route.siteCount} style={styles.fill} />
+            <Text variant="captionStrong" style={styles.figure}>{`${visitedCount}/${route.siteCount}`}</Text>
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -55,8 +48,7 @@ export const RouteRow = memo(function RouteRow({ route, visitedCount, status }: 
 
 const styles = StyleSheet.create({
   row: ROW_STYLE,
-  body: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  name: { flex: 1 },
-  bar: { marginTop: 6 },
+  fill: { flex: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: 2 },
+  figure: { minWidth: 40, textAlign: 'right' },
 });

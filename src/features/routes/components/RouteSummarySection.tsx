@@ -36,14 +36,14 @@ export function RouteSummarySection({ route, view, onOpenSite }: RouteSummarySec
   const [isStartingCircuit, setIsStartingCircuit] = useState(false);
   const { siteCount } = route;
   const stopCount = route.sites.length;
-  const isNextSiteHardToFind =
+  const isNextSitePinned =
     siteCount > SHORT_ROUTE_SITE_COUNT && countVisitedSites(route, view.visitedSpots) > 0;
 
   return (
     <View style={styles.section}>
-      <RouteStatisticsCard route={route} visitedSpots={view.visitedSpots} />
       <RouteBadgeCard route={route} />
-      {isNextSiteHardToFind && view.nextSite && (
+      <RouteStatisticsCard route={route} visitedSpots={view.visitedSpots} />
+      {isNextSitePinned && view.nextSite && (
         <Card isFlush>
           <SiteRow isNext site={view.nextSite} onPress={onOpenSite} />
         </Card>

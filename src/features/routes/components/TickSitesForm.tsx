@@ -11,6 +11,7 @@ import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { Text } from '../../../components/ui/Text';
 import { DateField } from '../../../components/visits/DateField';
 import { PrivacySwitch } from '../../../components/visits/PrivacySwitch';
 import { VisibilityNote } from '../../../components/visits/VisibilityNote';
@@ -77,6 +78,7 @@ export function TickSitesForm({ route, circuitNumber }: { route: Route; circuitN
 
   const listHeader = (
     <View style={styles.form}>
+      <Text variant="name">{format.getName(route)}</Text>
       <DateField value={visitDate} onChange={setVisitDate} />
       {isBeforeCircuit && <Notice message={t('routes.tick.beforeCircuit')} />}
       <View style={styles.visibility}>
@@ -84,7 +86,7 @@ export function TickSitesForm({ route, circuitNumber }: { route: Route; circuitN
         {hasPremium && <PrivacySwitch isPrivate={isPrivate} onChange={setIsPrivate} />}
       </View>
       <SectionHeader
-        title={format.getName(route)}
+        title={t('routes.siteCount', { count: route.siteCount })}
         action={hasSelection || unvisitedSpotIds.length > 0 ? selectionAction : undefined}
       />
     </View>
