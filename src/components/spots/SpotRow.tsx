@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { CategoryIcon } from '../art/CategoryIcon';
-import { DetailLine } from '../DetailLine';
+import { DetailLine, type Detail } from '../DetailLine';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -19,8 +19,8 @@ interface SpotRowProps {
   distanceMeters?: number | null;
   isVisited?: boolean;
   isBookmarked?: boolean;
-  /** A third line, such as the spot's route and number. */
-  detail?: string;
+  /** A third line: the name of one of the spot's routes, and its number there. */
+  routeDetails?: readonly Detail[];
   /** A mark at the end of the row, such as a chevron. */
   trailing?: ReactNode;
   onPress: () => void;
@@ -32,7 +32,7 @@ export function SpotRow({
   distanceMeters = null,
   isVisited = false,
   isBookmarked = false,
-  detail,
+  routeDetails,
   trailing,
   onPress,
 }: SpotRowProps) {
@@ -52,19 +52,15 @@ export function SpotRow({
     name,
     t(`common.category.${spot.category}`),
     areaName,
-    detail,
+    ...(routeDetails ?? []),
     distance,
     isVisited && t('spotSearch.visited'),
     isBookmarked && t('spots.bookmark'),
   ];
   const status = (isVisited || isBookmarked || distance !== null) && (
-    <View style={hasLargeText ? styles.statusLine : styles.statusColumn}>
-      {(isVisited || isBookmarked) && (
-        <View style={styles.statusLine}>
-          {isBookmarked && <Icon name="bookmark" size={17} color="accentText" />}
-          {isVisited && <Icon name="checkmark-circle" color="seal" />}
-        </View>
-      )}
+    <View style={styles.status}>
+      {isBookmarked && <Icon name="bookmark" size={16} color="accentText" />}
+      {isVisited && <Icon name="checkmark-circle" size={18} color="seal" />}
       {distance !== null && (
         <Text variant="captionStrong" color="textSecondary">
           {distance}
@@ -78,17 +74,17 @@ export function SpotRow({
       <IconTile size={44}>
         <CategoryIcon category={spot.category} size={26} />
       </IconTile>
-      <View style={styles.text}>
-        <Text variant="name">{name}</Text>
-        <DetailLine details={[format.getSecondaryName(spot), areaName]} />
-        {!!detail && (
-          <Text variant="caption" color="accentText">
-            {detail}
+      <View style={styles.fill}>
+        <View style={styles.heading}>
+          <Text variant="name" style={styles.fill}>
+            {name}
           </Text>
-        )}
+          {!hasLargeText && status}
+        </View>
+        <DetailLine details={[format.getSecondaryName(spot), areaName]} />
+        {routeDetails && <DetailLine color="accentText" details={routeDetails} />}
         {hasLargeText && status}
       </View>
-      {!hasLargeText && status}
       {trailing}
     </Touchable>
   );
@@ -96,7 +92,7 @@ export function SpotRow({
 
 const styles = StyleSheet.create({
   row: ROW_STYLE,
-  text: { flex: 1 },
-  statusColumn: { alignItems: 'flex-end', gap: 2 },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  fill: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 22 },
 });

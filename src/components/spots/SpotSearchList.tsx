@@ -16,7 +16,7 @@ import { useProgress } from '../../hooks/progress/useProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useTheme } from '../../hooks/useTheme';
-import { joinDetails } from '../../i18n/createFormatter';
+import type { Detail } from '../DetailLine';
 import { Button } from '../ui/Button';
 import { CardListItem } from '../ui/CardListItem';
 import { EmptyState } from '../ui/EmptyState';
@@ -47,10 +47,10 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function formatRouteSite(spot: Spot): string | undefined {
+  function getRouteDetails(spot: Spot): Detail[] | undefined {
     const membership = findResultSite(catalog, spot.id, query);
     return membership
-      ? joinDetails(format.getName(membership.route), format.formatSiteLabel(membership.site))
+      ? [format.getName(membership.route), format.formatSiteLabel(membership.site)]
       : undefined;
   }
 
@@ -96,7 +96,7 @@ export function SpotSearchList({ query, origin, onSelect, onRequestSpot }: SpotS
         <CardListItem isFirst={index === 0} isLast={index === results.length - 1}>
           <SpotRow
             {...item}
-            detail={formatRouteSite(item.spot)}
+            routeDetails={getRouteDetails(item.spot)}
             isVisited={visitedSpots.has(item.spot.id)}
             onPress={() => selectSpot(item.spot)}
           />

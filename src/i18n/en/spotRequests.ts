@@ -7,6 +7,7 @@ export const spotRequests = {
     nameInvalid: 'Enter a name of up to {{limit}} characters.',
     category: 'Category',
     location: 'Location',
+    locationMissing: 'Add its location, then send the request.',
     similarSpots: 'Is it one of these?',
     send: 'Send request',
   },

@@ -15,7 +15,7 @@ export const map: JapaneseMessages<typeof english> = {
   miniMap: '{{name}}の地図',
   placeDetails: '詳しく見る',
   recordVisit: '記録する',
-  noPins: { title: 'まだピンがありません', message: '訪れた場所を記録すると、\n地図にピンが立ちます。' },
+  noPins: { title: 'まだピンが\nありません', message: '訪れた場所を記録すると、\n地図にピンが立ちます。' },
   prefectureMap: '日本地図。{{totalCount}}都道府県のうち{{visitedCount}}を訪問済み。{{names}}',
   nameSeparator: '、',
   prefectureUnit: '都道府県',

@@ -8,8 +8,8 @@ export const spotSearch: JapaneseMessages<typeof english> = {
   deviceOnly:
     'この端末に保存されているスポットだけを検索しました。通信できると、ほかにも見つかることがあります。',
   empty: {
-    title: 'スポットが見つかりません',
-    message: '名前の一部や読みがな、\n「四国 12」のような札所番号でも\n検索できます。',
+    title: 'スポットが\n見つかりません',
+    message: '名前の一部や\n「四国 12」でも\n検索できます。',
   },
   requestSpot: '追加をリクエスト',
   notListed: '一覧にない場所をリクエスト',

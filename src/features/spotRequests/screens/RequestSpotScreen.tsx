@@ -9,7 +9,7 @@ import {
   type SpotRequestForm,
 } from '@meguricho/domain/spotRequests/spotRequest';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
@@ -20,6 +20,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Text } from '../../../components/ui/Text';
+import { showToast } from '../../../components/ui/Toast';
 import { USER_CHANGE } from '../../../constants/forms';
 import { useSubmitSpotRequest } from '../../../hooks/catalog/useSpotRequests';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -55,6 +56,11 @@ export function RequestSpotScreen({ navigation, route: { params } }: RootScreenP
     else setValue('prefectureCode', suggestedCode, USER_CHANGE);
   }
 
+  // An invalid name takes the focus. The location's fields cannot, and may lie below the visible area.
+  function reportErrors(errors: FieldErrors<SpotRequestForm>) {
+    if (!errors.name) showToast('error', t('spotRequests.form.locationMissing'));
+  }
+
   return (
     <Screen
       isScrollable
@@ -65,7 +71,7 @@ export function RequestSpotScreen({ navigation, route: { params } }: RootScreenP
           <Button
             label={t('spotRequests.form.send')}
             isLoading={submission.isPending || submission.isSuccess}
-            onPress={handleSubmit((form) => submission.mutate(form))}
+            onPress={handleSubmit((form) => submission.mutate(form), reportErrors)}
           />
         </>
       }

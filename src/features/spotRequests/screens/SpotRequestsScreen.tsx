@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
@@ -11,11 +12,13 @@ import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useListContentStyle } from '../../../hooks/useListContentStyle';
+import { useTheme } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotRequestCard } from '../components/SpotRequestCard';
 
 export function SpotRequestsScreen({ navigation }: RootScreenProps<'SpotRequests'>) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const contentStyle = useListContentStyle();
   const { visitedSpots } = useProgress();
   const { requests, status, retry } = useSpotRequests();
@@ -32,11 +35,15 @@ export function SpotRequestsScreen({ navigation }: RootScreenProps<'SpotRequests
       {requests.length > 0 ? (
         <FlashList
           data={requests}
-          extraData={visitedSpots}
           keyExtractor={(request) => request.id}
           renderItem={({ item }) => <SpotRequestCard request={item} isVisited={visitedSpots.has(item.id)} />}
-          refreshing={isRefreshing}
-          onRefresh={refreshRequests}
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refreshRequests}
+              tintColor={colors.textSecondary}
+            />
+          }
           contentContainerStyle={contentStyle}
         />
       ) : (

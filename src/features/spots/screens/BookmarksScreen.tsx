@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SkeletonRows } from '../../../components/ui/Skeleton';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useCurrentLocation } from '../../../hooks/device/useCurrentLocation';
+import { useOwnedDocumentsStatus } from '../../../hooks/journal/useJournal';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { SpotCollection } from '../components/SpotCollection';
 import { ViewToggle, type CollectionView } from '../components/ViewToggle';
@@ -20,6 +21,7 @@ export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const bookmarkedIds = useBookmarkedSpotIds();
+  const status = useOwnedDocumentsStatus('bookmarks');
   const { coordinates } = useCurrentLocation({ shouldRequest: false });
   const [view, setView] = useState<CollectionView>('list');
 
@@ -34,7 +36,7 @@ export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {
   if (rows.length === 0) {
     return (
       <Screen header={<Header title={t('spots.bookmark')} />}>
-        <JournalGate skeleton={<SkeletonRows />}>
+        <JournalGate status={status} skeleton={<SkeletonRows />}>
           <ScrollableBody>
             <EmptyState
               picture="pin"
