@@ -1,4 +1,5 @@
 import type { CardVisit } from '@meguricho/domain/community/overlayOwnVisits';
+import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { UserLink } from './UserLink';
 import { GOSHUIN_MAX_WIDTH, VisitCardPicture } from './VisitCardPicture';
 
 /** The author and the heart are siblings of the main button, because a screen reader skips nested buttons. */
-export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }) {
+function VisitCardContent({ visit }: { visit: CardVisit }) {
   const format = useFormat();
   const { openVisit } = useOpenCommunityScreen();
   const spot = useCatalog().getSpot(visit.spotId) ?? visit.spot;
@@ -61,7 +62,10 @@ export const VisitCard = memo(function VisitCard({ visit }: { visit: CardVisit }
       </View>
     </Card>
   );
-});
+}
+
+/** Compared by value, because the server's page replaces the stored cards with equal objects. */
+export const VisitCard = memo(VisitCardContent, isEqual);
 
 const styles = StyleSheet.create({
   text: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

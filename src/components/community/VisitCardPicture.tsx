@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../i18n/createFormatter';
 import { CategoryPicture } from '../art/CategoryPicture';
 import { Text } from '../ui/Text';
 import { VisitImageView } from '../visits/VisitImageView';
@@ -22,17 +23,11 @@ function RouteLabel({ spotId }: { spotId: string }) {
   const membership = findPrimaryRouteSite(useCatalog(), spotId);
   if (!membership) return null;
 
-  const siteLabel = format.formatSiteLabel(membership.site);
   return (
     <View style={styles.routeLabel}>
-      <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.routeName}>
-        {format.getName(membership.route)}
+      <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.routeText}>
+        {joinDetails(format.getName(membership.route), format.formatSiteLabel(membership.site))}
       </Text>
-      {!!siteLabel && (
-        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.siteLabel}>
-          · {siteLabel}
-        </Text>
-      )}
     </View>
   );
 }
@@ -73,15 +68,12 @@ const styles = StyleSheet.create({
     top: SPACING.md,
     left: SPACING.md,
     maxWidth: '90%',
-    flexDirection: 'row',
-    gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.tile,
     backgroundColor: FIXED_COLORS.scrim,
   },
-  routeName: { flexShrink: 1, color: FIXED_COLORS.onNavy },
-  siteLabel: { flexShrink: 0, maxWidth: 150, color: FIXED_COLORS.onNavy },
+  routeText: { color: FIXED_COLORS.onNavy },
   goshuin: {
     position: 'absolute',
     right: SPACING.lg,

@@ -18,7 +18,7 @@ type Relation = keyof typeof RELATIONS;
 const userIdsSchema = z.array(z.string()).readonly();
 
 /** The users whom the signed-in user follows or blocks. Checked once a launch, and kept for offline use. */
-export function useRelatedUserIds(relation: Relation) {
+export function useRelatedUserIds(relation: Relation, { isEnabled = true } = {}) {
   const { firestore } = useServices();
   const { uid } = useSession();
   const { queryKey, fetchUserIds } = RELATIONS[relation];
@@ -27,7 +27,7 @@ export function useRelatedUserIds(relation: Relation) {
   const { data, isError, refetch } = useQuery({
     queryKey,
     queryFn: () => fetchUserIds(firestore, uid, storedUserIds ?? []),
-    enabled: storedUserIds !== undefined,
+    enabled: isEnabled && storedUserIds !== undefined,
     staleTime: Infinity,
   });
   useStoredCopy(relation, userIdsSchema, data);

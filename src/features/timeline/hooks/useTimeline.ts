@@ -13,12 +13,18 @@ import { useLiveFirstPage } from './useLiveFirstPage';
 
 export type TimelineTab = 'all' | 'following';
 
+const STORAGE_NAMES = { all: 'timeline/all', following: 'timeline/following' };
+
 const storedVisitsSchema = z.array(publicVisitSchema);
 
 /** Shows the tab's stored cards until the server answers. A null scope delays the first request. */
 export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedList<CardVisit> {
-  const storageName = `timeline/${tab}`;
-  const storedVisits = useStoredValue(storageName, storedVisitsSchema);
+  // Both pages are read in advance, so that a change of tab shows cards at once.
+  const storedPages = {
+    all: useStoredValue(STORAGE_NAMES.all, storedVisitsSchema),
+    following: useStoredValue(STORAGE_NAMES.following, storedVisitsSchema),
+  };
+  const storedVisits = storedPages[tab];
   const storedLikedIds = storedVisits?.filter((visit) => visit.isLiked).map((visit) => visit.id);
   const { pages, controls } = useVisitPages(storedVisits === undefined ? null : scope, storedLikedIds);
   const { firstVisits, hasListenerFailed } = useLiveFirstPage(tab === 'following' ? scope : null, pages?.[0]);
@@ -29,7 +35,7 @@ export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedLi
     () => (isFiltered ? undefined : firstVisits?.slice(0, PAGE_SIZE)),
     [isFiltered, firstVisits],
   );
-  useStoredCopy(storageName, storedVisitsSchema, visitsToStore);
+  useStoredCopy(STORAGE_NAMES[tab], storedVisitsSchema, visitsToStore);
 
   const visits = useMemo(() => {
     if (!pages || !firstVisits) return storedVisits ?? [];

@@ -12,7 +12,7 @@ import { ActiveFilterChips } from '../../../components/visits/ActiveFilterChips'
 import { VisitFilterSheet } from '../../../components/visits/VisitFilterSheet';
 import { SPACING } from '../../../constants/theme';
 import { ActivityButton } from '../components/ActivityButton';
-import { AllTimeline, FollowingTimeline } from '../components/TimelineLists';
+import { TimelineList } from '../components/TimelineList';
 import type { TimelineTab } from '../hooks/useTimeline';
 
 export function TimelineScreen() {
@@ -22,9 +22,6 @@ export function TimelineScreen() {
   const [filter, setFilter] = useState(EMPTY_VISIT_FILTER);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const isFiltered = isVisitFilterActive(filter);
-  const filterProps = { filter, onClearFilter: () => setFilter(EMPTY_VISIT_FILTER) };
-  // A new key returns the list to its top.
-  const listKey = JSON.stringify(filter);
 
   const header = (
     <Header kind="tab" title={t('common.appName')}>
@@ -58,11 +55,12 @@ export function TimelineScreen() {
         </View>
         <ActiveFilterChips filter={filter} onChange={setFilter} />
       </View>
-      {tab === 'all' ? (
-        <AllTimeline key={listKey} {...filterProps} />
-      ) : (
-        <FollowingTimeline key={listKey} {...filterProps} onBrowseAll={() => setTab('all')} />
-      )}
+      <TimelineList
+        tab={tab}
+        filter={filter}
+        onClearFilter={() => setFilter(EMPTY_VISIT_FILTER)}
+        onBrowseAll={() => setTab('all')}
+      />
       <VisitFilterSheet
         isVisible={isFilterSheetVisible}
         filter={filter}
