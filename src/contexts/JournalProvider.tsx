@@ -1,5 +1,6 @@
 import { getBadgeCode, getQualifyingBadges } from '@meguricho/domain/progress/badges';
 import { computeProgress, isRouteComplete } from '@meguricho/domain/progress/progress';
+import type { JournalVisit } from '@meguricho/domain/visits/journalVisit';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -9,14 +10,13 @@ import { useLoadSpots } from '../hooks/catalog/useSpot';
 import { useAutoSync } from '../hooks/journal/useAutoSync';
 import { createJournal, type Journal } from '../services/journal/createJournal';
 import { createFirestoreJournalRemote } from '../services/journal/firestoreJournalRemote';
-import { AchievementsContext, JournalContext, type Achievements } from './JournalContext';
+import { AchievementsContext, JournalContext, VisitsContext, type Achievements } from './JournalContext';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
 
-function useComputedAchievements(journal: Journal): Achievements {
+function useComputedAchievements(journal: Journal, visits: readonly JournalVisit[]): Achievements {
   const { profile, hasPremium } = useSession();
   const { routes } = useCatalog();
-  const visits = useStore(journal.store, (state) => state.visits);
   const storedBadgeCodes = useStore(journal.store, (state) => state.earnedBadgeCodes);
 
   const progress = useMemo(() => computeProgress(visits), [visits]);
@@ -52,7 +52,8 @@ export function JournalProvider({ children }: { children: ReactNode }) {
   }, [uid, firestore, keyValueStore, fileStore, mediaStore]);
   useAutoSync(journal);
 
-  const achievements = useComputedAchievements(journal);
+  const visits = useStore(journal.store, (state) => state.visits);
+  const achievements = useComputedAchievements(journal, visits);
   const { visitedSpots } = achievements.progress;
   const bookmarks = useStore(journal.store, (state) => state.documents.bookmarks);
   useLoadSpots(
@@ -64,7 +65,9 @@ export function JournalProvider({ children }: { children: ReactNode }) {
 
   return (
     <JournalContext value={journal}>
-      <AchievementsContext value={achievements}>{children}</AchievementsContext>
+      <VisitsContext value={visits}>
+        <AchievementsContext value={achievements}>{children}</AchievementsContext>
+      </VisitsContext>
     </JournalContext>
   );
 }

@@ -8,6 +8,7 @@ import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
 import { usePushRegistration } from '../hooks/community/usePushRegistration';
 import type { TabParamList } from './routeParams';
 import { TabBar } from './TabBar';
+import { TabLayout } from './TabLayout';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -17,7 +18,11 @@ export function TabNavigator() {
   usePurchaseRecovery();
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ route, children }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
+    >
       <Tabs.Screen name="Timeline" component={TimelineScreen} />
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Routes" component={RoutesScreen} />

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useJournalContext } from '../../contexts/JournalContext';
+import { useJournalContext, useVisitsContext } from '../../contexts/JournalContext';
 import { useSession } from '../../contexts/SessionContext';
 import type { Journal } from '../../services/journal/createJournal';
 import type { JournalState, JournalStatus, UploadProgress } from '../../services/journal/journalState';
@@ -30,11 +30,10 @@ function useJournalState<Selection>(select: (state: JournalState) => Selection):
 
 /** Returns the user's own visits, unsent changes included, newest first. */
 export function useVisits(): readonly JournalVisit[] {
-  return useJournalState((state) => state.visits);
+  return useVisitsContext();
 }
 
 export function useVisit(visitId: string): JournalVisit | undefined {
-  // A selector runs on every change of the sync status, and this one would scan the journal for each mounted row.
   const visits = useVisits();
   return useMemo(() => visits.find(({ id }) => id === visitId), [visits, visitId]);
 }
