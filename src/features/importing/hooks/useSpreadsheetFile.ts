@@ -12,7 +12,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { pickSpreadsheet } from '../../../services/files/pickSpreadsheet';
 
-const ROWS_PER_BATCH = 100;
+const PROGRESS_INTERVAL_MS = 200;
 
 export type SpreadsheetFile =
   | { status: 'none' }
@@ -36,10 +36,12 @@ export function useSpreadsheetFile() {
     const matchRow = createRowMatcher(catalog, toCalendarDate(new Date()));
     const createImportId = createImportIdGenerator(uid);
     const importRows: ImportRow[] = [];
-    for (const [index, row] of rows.entries()) {
-      if (index % ROWS_PER_BATCH === 0) {
-        setFile({ status: 'matching', matchedCount: index, rowCount: rows.length });
+    let nextProgressTime = 0;
+    for (const row of rows) {
+      if (performance.now() >= nextProgressTime) {
+        setFile({ status: 'matching', matchedCount: importRows.length, rowCount: rows.length });
         await yieldToRenderer();
+        nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
       }
       importRows.push({ ...matchRow(row), importId: createImportId(row) });
     }
