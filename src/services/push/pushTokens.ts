@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
@@ -32,11 +32,6 @@ export async function savePushToken(services: PushServices, uid: string, device:
   const token = await runWithTimeout(services.pushService.register());
   const reference = await getTokenReference(services, uid);
   await runWithTimeout(setDoc(reference, { userId: uid, token, ...device, updatedAt: serverTimestamp() }));
-}
-
-export async function removePushToken(services: PushServices, uid: string): Promise<void> {
-  if (!services.pushService) return;
-  await runWithTimeout(deleteDoc(await getTokenReference(services, uid)));
 }
 
 /**
