@@ -1,7 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import type { FileWriter } from '../files/FileStore';
 
+const STORED_COMPRESSION_METHOD = 0;
 const UNIX_HOST_CODE = 3;
 /** A regular file with mode 644, in the upper 16 bits. */
 const UNIX_FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
@@ -29,12 +31,19 @@ export function createZipWriter(file: Pick<FileWriter, 'write'>): ZipWriter {
 
   return {
     async addFile(path, bytes) {
-      const entry = new ZipPassThrough(path);
-      // Info-ZIP's unzip garbles Japanese names in entries that claim to come from MS-DOS, the default.
-      entry.os = UNIX_HOST_CODE;
-      entry.attrs = UNIX_FILE_ATTRIBUTES;
+      const entry: ZipInputFile = {
+        filename: path,
+        size: bytes.length,
+        // Faster without a JIT than the checksum of fflate's ZipPassThrough.
+        crc: computeCrc32(bytes),
+        compression: STORED_COMPRESSION_METHOD,
+        // Info-ZIP's unzip garbles Japanese names in entries that claim to come from MS-DOS, the default.
+        os: UNIX_HOST_CODE,
+        attrs: UNIX_FILE_ATTRIBUTES,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      // fflate sets `ondata` in `add`. Its type requires a view of an unshared buffer, which a copy is.
+      entry.ondata?.(null, bytes.slice(), true);
       await writeChunks();
     },
     async finish() {
