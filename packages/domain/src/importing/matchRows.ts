@@ -20,9 +20,10 @@ export interface MatchedRow extends SpreadsheetRow {
   dateReadings: DateReadings;
 }
 
-/** Returns a function that reads a row's date and looks up its place, once for each distinct place. */
+/** Returns a function that reads a row's date and looks up its place, once for each distinct text. */
 export function createRowMatcher(catalog: Catalog, today: CalendarDate): (row: SpreadsheetRow) => MatchedRow {
   const getPrefectureCode = memoize(parsePrefectureText);
+  const getDateReadings = memoize((date: string) => readSpreadsheetDate(date, today));
   const getNamesakes = memoize(
     ({ place, prefecture }: SpreadsheetRow) => matchSpotName(catalog, place, getPrefectureCode(prefecture)),
     { getCacheKey: ({ place, prefecture }) => `${getPrefectureCode(prefecture)}/${place}` },
@@ -37,7 +38,7 @@ export function createRowMatcher(catalog: Catalog, today: CalendarDate): (row: S
       prefectureCode: getPrefectureCode(row.prefecture),
       spot: spot ?? null,
       namesakes,
-      dateReadings: readSpreadsheetDate(row.date, today),
+      dateReadings: getDateReadings(row.date),
     };
   };
 }
