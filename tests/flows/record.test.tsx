@@ -190,7 +190,7 @@ describe('saving', () => {
     await saveVisit();
 
     expect(screen.getByText('1/47 coloured in')).toBeOnTheScreen();
-    expect(screen.getByText('First place')).toBeOnTheScreen();
+    expect(screen.getByText('First visit')).toBeOnTheScreen();
     await waitFor(() => expect(impactAsync).toHaveBeenCalledTimes(1));
   });
 

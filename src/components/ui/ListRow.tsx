@@ -12,6 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   value?: string;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
@@ -44,7 +45,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && !hasLargeText && (
         <IconTile background={isDestructive ? 'sealSurface' : 'accentSurface'}>
           <Icon name={icon} color={isDestructive ? 'seal' : 'accentText'} />
         </IconTile>

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
-import { useTheme } from '../../hooks/useTheme';
+import { DARK_THEME, ThemeContext, useTheme } from '../../hooks/useTheme';
 import { Footer } from './Footer';
 
 /** The connection banner that every screen shows under its header. */
@@ -23,7 +23,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Wraps the children in a padded scroll view. Leave it off for a screen that has its own list or map. */
   isScrollable?: boolean;
-  /** For a screen that starts with a `NavySurface`: makes the status bar area navy with light content. */
+  /** For a screen that starts with a `NavySurface`: makes the status bar and header navy, with light content. */
   hasNavyTop?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
@@ -49,7 +49,7 @@ export function Screen({
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {hasNavyTop && <LightStatusBar />}
       <View style={[{ paddingTop: insets.top }, hasNavyTop && styles.navyTop]}>
-        {header}
+        {hasNavyTop ? <ThemeContext value={DARK_THEME}>{header}</ThemeContext> : header}
         {banner}
       </View>
       {isScrollable ? (

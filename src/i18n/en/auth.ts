@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Your shrines, temples and castles, in one book.',
+  tagline: 'Shrines, temples and castles in one book.',
   email: 'E-mail',
   password: 'Password',
   passwordRule: 'Use at least {{minLength}} characters.',
@@ -12,7 +12,7 @@ export const auth = {
   signOut: 'Sign out',
   goToSignUp: 'New here? Create an account',
   signUpTitle: 'Start your book',
-  signUpIntro: 'An account keeps your visits and goshuin safe when you change phones.',
+  signUpIntro: 'Your visits and goshuin stay safe when you change phones.',
   or: 'or',
   continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
   agreement: 'By continuing you agree to:',

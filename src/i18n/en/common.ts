@@ -55,7 +55,7 @@ export const common = {
     master: 'Master',
   },
   badge: {
-    count_one: 'First place',
+    count_one: 'First visit',
     count_other: '{{count, number}} places',
     allPrefectures: 'All 47 prefectures',
     route: 'Route completed',

@@ -17,7 +17,7 @@ export const record = {
     locationTimedOut: 'Couldn’t find your location. Search by name, or try again.',
     pastVisits: 'Past visits',
     fromPhoto: 'From a photo',
-    fromPhotoHint: 'Uses the date and place saved in it',
+    fromPhotoHint: 'Fills in its date and place',
     fromSpreadsheet: 'Import a spreadsheet',
     fromSpreadsheetHint: 'Add years of visits at once',
     whereWasThis: 'Where was this?',

@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const auth: JapaneseMessages<typeof english> = {
-  tagline: '神社もお寺もお城も、この一冊に。',
+  tagline: '神社もお寺もお城も、\nこの一冊に。',
   email: 'メールアドレス',
   password: 'パスワード',
   passwordRule: '{{minLength}}文字以上で入力してください。',
@@ -15,7 +15,7 @@ export const auth: JapaneseMessages<typeof english> = {
   signOut: 'ログアウト',
   goToSignUp: 'はじめての方は新規登録',
   signUpTitle: '新規登録',
-  signUpIntro: 'アカウントがあれば、機種変更をしても記録と御朱印を引き継げます。',
+  signUpIntro: '機種変更をしても、\n記録と御朱印を引き継げます。',
   or: 'または',
   continueWith: { apple: 'Appleで続ける', google: 'Googleで続ける' },
   agreement: '続けると、以下に同意したものとみなされます。',

@@ -16,7 +16,7 @@ export const record: JapaneseMessages<typeof english> = {
     locating: '近くのスポットを探しています…',
     askLocation: '位置情報を許可すると、近くのスポットが表示されます。名前でも検索できます。',
     allowLocation: '現在地から探す',
-    locationDenied: '位置情報がオフになっています。場所は名前で検索できます。',
+    locationDenied: '位置情報がオフです。名前で検索してください。',
     locationTimedOut: '現在地を取得できませんでした。名前で検索するか、もう一度お試しください。',
     pastVisits: '過去の参拝',
     fromPhoto: '写真から記録',

@@ -69,9 +69,8 @@ export const sync: JapaneseMessages<typeof english> = {
     },
   },
   unreadable: {
-    title: '読み込めない変更があります',
-    message:
-      '端末のデータが壊れているため、送信できていません。コピーを保存すると、残っているメモを取り出せます。',
+    title: '変更を読み込めません',
+    message: 'データが壊れているため未送信です。コピーを保存すると、残っているメモを取り出せます。',
   },
   stillPublic: 'それまでは、変更前の記録が公開されたままです。',
   fixes: {

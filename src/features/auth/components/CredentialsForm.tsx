@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { FormField } from '../../../components/ui/FormField';
+import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -58,6 +59,7 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
         autoCorrect={false}
         returnKeyType="go"
         onSubmitEditing={submitForm}
+        leading={<Icon name="lock-closed-outline" color="textSecondary" />}
         trailing={
           <IconButton
             isPlain

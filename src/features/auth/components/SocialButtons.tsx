@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useTheme } from '../../../hooks/useTheme';
 import { signInWithProvider } from '../../../services/auth/authentication';
 import type { SocialProvider } from '../../../services/auth/SocialSignIn';
 import { AuthError } from './AuthError';
@@ -12,6 +15,7 @@ const PROVIDER_ICONS = { apple: 'logo-apple', google: 'logo-google' } as const;
 
 export function SocialButtons() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { auth, socialSignIn } = useServices();
   const {
     mutate,
@@ -21,12 +25,17 @@ export function SocialButtons() {
   } = useMutation({
     mutationFn: (provider: SocialProvider) => signInWithProvider(auth, socialSignIn, provider),
   });
+  const ruleStyle = [styles.rule, { backgroundColor: colors.border }];
 
   return (
     <>
-      <Text variant="caption" color="textSecondary" isCentered>
-        {t('auth.or')}
-      </Text>
+      <View style={styles.separator}>
+        <View style={ruleStyle} />
+        <Text variant="caption" color="textSecondary">
+          {t('auth.or')}
+        </Text>
+        <View style={ruleStyle} />
+      </View>
       {chosenProvider && <AuthError error={error} onRetry={() => mutate(chosenProvider)} />}
       {socialSignIn.providers.map((provider) => (
         <Button
@@ -42,3 +51,8 @@ export function SocialButtons() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  separator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  rule: { flex: 1, height: 1 },
+});

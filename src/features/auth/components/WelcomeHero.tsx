@@ -1,26 +1,25 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { BUILDING_PATHS } from '../../../components/art/buildingPaths';
 import { NavySurface } from '../../../components/ui/NavySurface';
+import { Paragraph } from '../../../components/ui/Paragraph';
 import { Text } from '../../../components/ui/Text';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/useTheme';
 
-export function WelcomeHero() {
-  const { t } = useTranslation();
+export function WelcomeHero({ title, message }: { title?: string; message: string }) {
   const { colors } = useTheme();
 
   return (
     <NavySurface isVertical style={styles.hero}>
       <View style={styles.text}>
-        <Text role="heading" variant="title" isCentered>
-          {t('common.appName')}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {t('auth.tagline')}
-        </Text>
+        {!!title && (
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+        )}
+        <Paragraph color="textSecondary">{message}</Paragraph>
       </View>
       <Svg
         aria-hidden
@@ -58,6 +57,6 @@ export function WelcomeHero() {
 
 const styles = StyleSheet.create({
   hero: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.xs },
-  text: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+  text: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   scene: { marginBottom: -1 },
 });

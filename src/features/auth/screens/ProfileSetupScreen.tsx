@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LegalLinks } from '../../../components/LegalLinks';
 import { ProfileFields } from '../../../components/ProfileFields';
@@ -6,6 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { SPACING } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import type { RootScreenProps } from '../../../navigation/routeParams';
@@ -39,7 +41,11 @@ export function ProfileSetupScreen({ route }: RootScreenProps<'ProfileSetup'>) {
     >
       <Text color="textSecondary">{t('auth.profile.intro')}</Text>
       <ProfileFields form={form} savedAvatarUrl={null} />
-      <LegalLinks message={t('auth.agreement')} documents={['terms', 'guidelines', 'privacy']} />
+      <View style={styles.agreement}>
+        <LegalLinks message={t('auth.agreement')} documents={['terms', 'guidelines', 'privacy']} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ agreement: { marginTop: 'auto', paddingTop: SPACING.lg } });

@@ -11,7 +11,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   return (
     <Screen isScrollable hasNavyTop>
-      <WelcomeHero />
+      <WelcomeHero title={t('common.appName')} message={t('auth.tagline')} />
       <CredentialsForm mode="signIn" />
       <SocialButtons />
       <Button variant="link" label={t('auth.goToSignUp')} onPress={() => navigation.navigate('SignUp')} />

@@ -35,14 +35,15 @@ export function GoshuinSection({ visit, onOpen }: GoshuinSectionProps) {
           const stampBook = stampBooks.find(({ id }) => id === goshuin.stampBookId);
           const caption = joinDetails(t(`common.goshuinType.${goshuin.type}`), stampBook?.name);
           const aspectRatio = Math.max(goshuin.width / goshuin.height, MIN_ASPECT_RATIO);
+          const isSpread = aspectRatio > 1;
           return (
             <Touchable
               key={goshuin.id}
               aria-label={joinDetails(title, caption)}
               onPress={() => onOpen(index)}
-              style={[styles.page, isSingle && styles.singlePage, aspectRatio > 1 && styles.spread]}
+              style={[styles.page, (isSingle || isSpread) && styles.fullWidthPage]}
             >
-              <View style={styles.paper}>
+              <View style={[styles.paper, isSingle && !isSpread && styles.singlePaper]}>
                 <VisitImageView
                   image={goshuin}
                   ownerId={visit.userId}
@@ -66,12 +67,12 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   pages: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
   page: { width: '47%', gap: SPACING.sm },
-  singlePage: { width: '64%' },
-  spread: { width: '100%' },
+  fullWidthPage: { width: '100%' },
   paper: {
     borderRadius: 4,
     backgroundColor: FIXED_COLORS.paper,
     boxShadow: '0px 2px 8px rgba(15, 24, 40, 0.2)',
   },
+  singlePaper: { alignSelf: 'center', width: '64%' },
   image: { width: '100%', borderRadius: 4 },
 });
