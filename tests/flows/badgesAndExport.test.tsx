@@ -126,7 +126,7 @@ describe('Badges', () => {
     await openFromProfile(/^See all \d/);
 
     await pressButton('Routes');
-    await pressButton('Kumano Sanzan · With Premium');
+    await pressButton('Kumano Sanzan · Premium');
 
     expect(await screen.findByText(/^You’ve completed this route/)).toBeOnTheScreen();
   });

@@ -17,7 +17,7 @@ interface SealProps {
 
 /** A round seal with a vertical brush inscription. Decorative: show its name beside it. */
 export function Seal({ inscription, color = 'seal', size = 64 }: SealProps) {
-  const ink = useTheme().colors[color];
+  const inkColor = useTheme().colors[color];
   const characters = Array.from(inscription);
   const glyphSize = GLYPH_SIZE_BY_LENGTH[characters.length] ?? 0;
   const left = 50 - glyphSize / 2;
@@ -25,14 +25,14 @@ export function Seal({ inscription, color = 'seal', size = 64 }: SealProps) {
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Circle cx={50} cy={50} r={48} fill="none" stroke={ink} strokeWidth={3.5} />
-      <Circle cx={50} cy={50} r={42} fill="none" stroke={ink} strokeWidth={1.2} />
+      <Circle cx={50} cy={50} r={48} fill="none" stroke={inkColor} strokeWidth={3.5} />
+      <Circle cx={50} cy={50} r={42} fill="none" stroke={inkColor} strokeWidth={1.2} />
       {characters.map((character, index) => (
         <Path
           key={index}
           d={GLYPH_PATHS[character]}
-          fill={ink}
-          stroke={ink}
+          fill={inkColor}
+          stroke={inkColor}
           strokeWidth={3}
           transform={`translate(${left} ${top + index * glyphSize}) scale(${glyphSize / GLYPH_BOX_SIZE})`}
         />

@@ -15,7 +15,8 @@ interface BadgeTileProps {
   sealSize: number;
   isLocked?: boolean;
   caption?: string;
-  maxNameLineCount?: number;
+  /** Counts the lines of the name and one for the caption. */
+  maxLineCount?: number;
   onPress?: () => void;
 }
 
@@ -25,7 +26,7 @@ export function BadgeTile({
   sealSize,
   isLocked = false,
   caption,
-  maxNameLineCount,
+  maxLineCount,
   onPress,
 }: BadgeTileProps) {
   const name = useBadgeName(badge);
@@ -44,7 +45,7 @@ export function BadgeTile({
         color={isLocked ? 'textSecondary' : 'text'}
         isCentered
         maxFontSizeMultiplier={1.6}
-        numberOfLines={maxNameLineCount}
+        numberOfLines={maxLineCount && caption ? maxLineCount - 1 : maxLineCount}
         style={styles.name}
       >
         {name}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJournal } from '../../hooks/journal/useJournal';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardDialog } from '../../hooks/useDiscardGuard';
 import { showToast } from '../ui/Toast';
 
 const stampBookFormSchema = OWNED_DOCUMENT_SCHEMAS.stampBooks.pick({ name: true });
@@ -21,6 +22,7 @@ export interface StampBookFormOptions {
 export function useStampBookForm({ stampBook, onSaved, onClose }: StampBookFormOptions) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const discardDialog = useDiscardDialog();
   const { putDocument } = useJournal();
   // Fixed on mount, so that a double tap saves one book.
   const [{ id, createdAt }] = useState(() => stampBook ?? { id: randomUUID(), createdAt: Date.now() });
@@ -40,15 +42,7 @@ export function useStampBookForm({ stampBook, onSaved, onClose }: StampBookFormO
   });
 
   async function requestClose() {
-    const canDiscard =
-      !isDirty ||
-      (await confirm({
-        title: t('common.discardChanges.title'),
-        confirmLabel: t('common.discardChanges.confirm'),
-        cancelLabel: t('common.discardChanges.cancel'),
-        isDestructive: true,
-      }));
-    if (!canDiscard) return;
+    if (isDirty && !(await confirm(discardDialog))) return;
     reset();
     onClose();
   }

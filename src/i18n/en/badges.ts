@@ -9,7 +9,7 @@ export const badges = {
   earnedCount: '{{earnedCount}} of {{totalCount}} earned',
   notVisited: 'Not visited yet',
   remaining: '{{count, number}} to go',
-  needsPremium: 'With Premium',
+  needsPremium: 'Premium',
   requirement: {
     prefecture: 'Record a visit anywhere in {{name}}.',
     count_one: 'Record your first visit.',
@@ -24,7 +24,7 @@ export const badges = {
   openVisits: 'See my visits there',
   rank: {
     level: 'Level {{level}}',
-    ladder: 'Ranks',
+    listLabel: 'Ranks',
     start: 'Start',
     reached: 'Reached',
   },

@@ -17,6 +17,7 @@ export const exporting = {
   offlineNote: 'You’re offline, so photos that aren’t on this phone will be left out.',
   absentVisits_one: '{{count, number}} visit hasn’t reached this phone yet and would be left out.',
   absentVisits_other: '{{count, number}} visits haven’t reached this phone yet and would be left out.',
+  absentLists: 'Your stamp books and lists haven’t reached this phone yet and may be left out.',
   start: 'Create export',
   running: {
     title: 'Packing your journal',

@@ -6,7 +6,7 @@ export const premium = {
   lapsed: 'Your Premium ended on {{date}}. Your photos are kept and your private visits stay private.',
   benefits: {
     photos: { title: '{{premiumLimit}} photos a visit', detail: 'Up from {{freeLimit}}' },
-    privacy: { title: 'Private visits', detail: 'Only you see them, and they still count' },
+    privacy: { title: 'Private visits', detail: 'Hidden from others, still counted' },
     statistics: { title: 'Statistics', detail: 'Charts by month, year and category' },
     routes: { title: 'Progress on every route', detail: 'With first and last visit and days taken' },
     badges: { title: 'Route badges', detail: 'Also for the routes you’ve already completed' },
@@ -20,8 +20,8 @@ export const premium = {
   subscribe: 'Subscribe',
   restore: 'Restore purchase',
   notOnSale: 'Premium isn’t on sale yet. Everything else in Meguricho is free.',
-  offerFailed: 'Couldn’t get the price from the store.',
-  offline: 'You’re offline. Subscribing needs a connection.',
+  offerFailed: 'Couldn’t load the price.',
+  offline: 'Subscribing needs a connection.',
   outcome: {
     activated: 'Welcome to Premium',
     cancelled: 'Purchase cancelled. You haven’t been charged.',

@@ -26,7 +26,7 @@ export const badges: JapaneseMessages<typeof english> = {
   openVisits: 'この都道府県の記録を見る',
   rank: {
     level: 'レベル{{level}}',
-    ladder: 'ランク一覧',
+    listLabel: 'ランク一覧',
     start: 'スタート',
     reached: '到達済み',
   },

@@ -12,7 +12,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     photos: '写真',
     goshuin: '御朱印',
     imagesDetail: 'ファイル名は日付と場所',
-    lists: '御朱印帳・行きたい場所・巡目',
+    lists: '御朱印帳・行きたい場所・周回',
     listsDetail: 'JSONファイルに含まれます',
   },
   privateNote: '非公開の記録も含まれます。送り先にご注意ください。',
@@ -20,6 +20,7 @@ export const exporting: JapaneseMessages<typeof english> = {
   offlineNote: 'オフラインのため、この端末にない写真は含まれません。',
   absentVisits_other:
     '{{count, number}}件の記録がまだこの端末に同期されていないため、ファイルに含まれません。',
+  absentLists: '御朱印帳などがまだこの端末に同期されていないため、ファイルに含まれない場合があります。',
   start: 'ファイルを作成',
   running: {
     title: '記録をまとめています',
@@ -27,7 +28,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     progress: '画像 {{processedCount, number}} / {{totalCount, number}}枚',
     missing: '{{count, number}}枚を取得できませんでした',
     hint: '完了するまで、\nアプリを開いたままにしてください。',
-    stopTitle: '書き出しを中止しますか？',
+    stopTitle: '書き出しを\n中止しますか？',
     stop: '中止する',
     keepGoing: '続ける',
   },

@@ -88,7 +88,7 @@ export const legal: JapaneseMessages<typeof english> = {
         body: '© OpenStreetMap contributors（ODbL 1.0）。スポットと巡礼のデータも同じライセンスで提供します。',
       },
       wikimedia: {
-        heading: 'ウィキデータ・ウィキペディア',
+        heading: 'Wikidata と Wikipedia',
         body: 'ウィキデータ（CC0）、ウィキペディア（CC BY-SA 4.0）',
       },
       sevenGods: { heading: '七福神', body: '東京都・神奈川県の寺社: midoriit/7fukujin（CC BY）' },

@@ -8,7 +8,7 @@ export const premium: JapaneseMessages<typeof english> = {
   memberUntil: '{{date}}まで有効です。管理・解約はアプリストアで行えます。',
   lapsed: 'プレミアムは{{date}}に終了しました。写真はそのまま残り、非公開の記録も非公開のままです。',
   benefits: {
-    photos: { title: '写真を1件につき{{premiumLimit}}枚まで', detail: '無料プランは{{freeLimit}}枚まで' },
+    photos: { title: '写真{{premiumLimit}}枚まで', detail: '記録1件あたり（無料は{{freeLimit}}枚）' },
     privacy: { title: '非公開の記録', detail: '自分だけに表示、集計には反映' },
     statistics: { title: '統計', detail: '月別・年別・種類別のグラフ' },
     routes: { title: 'すべての巡礼の進み具合', detail: '参拝した期間と日数も表示' },
@@ -23,11 +23,11 @@ export const premium: JapaneseMessages<typeof english> = {
   subscribe: '登録する',
   restore: '購入を復元',
   notOnSale: 'プレミアムはまだ販売していません。そのほかの機能はすべて無料でお使いいただけます。',
-  offerFailed: 'ストアから価格を取得できませんでした。',
-  offline: 'オフラインです。登録にはインターネット接続が必要です。',
+  offerFailed: '価格を取得できません。',
+  offline: '登録には通信が必要です。',
   outcome: {
     activated: 'プレミアムへようこそ',
-    cancelled: '購入をキャンセルしました。料金は発生していません。',
+    cancelled: '中止しました。料金はかかりません。',
     nothingToRestore: 'このストアアカウントには、復元できる購入がありません。',
     unverified:
       '購入の確認がまだ完了していません。再度のお支払いは不要です。次にオンラインになったとき、または「購入を復元」で完了します。',
@@ -35,6 +35,6 @@ export const premium: JapaneseMessages<typeof english> = {
     otherAccount:
       'この購入は別のめぐり帖アカウントで使われています。そちらのアカウントでログインしてください。',
     expired: 'この定期購入は終了しています。',
-    failed: 'ストアでの処理を完了できませんでした。もう一度お試しください。',
+    failed: '完了できませんでした。もう一度お試しください。',
   },
 };

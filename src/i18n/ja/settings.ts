@@ -16,8 +16,8 @@ export const settings: JapaneseMessages<typeof english> = {
   export: '記録を書き出す',
   blockedUsers: 'ブロックリスト',
   version: 'バージョン',
-  signOutTitle: 'ログアウトしますか？',
-  signOutMessage: '再度ログインするには、\nインターネット接続が必要です。',
+  signOutTitle: 'ログアウト\nしますか？',
+  signOutMessage: '再ログインには\n通信が必要です。',
   signOutPending_other:
     '未同期の変更が{{count, number}}件あります。この端末に保存され、次にこの端末でログインしたときに同期されます。',
   signOutFailed: 'ログアウトできませんでした。もう一度お試しください。',

@@ -48,6 +48,14 @@ export const scenes: Scene[] = [
     run: (app) => reopenWithoutJournal(app, 'fail').then(() => scrollOwnProfile(app)),
   },
   { name: 'user', user: 'empty', run: (app) => app.navigate('UserProfile', OTHER_USER) },
+  {
+    name: 'user-badges',
+    user: 'empty',
+    async run(app) {
+      await app.navigate('UserProfile', OTHER_USER);
+      await app.press(/^(See all \d|すべて見る（)/);
+    },
+  },
   { name: 'user-empty', user: 'premium', run: (app) => app.navigate('UserProfile', { userId: 'demo-yuki' }) },
   {
     name: 'user-loading',

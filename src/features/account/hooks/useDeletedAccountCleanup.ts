@@ -6,19 +6,19 @@ import { showToast } from '../../../components/ui/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { clearDeletedAccount, clearRemotelyDeletedAccounts } from '../../../services/auth/accountDeletion';
 
-/** Clears the phone once a deleted account is signed out. An interrupted run is repeated at the next launch. */
+/** Clears the device's data once a deleted account is signed out. An interrupted run is repeated at the next launch. */
 export function useDeletedAccountCleanup(): void {
   const { t } = useTranslation();
   const services = useServices();
 
   useEffect(() => {
-    async function clearPhone() {
+    async function clearLocalData() {
       const hasCleared =
         (await clearDeletedAccount(services)) || (await clearRemotelyDeletedAccounts(services));
       if (!hasCleared) return;
       showToast('success', t('account.deleted'));
       await Image.clearDiskCache();
     }
-    clearPhone().catch(() => showToast('error', t('account.clearFailed')));
+    clearLocalData().catch(() => showToast('error', t('account.clearFailed')));
   }, [services, t]);
 }

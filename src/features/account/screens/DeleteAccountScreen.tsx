@@ -12,7 +12,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
-import { useProgress } from '../../../hooks/progress/useProgress';
+import { useVisitTotals } from '../../../hooks/progress/useVisitTotals';
 import { useConfirm } from '../../../hooks/useConfirm';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { deleteAccount } from '../../../services/auth/accountDeletion';
@@ -21,7 +21,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const { t } = useTranslation();
   const services = useServices();
   const { uid } = useSession();
-  const { visitCount } = useProgress();
+  const { visitCount } = useVisitTotals();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const deletion = useMutation({ mutationFn: () => deleteAccount(services, uid) });
@@ -70,7 +70,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       <SectionHeader title={t('account.beforeYouGo')} />
       <RowGroup>
         <ListRow
-          icon="archive-outline"
+          icon="share-outline"
           title={t('account.exportTitle')}
           subtitle={t('account.exportDetail')}
           onPress={() => navigation.navigate('Export')}

@@ -11,9 +11,9 @@ import { useProgress } from '../../../hooks/progress/useProgress';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { joinDetails } from '../../../i18n/createFormatter';
 
-const MIN_STEP_WIDTH = 114;
+const MIN_ITEM_WIDTH = 114;
 
-/** The user's rank, the way to the next one, and the ladder of all ranks. */
+/** The user's rank, the progress to the next one, and the list of all ranks. */
 export function RankCard() {
   const { t } = useTranslation();
   const { rank, spotCount } = useProgress();
@@ -30,18 +30,18 @@ export function RankCard() {
           <RankProgress spotCount={spotCount} />
         </View>
       </View>
-      <View role="list" aria-label={t('badges.rank.ladder')} style={styles.ladder}>
-        {RANKS.map((step) => (
-          <RankStep key={step.level} rank={step} isReached={step.level <= rank.level} />
+      <View role="list" aria-label={t('badges.rank.listLabel')} style={styles.rankList}>
+        {RANKS.map((listedRank) => (
+          <RankListItem key={listedRank.level} rank={listedRank} isReached={listedRank.level <= rank.level} />
         ))}
       </View>
     </NavySurface>
   );
 }
 
-function RankStep({ rank, isReached }: { rank: Rank; isReached: boolean }) {
+function RankListItem({ rank, isReached }: { rank: Rank; isReached: boolean }) {
   const { t } = useTranslation();
-  const columnCount = useColumnCount(MIN_STEP_WIDTH);
+  const columnCount = useColumnCount(MIN_ITEM_WIDTH);
   const name = t(`common.rank.${rank.code}`);
   const requirement =
     rank.minSpotCount > 0 ? t('common.placeCount', { count: rank.minSpotCount }) : t('badges.rank.start');
@@ -51,10 +51,10 @@ function RankStep({ rank, isReached }: { rank: Rank; isReached: boolean }) {
       accessible
       role="listitem"
       aria-label={joinDetails(name, requirement, isReached && t('badges.rank.reached'))}
-      style={[styles.step, { width: `${100 / columnCount}%` }]}
+      style={[styles.item, { width: `${100 / columnCount}%` }]}
     >
       <RankSeal rank={rank} isLocked={!isReached} size={30} />
-      <View style={styles.stepText}>
+      <View style={styles.itemText}>
         <Text
           variant="captionStrong"
           color={isReached ? 'text' : 'textSecondary'}
@@ -74,13 +74,13 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg, paddingVertical: SPACING.lg, borderRadius: RADIUS.card },
   current: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   summary: { flex: 1 },
-  ladder: {
+  rankList: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.md,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  stepText: { flex: 1 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  itemText: { flex: 1 },
 });

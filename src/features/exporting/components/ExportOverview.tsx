@@ -6,7 +6,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { useSession } from '../../../contexts/SessionContext';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
-import { useJournal, useOutbox } from '../../../hooks/journal/useJournal';
+import { useJournal, useOutbox, useOwnedDocumentsStatus } from '../../../hooks/journal/useJournal';
 import { ExportContents } from './ExportContents';
 
 export function ExportOverview({ source, hasFailed }: { source: ExportSource; hasFailed: boolean }) {
@@ -17,15 +17,21 @@ export function ExportOverview({ source, hasFailed }: { source: ExportSource; ha
   const countUnsent = (kind: 'create' | 'delete') => outbox.filter((entry) => entry.kind === kind).length;
   const expectedVisitCount = useSession().profile.visitCount + countUnsent('create') - countUnsent('delete');
   const absentVisitCount = expectedVisitCount - source.visits.length;
+  // A sync downloads this collection last.
+  const areListsAbsent = useOwnedDocumentsStatus('routeCircuits') !== 'ready';
 
   return (
     <>
       {hasFailed && (
         <Notice tone="danger" title={t('exporting.failedTitle')} message={t('exporting.failedMessage')} />
       )}
-      {absentVisitCount > 0 && (
+      {(absentVisitCount > 0 || areListsAbsent) && (
         <Notice
-          message={t('exporting.absentVisits', { count: absentVisitCount })}
+          message={
+            absentVisitCount > 0
+              ? t('exporting.absentVisits', { count: absentVisitCount })
+              : t('exporting.absentLists')
+          }
           action={{ label: t('sync.syncNow'), onPress: syncNow }}
         />
       )}

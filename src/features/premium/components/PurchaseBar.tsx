@@ -39,8 +39,7 @@ export function PurchaseBar({ billing }: { billing: Billing }) {
       const isError = outcome === 'failed' || outcome === 'invalidReceipt';
       return <StatusMessage message={t(`premium.outcome.${outcome}`)} isError={isError} />;
     }
-    if (!isOnline) return <StatusMessage message={t('premium.offline')} isError={false} />;
-    return offer.isLoadingError && <StatusMessage message={t('premium.offerFailed')} isError />;
+    return !isOnline && <StatusMessage message={t('premium.offline')} isError={false} />;
   }
 
   return (
@@ -52,6 +51,7 @@ export function PurchaseBar({ billing }: { billing: Billing }) {
             <SkeletonBlock width={120} height={26} />
           </Skeleton>
         )}
+        {offer.isLoadingError && <StatusMessage message={t('premium.offerFailed')} isError />}
         {offer.data && (
           <Text variant="counter" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(`premium.price.${offer.data.period}`, { price: offer.data.price })}
@@ -68,7 +68,7 @@ export function PurchaseBar({ billing }: { billing: Billing }) {
         />
       </View>
       {offer.isLoadingError ? (
-        <Button variant="outline" label={t('common.retry')} onPress={() => offer.refetch()} />
+        <Button label={t('common.retry')} onPress={() => offer.refetch()} />
       ) : (
         <Button
           label={t('premium.subscribe')}

@@ -13,6 +13,7 @@ import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const MIN_TILE_WIDTH = 80;
 const SEAL_SIZE = 58;
+const MAX_LINE_COUNT = 3;
 
 interface BadgeStripProps {
   badges: readonly Badge[];
@@ -30,12 +31,12 @@ export function BadgeStrip({ badges, nextGoal, emptyMessage, onPress }: BadgeStr
   const tileProps = {
     columnCount,
     sealSize: SEAL_SIZE,
-    maxNameLineCount: hasLargeText ? undefined : 2,
+    maxLineCount: hasLargeText ? undefined : MAX_LINE_COUNT,
     onPress,
   };
 
   return (
-    <Card isFlush style={styles.tiles}>
+    <Card isFlush style={[styles.tiles, badges.length === 0 && styles.centered]}>
       {badges.slice(0, nextGoal ? columnCount - 1 : columnCount).map((badge) => (
         <BadgeTile key={getBadgeCode(badge)} badge={badge} {...tileProps} />
       ))}
@@ -65,6 +66,7 @@ export function BadgeGrid({ badges }: { badges: readonly Badge[] }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
+  centered: { justifyContent: 'center' },
   emptyMessage: { flex: 1, alignSelf: 'center', padding: SPACING.lg },
   fullWidth: { minWidth: '100%' },
 });

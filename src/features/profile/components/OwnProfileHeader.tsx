@@ -6,8 +6,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
-import { useJournalStatus } from '../../../hooks/journal/useJournal';
-import { useProgress } from '../../../hooks/progress/useProgress';
+import { useVisitTotals } from '../../../hooks/progress/useVisitTotals';
 import { OwnBadgeStrip } from './OwnBadgeStrip';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
@@ -16,9 +15,7 @@ export function OwnProfileHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile } = useSession();
-  const { visitCount, spotCount } = useProgress();
-  // The device's counts include pending visits. A new phone shows the server's until its journal has downloaded.
-  const user = useJournalStatus() === 'ready' ? { ...profile, visitCount, spotCount } : profile;
+  const user = { ...profile, ...useVisitTotals() };
   const openSearch = () => navigation.navigate('JournalSearch');
 
   return (
@@ -42,7 +39,9 @@ export function OwnProfileHeader() {
       <ProfileLinks />
       <SectionHeader
         title={t('profile.visits')}
-        action={visitCount > 0 ? { label: t('profile.searchAndFilter'), onPress: openSearch } : undefined}
+        action={
+          user.visitCount > 0 ? { label: t('profile.searchAndFilter'), onPress: openSearch } : undefined
+        }
       />
     </View>
   );

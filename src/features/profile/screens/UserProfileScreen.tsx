@@ -9,7 +9,6 @@ import { NotAvailableState } from '../../../components/ui/NotAvailableState';
 import { Screen } from '../../../components/ui/Screen';
 import { useSession } from '../../../contexts/SessionContext';
 import { useBlocks } from '../../../hooks/community/useBlocks';
-import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { BlockedProfile } from '../components/BlockedProfile';
 import { ProfileSkeleton } from '../components/ProfileSkeleton';
@@ -34,19 +33,16 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>) {
     );
   }
 
-  // The bar is navy in both themes.
   const header = (
-    <ThemeContext value={DARK_THEME}>
-      <Header>
-        {userId !== uid && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('community.safetyMenu')}
-            onPress={() => setIsMenuVisible(true)}
-          />
-        )}
-      </Header>
-    </ThemeContext>
+    <Header>
+      {userId !== uid && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('community.safetyMenu')}
+          onPress={() => setIsMenuVisible(true)}
+        />
+      )}
+    </Header>
   );
 
   return (

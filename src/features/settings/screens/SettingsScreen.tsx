@@ -10,6 +10,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { useSession } from '../../../contexts/SessionContext';
 import { useSyncStatus } from '../../../hooks/journal/useJournal';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { PreferenceList } from '../components/PreferenceList';
 import { useSignOut } from '../hooks/useSignOut';
@@ -24,6 +25,7 @@ const LEGAL_DOCUMENTS = [
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { profile, email } = useSession();
+  const hasLargeText = useHasLargeText();
   const { pendingCount, refusedCount, unreadableCount } = useSyncStatus();
   const unsyncedCount = pendingCount + refusedCount + unreadableCount;
   const { confirmSignOut, isSigningOut } = useSignOut(pendingCount + refusedCount);
@@ -32,7 +34,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
     <Screen isScrollable header={<Header title={t('settings.title')} />}>
       <RowGroup>
         <ListRow
-          leading={<Avatar displayName={profile.displayName} avatarUrl={profile.avatarUrl} size={40} />}
+          leading={
+            !hasLargeText && (
+              <Avatar displayName={profile.displayName} avatarUrl={profile.avatarUrl} size={40} />
+            )
+          }
           title={profile.displayName}
           subtitle={email ?? undefined}
           value={t('common.edit')}
@@ -59,7 +65,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('Import')}
         />
         <ListRow
-          icon="archive-outline"
+          icon="share-outline"
           title={t('settings.export')}
           onPress={() => navigation.navigate('Export')}
         />
