@@ -23,10 +23,12 @@ function RouteLabel({ spotId }: { spotId: string }) {
   const membership = findPrimaryRouteSite(useCatalog(), spotId);
   if (!membership) return null;
 
+  // No-break spaces move the whole site label to the second line.
+  const siteLabel = format.formatSiteLabel(membership.site).replaceAll(' ', '\u00A0');
   return (
     <View style={styles.routeLabel}>
       <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.routeText}>
-        {joinDetails(format.getName(membership.route), format.formatSiteLabel(membership.site))}
+        {joinDetails(format.getName(membership.route), siteLabel)}
       </Text>
     </View>
   );

@@ -50,6 +50,14 @@ export const scenes: Scene[] = [
   },
   { name: 'offline', user: 'empty', run: (app) => app.setOffline(true).then(() => openGroup(app, 'ready')) },
   { name: 'review', user: 'empty', run: (app) => openGroup(app, 'undecided') },
+  {
+    name: 'review-rows',
+    user: 'empty',
+    run: async (app) => {
+      await openGroup(app, 'undecided');
+      await app.scrollDown(650);
+    },
+  },
   { name: 'review-matched', user: 'empty', run: (app) => openGroup(app, 'ready') },
   { name: 'review-invalid', user: 'empty', run: (app) => openGroup(app, 'invalid') },
   { name: 'review-held-back', user: 'empty', run: (app) => openGroup(app, 'heldBack') },

@@ -21,12 +21,15 @@ export function ImportFooter({ readyItems, isSaving, onSave }: ImportFooterProps
 
   return (
     <>
-      {privateCount > 0 && privateCount < count ? (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {t('importing.mixedVisibility', { count: privateCount })}
-        </Text>
+      {privateCount === count ? (
+        <VisibilityNote isPrivate visitCount={count} />
       ) : (
-        <VisibilityNote isPrivate={privateCount > 0} visitCount={count} />
+        // "These visits" would seem to mean the rows above, which can be the private ones that are held back.
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {privateCount > 0
+            ? t('importing.mixedVisibility', { count: privateCount })
+            : t('importing.publicVisibility')}
+        </Text>
       )}
       <Button label={t('importing.save', { count })} isLoading={isSaving} onPress={onSave} />
     </>

@@ -34,15 +34,17 @@ export const ReviewRow = memo(function ReviewRow({ item, onChooseSpot }: ReviewR
 
   return (
     <Row accessible onPress={() => onChooseSpot(item)} style={styles.row}>
-      <IconTile size={44} background={isInvalid ? 'sealSurface' : 'accentSurface'}>
-        {isInvalid && <Icon name="alert" size={24} color="seal" />}
-        {!isInvalid &&
-          (spot ? (
-            <CategoryIcon category={spot.category} size={26} />
-          ) : (
-            <Icon name="help" size={24} color="accentText" />
-          ))}
-      </IconTile>
+      {!hasLargeText && (
+        <IconTile size={44} background={isInvalid ? 'sealSurface' : 'accentSurface'}>
+          {isInvalid && <Icon name="alert" size={24} color="seal" />}
+          {!isInvalid &&
+            (spot ? (
+              <CategoryIcon category={spot.category} size={26} />
+            ) : (
+              <Icon name="help" size={24} color="accentText" />
+            ))}
+        </IconTile>
+      )}
       <View style={styles.text}>
         <Text variant="name" numberOfLines={2}>
           {spot ? format.getName(spot) : row.place || t('importing.row.noPlace')}
