@@ -99,7 +99,7 @@ export function ClusteredSpotMap({
         onPress={onPressMap}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.control}>
+      <View style={[styles.control, { borderColor: colors.border }]}>
         <IconButton icon="scan-outline" label={t('map.showAllPins')} onPress={camera.showOverview} />
       </View>
       {children}
@@ -110,10 +110,12 @@ export function ClusteredSpotMap({
 
 const styles = StyleSheet.create({
   card: { flex: 1, marginTop: SPACING.xs, borderWidth: 1 },
+  // Japan runs from the south-west to the north-east, so this corner rarely holds a pin.
   control: {
     position: 'absolute',
     top: SPACING.md,
-    right: SPACING.md,
+    left: SPACING.md,
+    borderWidth: 1,
     borderRadius: RADIUS.full,
     boxShadow: CARD_SHADOW,
   },

@@ -2,11 +2,9 @@ import type { Spot } from '@meguricho/domain/catalog/spot';
 import type { SpotPin } from '@meguricho/domain/map/clusters';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../hooks/useFormat';
-import { ListRow } from '../ui/ListRow';
+import { SpotRow } from '../spots/SpotRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { SpotMarker } from './SpotMarker';
 
 interface PinChooserSheetProps {
   /** The sheet is closed while this is empty. */
@@ -18,17 +16,16 @@ interface PinChooserSheetProps {
 /** Lists spots that are too close together to have a pin each. */
 export function PinChooserSheet({ pins, onSelectSpot, onClose }: PinChooserSheetProps) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   return (
     <Sheet isVisible={pins.length > 0} title={t('map.sameGrounds', { count: pins.length })} onClose={onClose}>
       <RowGroup>
         {pins.map(({ spot, variant }) => (
-          <ListRow
+          <SpotRow
             key={spot.id}
-            title={format.getName(spot)}
-            subtitle={format.formatSpotSubtitle(spot)}
-            leading={<SpotMarker category={spot.category} variant={variant} />}
+            spot={spot}
+            isVisited={variant === 'visited'}
+            isBookmarked={variant === 'bookmarked'}
             onPress={() => {
               onClose();
               onSelectSpot(spot);

@@ -12,7 +12,7 @@ export const map = {
   miniMap: 'Map showing {{name}}',
   placeDetails: 'Place details',
   recordVisit: 'Record a visit',
-  noPins: { title: 'No pins yet', message: 'Every place you visit gets a pin on this map.' },
+  noPins: { title: 'No pins yet', message: 'Every place you visit gets a pin.' },
   prefectureMap: 'Map of Japan. {{visitedCount}} of {{totalCount}} prefectures visited. {{names}}',
   nameSeparator: ', ',
   prefectureUnit: 'prefectures',
@@ -25,5 +25,5 @@ export const map = {
   regionProgress: '{{name}}, {{visitedCount}} of {{totalCount}} prefectures',
   notVisited: 'Not visited yet',
   notVisitedHint: 'One visit colours it in and earns its seal.',
-  suggestions: 'Well-known places to start with',
+  suggestions: 'Well-known places',
 };

@@ -66,6 +66,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'selected-bookmark',
+    user: 'premium',
+    async run(app) {
+      await openPins(app);
+      await app.press(new RegExp(`${app.t('map.pin.bookmarked', { name: '' })}$`));
+    },
+  },
+  {
     name: 'share',
     user: 'premium',
     async run(app) {

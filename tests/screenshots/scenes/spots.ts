@@ -17,7 +17,11 @@ const openSpot = (app: OpenedApp, spotKey: string) =>
 const openUnknownSpot = (app: OpenedApp) => app.navigate('SpotDetail', { spotId: 'unknown' });
 const openNearby = (app: OpenedApp) => app.navigate('Nearby');
 const openBookmarks = (app: OpenedApp) => app.navigate('Bookmarks');
-const showMap = (app: OpenedApp) => app.press(app.t('spots.view.map'));
+
+async function showMap(app: OpenedApp) {
+  await app.waitUntilLoaded();
+  await app.press(app.t('spots.view.map'));
+}
 
 async function openHistory(app: OpenedApp, spotKey: string, answerWikipedia: (route: Route) => unknown) {
   await app.page.route(/page\/summary/, answerWikipedia);

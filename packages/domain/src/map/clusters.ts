@@ -10,7 +10,7 @@ export const MAX_MARKER_COUNT = 100;
 const OVERSCAN = 0.25;
 const MAX_HEIGHT_RATIO = 1.5;
 /** The radius is rounded up to a power of this, so that a pan or a slight zoom keeps the same clusters. */
-const RADIUS_STEP = 1.25;
+const RADIUS_STEP = 1.1;
 /** About 1 m. */
 const MIN_RADIUS_DEGREES = 0.00001;
 /** About 100 m. */

@@ -12,17 +12,19 @@ export function MapLegend() {
 
   return (
     <View accessible style={styles.legend}>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {t('map.legend')}
       </Text>
-      {PREFECTURE_SHADES.filter(({ minSpotCount }) => minSpotCount > 0).map(({ label, color }) => (
-        <View key={color} style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.entries}>
+        {PREFECTURE_SHADES.filter(({ minSpotCount }) => minSpotCount > 0).map(({ label, color }) => (
+          <View key={color} style={styles.entry}>
+            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  entries: { flexDirection: 'row', gap: SPACING.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -15,7 +15,7 @@ export function PrefectureCounter({ color }: { color?: ColorName }) {
   return (
     <View accessible style={styles.counter}>
       <ProgressCounter value={prefectureCount} max={PREFECTURE_COUNT} color={color} />
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.unit}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.unit}>
         {t('map.prefectureUnit')}
       </Text>
     </View>

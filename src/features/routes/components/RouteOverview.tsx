@@ -11,7 +11,6 @@ import { NavySurface } from '../../../components/ui/NavySurface';
 import { Screen } from '../../../components/ui/Screen';
 import { FIXED_COLORS, SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { DARK_THEME, ThemeContext } from '../../../hooks/useTheme';
 import { getDeepLink } from '../../../navigation/linking';
 import { useRouteView } from '../hooks/useRouteView';
 import { RouteHero } from './RouteHero';
@@ -35,11 +34,9 @@ export function RouteOverview({ route }: { route: Route }) {
   );
 
   const header = (
-    <ThemeContext value={DARK_THEME}>
-      <Header title={isScrolled ? format.getName(route) : undefined}>
-        <IconButton icon="share-outline" label={t('routes.share')} onPress={() => setIsSharing(true)} />
-      </Header>
-    </ThemeContext>
+    <Header title={isScrolled ? format.getName(route) : undefined}>
+      <IconButton icon="share-outline" label={t('routes.share')} onPress={() => setIsSharing(true)} />
+    </Header>
   );
 
   return (

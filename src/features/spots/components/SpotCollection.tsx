@@ -22,10 +22,18 @@ interface SpotCollectionProps {
   rows: readonly SpotWithDistance[];
   origin: Coordinates | null;
   listHeader: ReactElement;
+  /** False for a list in which every row would have the mark. */
+  hasBookmarkMarks?: boolean;
 }
 
 /** Spots as a list or a clustered map, marked as visited or bookmarked. */
-export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectionProps) {
+export function SpotCollection({
+  view,
+  rows,
+  origin,
+  listHeader,
+  hasBookmarkMarks = true,
+}: SpotCollectionProps) {
   const navigation = useNavigation();
   const contentStyle = useListContentStyle();
   const { visitedSpots } = useProgress();
@@ -52,7 +60,7 @@ export function SpotCollection({ view, rows, origin, listHeader }: SpotCollectio
           <SpotRow
             {...item}
             isVisited={visitedSpots.has(item.spot.id)}
-            isBookmarked={bookmarkedIds.has(item.spot.id)}
+            isBookmarked={hasBookmarkMarks && bookmarkedIds.has(item.spot.id)}
             onPress={() => openSpot(item.spot)}
           />
         </CardListItem>

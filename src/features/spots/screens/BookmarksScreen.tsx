@@ -65,6 +65,7 @@ export function BookmarksScreen({ navigation }: RootScreenProps<'Bookmarks'>) {
         view={view}
         rows={rows}
         origin={null}
+        hasBookmarkMarks={false}
         listHeader={<SectionHeader title={t('common.placeCount', { count: rows.length })} />}
       />
     </Screen>
