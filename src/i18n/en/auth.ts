@@ -16,7 +16,6 @@ export const auth = {
   or: 'or',
   continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
   agreement: 'By continuing you agree to:',
-  offline: 'You’re offline. Signing in needs a connection.',
   profileUnavailable: 'Couldn’t load your account',
   failure: {
     wrongCredentials: 'That e-mail and password don’t match. Check them, or reset your password.',
@@ -32,9 +31,9 @@ export const auth = {
   },
   reset: {
     title: 'Reset password',
-    intro: 'Enter your account’s e-mail and we’ll send a link for choosing a new password.',
+    intro: 'We’ll send you a link for choosing a new password.',
     send: 'Send link',
-    sentTitle: 'Check your e-mail',
+    sentTitle: 'Check your inbox',
     sentMessage: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
     backToSignIn: 'Back to sign-in',
   },

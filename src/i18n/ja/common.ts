@@ -26,7 +26,7 @@ export const common: JapaneseMessages<typeof english> = {
   discardChanges: { title: '変更を\n破棄しますか？', confirm: '破棄する', cancel: '編集を続ける' },
   error: {
     title: '読み込めませんでした',
-    message: '通信状況を確認して、\nもう一度お試しください。',
+    message: '通信状況を確認して、\n再度お試しください。',
     crashTitle: '問題が発生しました',
     crashMessage: '記録はこの端末に\n保存されています。',
   },

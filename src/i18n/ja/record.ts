@@ -13,7 +13,7 @@ export const record: JapaneseMessages<typeof english> = {
     nearby: 'この近く',
     nearest: '最寄りの場所',
     nearPhoto: '撮影場所の近く',
-    locating: '近くのスポットを探しています…',
+    locating: '近くを検索中…',
     askLocation: '位置情報を許可すると、近くのスポットが表示されます。名前でも検索できます。',
     allowLocation: '現在地から探す',
     locationDenied: '位置情報がオフです。名前で検索してください。',

@@ -9,7 +9,7 @@ import { getUserKey } from '../../../src/services/storage/storedValues';
 import type { OpenedApp } from '../../browser/openApp';
 import { buildSpot, buildVisit, buildVisitContent } from '../../support/builders';
 import { getSpot } from '../../support/catalogSpots';
-import { createTestUser, type TestUser } from '../../support/testUsers';
+import { createTestUser } from '../../support/testUsers';
 import { reopenWithoutJournal } from '../reopenWithoutJournal';
 import type { Scene } from '../Scene';
 
@@ -52,13 +52,12 @@ interface OutboxSceneOptions {
 
 /** Restarts the app of a user whose Premium has lapsed, with entries already in the outbox. */
 function createOutboxScene(name: string, { isOffline, screenName }: OutboxSceneOptions): Scene {
-  let user: TestUser;
-
   async function run(app: OpenedApp) {
-    const entries = (isOffline ? buildPendingEntries : buildRefusedEntries)(user.uid);
+    const uid = await app.page.evaluate(() => globalThis.devEnvironment.services.auth.currentUser!.uid);
+    const entries = (isOffline ? buildPendingEntries : buildRefusedEntries)(uid);
     const storedValues = entries.map((entry): [string, string] => {
       const table = entry.kind === 'document' ? 'documents' : 'visits';
-      return [getUserKey(user.uid, `outbox/${table}/${getEntryKey(entry)}`), JSON.stringify(entry)];
+      return [getUserKey(uid, `outbox/${table}/${getEntryKey(entry)}`), JSON.stringify(entry)];
     });
     await app.page.evaluate(
       (values) => globalThis.devEnvironment.services.keyValueStore.multiSet(values),
@@ -74,7 +73,7 @@ function createOutboxScene(name: string, { isOffline, screenName }: OutboxSceneO
     );
   }
 
-  return { name, user: async () => (user = await createTestUser({ plan: 'lapsed' })), run };
+  return { name, user: () => createTestUser({ plan: 'lapsed' }), run };
 }
 
 export const scenes: Scene[] = [

@@ -10,7 +10,7 @@ export function OfflineNotice() {
   if (useIsOnline()) return null;
   return (
     <View style={styles.container}>
-      <Notice icon="cloud-offline-outline" message={t('auth.offline')} />
+      <Notice icon="cloud-offline-outline" message={t('common.offline')} />
     </View>
   );
 }

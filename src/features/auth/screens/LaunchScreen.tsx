@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   emblem: { width: 160, height: 160, marginBottom: SPACING.md },
   smallEmblem: { width: 112, height: 112 },
-  retry: { alignSelf: 'stretch' },
+  retry: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

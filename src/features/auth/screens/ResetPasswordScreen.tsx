@@ -8,13 +8,13 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { requestPasswordReset } from '../../../services/auth/authentication';
 import { AuthError } from '../components/AuthError';
 import { EmailField } from '../components/EmailField';
+import { WelcomeHero } from '../components/WelcomeHero';
 
 export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'ResetPassword'>) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
   const submitForm = handleSubmit(({ email }) => reset.mutate(email));
 
   return (
-    <Screen isScrollable header={<Header title={t('auth.reset.title')} />}>
+    <Screen isScrollable hasNavyTop={!reset.isSuccess} header={<Header title={t('auth.reset.title')} />}>
       {reset.isSuccess ? (
         <EmptyState
           picture="bell"
@@ -38,7 +38,7 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
         />
       ) : (
         <>
-          <Text color="textSecondary">{t('auth.reset.intro')}</Text>
+          <WelcomeHero message={t('auth.reset.intro')} />
           <EmailField control={control} name="email" returnKeyType="send" onSubmitEditing={submitForm} />
           <AuthError error={reset.error} onRetry={submitForm} />
           <Button label={t('auth.reset.send')} isLoading={reset.isPending} onPress={submitForm} />
