@@ -9,13 +9,13 @@ import { Touchable } from './Touchable';
 interface ButtonColors {
   label: ColorName;
   background?: ColorName;
-  border?: ColorName;
+  isOutlined?: boolean;
 }
 
 const VARIANT_COLORS = {
   accent: { label: 'onAccent', background: 'accent' },
   primary: { label: 'onPrimary', background: 'primary' },
-  outline: { label: 'text', background: 'surface', border: 'border' },
+  outline: { label: 'text', background: 'surface', isOutlined: true },
   danger: { label: 'onSeal', background: 'seal' },
   link: { label: 'accentText' },
 } satisfies Record<string, ButtonColors>;
@@ -42,8 +42,8 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
-  const { label: labelColor, background, border }: ButtonColors = VARIANT_COLORS[variant];
+  const { colors, isDark } = useTheme();
+  const { label: labelColor, background, isOutlined }: ButtonColors = VARIANT_COLORS[variant];
 
   return (
     <Touchable
@@ -56,7 +56,7 @@ export function Button({
         isCompact && styles.compact,
         variant === 'link' && styles.link,
         background && { backgroundColor: colors[background] },
-        border && { borderWidth: 1, borderColor: colors[border] },
+        isOutlined && { borderWidth: 1, borderColor: isDark ? colors.borderStrong : colors.border },
         style,
       ]}
     >

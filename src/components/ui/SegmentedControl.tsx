@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
                 variant="bodyStrong"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 isCentered
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.35}
               >
                 {option.label}
               </Text>

@@ -14,8 +14,14 @@ import { Touchable } from '../ui/Touchable';
 import { VisitTags } from './VisitTags';
 import { VisitThumbnail } from './VisitThumbnail';
 
+interface VisitRowProps {
+  visit: JournalVisit;
+  /** For a list of visits to one spot, whose name stands above it. */
+  isTitledByDate?: boolean;
+}
+
 /** One of the user's own visits. It has no background: put it in a `CardListItem` or a `RowGroup`. */
-export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit }) {
+export const VisitRow = memo(function VisitRow({ visit, isTitledByDate = false }: VisitRowProps) {
   const format = useFormat();
   const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
@@ -25,10 +31,19 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: JournalVisit 
     <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={styles.row}>
       <VisitThumbnail visit={visit} size={56} />
       <View style={styles.text}>
-        <Text variant="name">{format.getVisitTitle(visit, spot)}</Text>
-        <DetailLine
-          details={[format.formatShortDate(visit.visitDate), format.getPrefectureName(visit.prefectureCode)]}
-        />
+        {isTitledByDate ? (
+          <Text variant="bodyStrong">{format.formatDate(visit.visitDate)}</Text>
+        ) : (
+          <>
+            <Text variant="name">{format.getVisitTitle(visit, spot)}</Text>
+            <DetailLine
+              details={[
+                format.formatShortDate(visit.visitDate),
+                format.getPrefectureName(visit.prefectureCode),
+              ]}
+            />
+          </>
+        )}
         {visit.note !== '' && (
           <Text variant="caption" numberOfLines={1}>
             {visit.note}

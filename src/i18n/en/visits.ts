@@ -34,7 +34,7 @@ export const visits = {
     showAll: 'Show all visits',
   },
   navigate: {
-    title: 'Directions to {{name}}',
+    title: 'Go to {{name}}',
     modes: { driving: 'Drive', walking: 'Walk', transit: 'Transit' },
     openApp: 'Open {{app}}',
     openWeb: 'Open directions on the web',

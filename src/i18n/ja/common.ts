@@ -25,7 +25,7 @@ export const common: JapaneseMessages<typeof english> = {
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
   discardChanges: { title: '変更を\n破棄しますか？', confirm: '破棄する', cancel: '編集を続ける' },
   error: {
-    title: '読み込めませんでした',
+    title: '読み込めません',
     message: '通信状況を確認して、\n再度お試しください。',
     crashTitle: '問題が発生しました',
     crashMessage: '記録はこの端末に\n保存されています。',

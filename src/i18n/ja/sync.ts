@@ -8,11 +8,11 @@ export const sync: JapaneseMessages<typeof english> = {
   pendingCount_other: '送信待ち {{count, number}}件',
   sending_other: '{{count, number}}件を送信中',
   uploading: '画像をアップロード中（{{number}}/{{total}}）',
-  refusedCount_other: '確認が必要な変更 {{count, number}}件',
+  refusedCount_other: '要確認 {{count, number}}件',
   summary: {
-    syncedTitle: 'すべて同期済みです',
+    syncedTitle: 'すべて同期済み',
     syncedMessage: '記録は端末とアカウントの\n両方に保存されています。',
-    nothingWaitingTitle: '送信待ちはありません',
+    nothingWaitingTitle: '送信待ちなし',
     unreachableMessage: 'ほかの端末での変更は、\n接続できしだい反映されます。',
     waitingMessage: 'すべてこの端末に保存済みです。\n電波が届くと自動で送信します。',
     sendingMessage: '送信中もアプリはそのまま使えます。',
@@ -40,7 +40,7 @@ export const sync: JapaneseMessages<typeof english> = {
   },
   refusals: {
     privateNeedsPremium: {
-      title: '非公開はプレミアム限定です',
+      title: '非公開はプレミアム限定',
       message: '送信前にプレミアムの期限が切れました。どうするか選ぶまで、この端末に保管します。',
     },
     photosNeedPremium: {
@@ -52,8 +52,8 @@ export const sync: JapaneseMessages<typeof english> = {
       message: 'ほかの端末で追加した分と合わせて、写真20枚または御朱印10枚の上限を超えています。',
     },
     spotMissing: {
-      title: 'このスポットは掲載を終了しました',
-      message: '記録を編集して、別のスポットを選んでください。',
+      title: '掲載が終了した場所です',
+      message: '記録を編集して、別の場所を選んでください。',
     },
     imageRefused: {
       title: 'アップロードできない画像があります',

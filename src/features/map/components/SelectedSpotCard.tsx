@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DetailLine } from '../../../components/DetailLine';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
@@ -13,7 +14,7 @@ import { SPACING } from '../../../constants/theme';
 import { useAndroidBack } from '../../../hooks/device/useAndroidBack';
 import { useVisits } from '../../../hooks/journal/useJournal';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../i18n/createFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 /** The spot's own screen lists all of them. */
 const MAX_VISIT_ROWS = 2;
@@ -25,6 +26,8 @@ export function SelectedSpotCard({ spot, onClose }: { spot: Spot; onClose: () =>
   const format = useFormat();
   const visits = useVisits().filter(({ spotId }) => spotId === spot.id);
   const status = visits.length > 0 ? t('common.visitCount', { count: visits.length }) : t('map.notVisited');
+  // With large text, a row would make the card cover the map.
+  const visitRowCount = useHasLargeText() ? 0 : MAX_VISIT_ROWS;
   useAndroidBack(onClose);
 
   return (
@@ -35,33 +38,31 @@ export function SelectedSpotCard({ spot, onClose }: { spot: Spot; onClose: () =>
             <Text role="heading" variant="subheading">
               {format.getName(spot)}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(format.formatSpotSubtitle(spot), status)}
-            </Text>
+            <DetailLine details={[format.formatSpotSubtitle(spot), status]} />
           </View>
           <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        {visits.slice(0, MAX_VISIT_ROWS).map((visit) => (
+        {visits.slice(0, visitRowCount).map((visit) => (
           <View key={visit.id}>
             <Divider />
-            <VisitRow visit={visit} />
+            <VisitRow visit={visit} isTitledByDate />
           </View>
         ))}
-        <Button
-          isCompact
-          variant="primary"
-          label={t('map.placeDetails')}
-          onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
-          style={styles.button}
-        />
       </ScrollView>
+      <Button
+        isCompact
+        variant="primary"
+        label={t('map.placeDetails')}
+        onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
+        style={styles.button}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   // The gap below the card keeps Google's logo visible, as its terms require.
-  card: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.xxl, maxHeight: '70%' },
+  card: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.xxl, maxHeight: '80%' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

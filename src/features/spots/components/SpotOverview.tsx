@@ -57,7 +57,7 @@ export const SpotOverview = memo(function SpotOverview({ spot }: { spot: Spot })
           <SectionHeader title={t('spots.ownVisits')} detail={String(ownVisits.length)} />
           <RowGroup>
             {ownVisits.slice(0, shownVisitCount).map((visit) => (
-              <VisitRow key={visit.id} visit={visit} />
+              <VisitRow key={visit.id} visit={visit} isTitledByDate />
             ))}
             {ownVisits.length > shownVisitCount && (
               <Button

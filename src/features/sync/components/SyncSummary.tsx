@@ -10,6 +10,7 @@ import { FIXED_COLORS, RADIUS, SPACING } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
 import { useSyncStatus } from '../../../hooks/journal/useJournal';
 import { useSyncProgressText } from '../../../hooks/journal/useSyncProgressText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 interface Summary {
   icon: IconName;
@@ -19,6 +20,7 @@ interface Summary {
 
 export function SyncSummary() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
   const { refusedCount, unreadableCount, hasSyncFailed, upload } = status;
@@ -52,9 +54,11 @@ export function SyncSummary() {
   const { icon, title, message } = getSummary();
   return (
     <NavySurface style={styles.card}>
-      <View style={styles.ring}>
-        <Icon name={icon} size={32} color="accentText" />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.ring}>
+          <Icon name={icon} size={32} color="accentText" />
+        </View>
+      )}
       <Text role="heading" accessibilityLiveRegion="polite" variant="heading" isCentered>
         {title}
       </Text>

@@ -26,7 +26,7 @@ function ActionTile({ icon, label, onPress }: { icon: IconName; label: string; o
   return (
     <Card aria-label={label} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={22} color="accentText" />
-      <Text variant="captionStrong" isCentered maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" isCentered maxFontSizeMultiplier={1.25}>
         {label}
       </Text>
     </Card>
