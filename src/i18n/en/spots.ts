@@ -30,7 +30,7 @@ export const spots = {
     search: 'Search by name',
     notVisited: 'Not yet visited',
     inRange: 'Within {{radius}} km',
-    noneInRange: 'Nothing within {{radius}} km. These are the nearest places.',
+    noneInRange: 'Nothing within {{radius}}\u00A0km. These are the nearest places.',
     noMatch: 'Nothing nearby matches',
     noMatchMessage: 'Try it without the filters.',
     clearFilters: 'Clear filters',
@@ -38,7 +38,7 @@ export const spots = {
     deniedMessage: 'You can still search by name.',
     allow: 'Use my location',
     timedOut: 'Couldn’t find your location',
-    timedOutMessage: 'Check that location is turned on and you can see the sky, or search by name.',
+    timedOutMessage: 'Check that location is turned on, or search by name.',
   },
   bookmarks: {
     empty: 'Nowhere on your list yet',

@@ -26,6 +26,11 @@ export interface PinCluster extends Coordinates {
   pins: [SpotPin, ...SpotPin[]];
 }
 
+interface IndexedPin {
+  pin: SpotPin;
+  pinIndex: number;
+}
+
 /**
  * Returns at most `MAX_MARKER_COUNT` clusters, which hold the pins in and around `viewport`. No two are closer
  * than the viewport's width divided by `markersPerRow`.
@@ -37,45 +42,45 @@ export function clusterPins(
 ): PinCluster[] {
   const maxLatOffset = viewport.latDelta * (0.5 + OVERSCAN);
   const maxLngOffset = viewport.lngDelta * (0.5 + OVERSCAN);
-  const singlePins = pins
-    .filter(
-      ({ spot }) =>
-        Math.abs(spot.lat - viewport.lat) <= maxLatOffset &&
-        Math.abs(spot.lng - viewport.lng) <= maxLngOffset,
-    )
-    .map((pin): PinCluster => ({ lat: pin.spot.lat, lng: pin.spot.lng, pins: [pin] }));
+  const visiblePins = pins.filter(
+    ({ spot }) =>
+      Math.abs(spot.lat - viewport.lat) <= maxLatOffset && Math.abs(spot.lng - viewport.lng) <= maxLngOffset,
+  );
 
   // A tall, narrow viewport is widened to fit the screen.
   const widthDegrees = Math.max(viewport.lngDelta, viewport.latDelta / MAX_HEIGHT_RATIO);
   const minRadiusDegrees = Math.max(widthDegrees / markersPerRow, MIN_RADIUS_DEGREES);
   let radiusDegrees = RADIUS_STEP ** Math.ceil(Math.log(minRadiusDegrees) / Math.log(RADIUS_STEP));
-  let clusters = mergeClusters(singlePins, radiusDegrees);
+  let clusters = clusterByRadius(visiblePins, radiusDegrees);
   while (clusters.length > MAX_MARKER_COUNT) {
-    radiusDegrees *= RADIUS_STEP;
-    clusters = mergeClusters(clusters, radiusDegrees);
+    radiusDegrees *= Math.SQRT2;
+    clusters = clusterByRadius(visiblePins, radiusDegrees);
   }
   return clusters;
 }
 
-/** A merged cluster lies at its members' centre, which can be within `radiusDegrees` of another, so this repeats. */
-function mergeClusters(clusters: PinCluster[], radiusDegrees: number): PinCluster[] {
+function clusterByRadius(pins: readonly SpotPin[], radiusDegrees: number): PinCluster[] {
   // At zoom 0 one tile covers the world, so an extent of 360 gives the radius in degrees of longitude.
-  const index = new Supercluster<PinCluster>({ minZoom: 0, maxZoom: 0, extent: 360, radius: radiusDegrees });
+  const index = new Supercluster<IndexedPin>({ minZoom: 0, maxZoom: 0, extent: 360, radius: radiusDegrees });
   index.load(
-    clusters.map((cluster) => ({
+    pins.map((pin, pinIndex) => ({
       type: 'Feature',
-      properties: cluster,
-      geometry: { type: 'Point', coordinates: [cluster.lng, cluster.lat] },
+      properties: { pin, pinIndex },
+      geometry: { type: 'Point', coordinates: [pin.spot.lng, pin.spot.lat] },
     })),
   );
 
-  const mergedClusters = index.getClusters([-180, -90, 180, 90], 0).map(({ geometry, properties }) => {
-    if (!('cluster' in properties)) return properties;
-    const [lng = 0, lat = 0] = geometry.coordinates;
-    const pins = index.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.pins);
-    return { lat, lng, pins: pins as PinCluster['pins'] };
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ properties }) => {
+    const members =
+      'cluster' in properties
+        ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
+        : [properties];
+    // A cluster forms around its first pin, so the first pins are a radius apart. The centres need not be.
+    const { spot } = members.reduce((first, member) =>
+      member.pinIndex < first.pinIndex ? member : first,
+    ).pin;
+    return { lat: spot.lat, lng: spot.lng, pins: members.map(({ pin }) => pin) as PinCluster['pins'] };
   });
-  return mergedClusters.length < clusters.length ? mergeClusters(mergedClusters, radiusDegrees) : clusters;
 }
 
 /** True when zooming in would not usefully separate `spots`, so the user has to choose from a list. */

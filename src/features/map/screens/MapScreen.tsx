@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { JournalGate } from '../../../components/JournalGate';
 import { ShareCardSheet } from '../../../components/sharing/ShareCardSheet';
-import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
+import { HeaderButton } from '../../../components/ui/HeaderButton';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { useJournalStatus } from '../../../hooks/journal/useJournal';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { MapShareCard } from '../components/MapShareCard';
 import { PinsView } from '../components/PinsView';
 import { PrefecturesView } from '../components/PrefecturesView';
@@ -23,26 +22,18 @@ const MAP_MODES = ['pins', 'prefectures'] as const;
 export function MapScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
   const journalStatus = useJournalStatus();
   // The prefecture map needs no tiles, so it is the one that always works offline.
   const [mode, setMode] = useState<(typeof MAP_MODES)[number]>('prefectures');
   const [isSharing, setIsSharing] = useState(false);
-  const openNearby = () => navigation.navigate('Nearby');
 
   const header = (
     <Header kind="tab" title={t('map.title')}>
-      {hasLargeText ? (
-        <IconButton icon="navigate-outline" label={t('map.nearby')} onPress={openNearby} />
-      ) : (
-        <Button
-          isCompact
-          variant="outline"
-          icon="navigate-outline"
-          label={t('map.nearby')}
-          onPress={openNearby}
-        />
-      )}
+      <HeaderButton
+        icon="navigate-outline"
+        label={t('map.nearby')}
+        onPress={() => navigation.navigate('Nearby')}
+      />
       <IconButton
         icon="share-outline"
         label={t('map.share')}

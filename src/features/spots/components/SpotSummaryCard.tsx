@@ -15,11 +15,14 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { VisitImageView } from '../../../components/visits/VisitImageView';
-import { SPACING } from '../../../constants/theme';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/createFormatter';
+
+const PICTURE_HEIGHT = 170;
+const SEAL_SIZE = 60;
 
 interface SpotSummaryCardProps {
   spot: Spot;
@@ -31,7 +34,7 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
+  const { colors } = useTheme();
   const { uid } = useSession();
   const [isNavigating, setIsNavigating] = useState(false);
 
@@ -42,23 +45,26 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
       ) : (
         <CategoryPicture category={spot.category} style={styles.picture} />
       )}
+      {isVisited && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('spots.visited')}
+          style={[styles.seal, { backgroundColor: colors.surface }]}
+        >
+          <Seal inscription={VISIT_INSCRIPTIONS[spot.category]} size={SEAL_SIZE} />
+        </View>
+      )}
       <View style={styles.body}>
-        <View style={hasLargeText ? styles.stack : styles.row}>
-          <View style={!hasLargeText && styles.names}>
-            <Text role="heading" variant="title">
-              {format.getName(spot)}
-            </Text>
-            <DetailLine selectable variant="body" details={[format.getSecondaryName(spot), spot.nameKana]} />
-          </View>
-          {isVisited && (
-            <View accessible role="img" aria-label={t('spots.visited')} style={styles.seal}>
-              <Seal inscription={VISIT_INSCRIPTIONS[spot.category]} size={56} />
-            </View>
-          )}
+        <View>
+          <Text role="heading" variant="title">
+            {format.getName(spot)}
+          </Text>
+          <DetailLine selectable variant="body" details={[format.getSecondaryName(spot), spot.nameKana]} />
         </View>
         <View style={styles.row}>
           <CategoryIcon category={spot.category} size={20} />
-          <Text variant="captionStrong" style={styles.names}>
+          <Text variant="captionStrong" style={styles.category}>
             {joinDetails(
               t(`common.category.${spot.category}`),
               format.getPrefectureName(spot.prefectureCode),
@@ -90,12 +96,18 @@ export function SpotSummaryCard({ spot, isVisited, ownPhoto }: SpotSummaryCardPr
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', height: 170 },
+  picture: { width: '100%', height: PICTURE_HEIGHT },
   body: { gap: SPACING.sm, padding: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stack: { gap: SPACING.sm },
-  names: { flex: 1 },
-  seal: { alignSelf: 'flex-start', transform: [{ rotate: '8deg' }] },
+  category: { flex: 1 },
+  seal: {
+    position: 'absolute',
+    top: PICTURE_HEIGHT - SEAL_SIZE + SPACING.sm,
+    right: SPACING.lg,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.full,
+    transform: [{ rotate: '8deg' }],
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.xs },
   action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui/Button';
+import { HeaderButton } from '../../../components/ui/HeaderButton';
 
 export type CollectionView = 'list' | 'map';
 
@@ -14,9 +14,7 @@ export function ViewToggle({
   const { t } = useTranslation();
   const otherView = view === 'list' ? 'map' : 'list';
   return (
-    <Button
-      variant="outline"
-      isCompact
+    <HeaderButton
       icon={`${otherView}-outline`}
       label={t(`spots.view.${otherView}`)}
       onPress={() => onChange(otherView)}
