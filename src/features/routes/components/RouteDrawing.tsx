@@ -30,7 +30,7 @@ interface RouteDrawingProps {
 function getDotRadius({ siteCount, region }: Route): number {
   if (siteCount <= 15) return 4.2;
   if (siteCount <= 40) return 2.9;
-  return region === 'nationwide' ? 1.5 : 2.1;
+  return region === 'nationwide' ? 1.6 : 2.3;
 }
 
 /** One path for all of `points`, because each SVG element is a native view and a route has up to 200 sites. */
@@ -62,12 +62,12 @@ export const RouteDrawing = memo(function RouteDrawing({
   const visitedPoints = points.filter(({ spotId }) => visitedSpotIds.has(spotId));
   const unvisitedPoints = points.filter(({ spotId }) => !visitedSpotIds.has(spotId));
 
-  function renderDots(dots: typeof points, fill: string, opacity: number) {
+  function renderDots(dots: typeof points, fill: string) {
     if (dots.length === 0) return null;
     return (
       <>
         <Path d={createDotsPath(dots, dotRadius + DOT_OUTLINE_WIDTH)} fill={FIXED_COLORS.navy} />
-        <Path d={createDotsPath(dots, dotRadius)} fill={fill} fillOpacity={opacity} />
+        <Path d={createDotsPath(dots, dotRadius)} fill={fill} />
       </>
     );
   }
@@ -110,8 +110,8 @@ export const RouteDrawing = memo(function RouteDrawing({
             strokeDasharray={route.isNumbered ? undefined : [2, 3]}
           />
         )}
-        {renderDots(unvisitedPoints, FIXED_COLORS.onNavySecondary, 0.72)}
-        {renderDots(visitedPoints, FIXED_COLORS.gold, 1)}
+        {renderDots(unvisitedPoints, FIXED_COLORS.onNavySecondary)}
+        {renderDots(visitedPoints, FIXED_COLORS.gold)}
         {nextPoint && (
           <Circle
             cx={nextPoint.x}
