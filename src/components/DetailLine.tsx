@@ -5,7 +5,10 @@ import { Text, type TextProps } from './ui/Text';
 
 export type Detail = string | null | undefined | false;
 
-interface DetailLineProps extends Pick<TextProps, 'variant' | 'color' | 'selectable'> {
+interface DetailLineProps extends Pick<
+  TextProps,
+  'variant' | 'color' | 'selectable' | 'maxFontSizeMultiplier'
+> {
   details: readonly Detail[];
 }
 

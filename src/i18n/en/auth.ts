@@ -12,7 +12,7 @@ export const auth = {
   signOut: 'Sign out',
   goToSignUp: 'New here? Create an account',
   signUpTitle: 'Start your book',
-  signUpIntro: 'Your visits and goshuin stay safe when you change phones.',
+  signUpIntro: 'Keep your book when you change phones.',
   or: 'or',
   continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
   agreement: 'By continuing you agree to:',
@@ -31,7 +31,7 @@ export const auth = {
   },
   reset: {
     title: 'Reset password',
-    intro: 'We’ll send you a link for choosing a new password.',
+    intro: 'We’ll send a link to choose a new one.',
     send: 'Send link',
     sentTitle: 'Check your inbox',
     sentMessage: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',

@@ -13,6 +13,7 @@ import { showToast } from '../../../components/ui/Toast';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournal, useOutbox } from '../../../hooks/journal/useJournal';
+import { useProgress } from '../../../hooks/progress/useProgress';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { getEntryKey } from '../../../services/journal/outboxEntries';
 import { VisitDetailBody } from './VisitDetailBody';
@@ -28,6 +29,9 @@ export function OwnVisitDetail({ visit, onDelete }: OwnVisitDetailProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { profile } = useSession();
+  // The profile's figures come from the server, which has not yet counted pending visits.
+  const { spotCount, rank } = useProgress();
+  const author = { ...profile, spotCount, rankLevel: rank.level };
   const { deleteVisit } = useJournal();
   const entry = useOutbox().find((candidate) => getEntryKey(candidate) === visit.id);
 
@@ -67,7 +71,7 @@ export function OwnVisitDetail({ visit, onDelete }: OwnVisitDetailProps) {
           <RefusalPanel entry={entry} refusal={entry.refusal} />
         </Card>
       )}
-      <VisitDetailBody visit={visit} syncState={visit.syncState} author={profile}>
+      <VisitDetailBody visit={visit} syncState={visit.syncState} author={author}>
         {visit.syncState === 'pending' && (
           <Notice icon="cloud-upload-outline" message={t('visits.detail.pending')} />
         )}
