@@ -29,7 +29,7 @@ export const goshuin = {
     create: 'New stamp book',
     createAction: 'Create',
     name: 'Name',
-    namePlaceholder: 'Shikoku, first round',
+    namePlaceholder: 'Shikoku, book 1',
     nameRequired: 'Give the book a name.',
     nameTooLong: 'Use {{max}} characters or fewer.',
     edit: 'Edit stamp book',
@@ -48,8 +48,7 @@ export const goshuin = {
     previous: 'Previous page',
     openVisit: 'Open visit',
     emptyTitle: 'This book is empty',
-    emptyMessage:
-      'Select goshuin in the album and move them here, or choose this book when you record a visit.',
+    emptyMessage: 'Move goshuin here from the album, or choose this book when you record a visit.',
     openAlbum: 'Open the album',
     missingMessage: 'This stamp book has been deleted.',
   },

@@ -4,6 +4,8 @@ export const statistics = {
   byMonth: 'Visits by month',
   byYear: 'Visits by year',
   byCategory: 'Visits by category',
+  visitCount_one: '{{count, number}} visit',
+  visitCount_other: '{{count, number}} visits',
   lastTwelveMonths: '{{visits}} in the last 12 months',
   busiest: 'Busiest: {{period}}',
   since: '{{visits}} since {{year}}',

@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const exporting: JapaneseMessages<typeof english> = {
   title: '記録を書き出す',
-  heading: '記録を手元に残す',
+  heading: '記録を\n手元に残す',
   introduction: '記録と写真をZIPにまとめます。',
   contents: {
     title: 'ファイルの内容',
@@ -23,7 +23,7 @@ export const exporting: JapaneseMessages<typeof english> = {
   absentLists: '御朱印帳などがまだこの端末に同期されていないため、ファイルに含まれない場合があります。',
   start: 'ファイルを作成',
   running: {
-    title: '記録をまとめています',
+    title: '記録を\nまとめています',
     preparing: '記録を書き出しています…',
     progress: '画像 {{processedCount, number}} / {{totalCount, number}}枚',
     missing: '{{count, number}}枚を取得できませんでした',
@@ -33,8 +33,8 @@ export const exporting: JapaneseMessages<typeof english> = {
     keepGoing: '続ける',
   },
   done: {
-    title: 'ファイルができました',
-    incompleteTitle: '一部の画像がありません',
+    title: 'ファイルが\nできました',
+    incompleteTitle: '一部の画像が\nありません',
     imageCount_other: '画像{{count, number}}枚',
     missingTitle_other: '{{count, number}}枚の画像が不足しています',
     missingMessage:
@@ -46,6 +46,6 @@ export const exporting: JapaneseMessages<typeof english> = {
   },
   failedTitle: 'ファイルを作成できませんでした',
   failedMessage: '端末の空き容量を確認して、もう一度お試しください。',
-  emptyTitle: '書き出す記録がありません',
+  emptyTitle: '書き出す記録が\nありません',
   emptyMessage: '記録をつけると、\nここからファイルに書き出せます。',
 };

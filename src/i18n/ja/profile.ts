@@ -23,7 +23,7 @@ export const profile: JapaneseMessages<typeof english> = {
     deleteAccount: 'アカウントを削除',
   },
   empty: {
-    title: 'まだ記録がありません',
+    title: 'まだ記録が\nありません',
     own: '神社やお寺、お城を訪れたら、\n最初の記録を残しましょう。',
     other: '{{name}}さんが公開している\n記録はまだありません。',
     record: '最初の記録をつける',
@@ -34,13 +34,13 @@ export const profile: JapaneseMessages<typeof english> = {
     failed: 'フォローを更新できませんでした。オフラインか、このユーザーをフォローできない可能性があります。',
   },
   followList: {
-    empty: { followers: 'フォロワーはまだいません', following: 'フォロー中の人はいません' },
+    empty: { followers: 'フォロワーは\nまだいません', following: 'フォロー中の\n人はいません' },
     emptyMessage: 'タイムラインで、\nめぐり仲間を見つけましょう。',
     browse: 'タイムラインへ',
   },
   blocked: {
     title: 'ブロックリスト',
-    emptyTitle: 'ブロック中の人はいません',
+    emptyTitle: 'ブロック中の\n人はいません',
     emptyMessage: '相手のプロフィールや記録の\nメニューからブロックできます。',
     profileTitle: '{{name}}さんを\nブロック中です',
     profileMessage: '記録やお知らせは表示されません。\nフォローやいいねも届きません。',

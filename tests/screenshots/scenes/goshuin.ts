@@ -24,6 +24,7 @@ async function selectGoshuin(app: OpenedApp): Promise<void> {
 
 async function createBook(app: OpenedApp, name: string): Promise<void> {
   await openBooks(app);
+  await app.waitUntilLoaded();
   await app.setOffline(true);
   await app.press(app.t('goshuin.books.create'));
   await app.fill(app.t('goshuin.books.name'), name);

@@ -2,6 +2,7 @@ import type { AlbumEntry } from '@meguricho/domain/goshuin/album';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DetailLine } from '../../../components/DetailLine';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -31,7 +32,7 @@ export const GoshuinTile = memo(function GoshuinTile({
   const { colors } = useTheme();
   const { goshuin, visit } = entry;
   const { spotName, typeLabel } = useEntryLabels(entry);
-  const caption = joinDetails(format.formatShortDate(visit.visitDate), typeLabel);
+  const details = [format.formatShortDate(visit.visitDate), typeLabel];
   const isSelecting = isSelected !== undefined;
 
   return (
@@ -39,7 +40,7 @@ export const GoshuinTile = memo(function GoshuinTile({
       testID="goshuin-tile"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={joinDetails(spotName, caption)}
+      aria-label={joinDetails(spotName, ...details)}
       onPress={() => onPress(entry)}
       onLongPress={() => onLongPress(entry)}
       style={styles.tile}
@@ -54,21 +55,19 @@ export const GoshuinTile = memo(function GoshuinTile({
         />
       </View>
       <View>
-        <Text variant="name" maxFontSizeMultiplier={1.4} numberOfLines={2}>
-          {spotName}
-        </Text>
-        <View style={styles.caption}>
-          <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary" style={styles.text}>
-            {caption}
+        <View style={styles.nameRow}>
+          <Text variant="name" maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.name}>
+            {spotName}
           </Text>
           {isSelecting && (
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
+              size={22}
               color={isSelected ? 'primary' : 'borderStrong'}
             />
           )}
         </View>
+        <DetailLine details={details} maxFontSizeMultiplier={1.6} />
       </View>
     </Touchable>
   );
@@ -83,6 +82,6 @@ const styles = StyleSheet.create({
     boxShadow: CARD_SHADOW,
   },
   image: { flex: 1, borderRadius: PAGE_RADIUS },
-  caption: { flexDirection: 'row', gap: SPACING.xs },
-  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', gap: SPACING.xs },
+  name: { flex: 1 },
 });

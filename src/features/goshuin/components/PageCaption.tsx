@@ -17,9 +17,9 @@ export function PageCaption({ entry }: { entry: AlbumEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { spotName, typeLabel } = useEntryLabels(entry);
+  const { spotName, secondaryName, typeLabel } = useEntryLabels(entry);
   const { id: visitId, visitDate, prefectureCode } = entry.visit;
-  const details = joinDetails(format.getPrefectureName(prefectureCode), typeLabel);
+  const details = joinDetails(secondaryName, format.getPrefectureName(prefectureCode), typeLabel);
   const dates = joinDetails(format.formatDate(visitDate), formatEraDate(visitDate));
 
   return (
@@ -35,12 +35,17 @@ export function PageCaption({ entry }: { entry: AlbumEntry }) {
         </Text>
         <Icon name="chevron-forward" size={16} color="accentText" />
       </View>
-      <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {details}
-      </Text>
-      <Text variant="caption" color="textSecondary" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {dates}
-      </Text>
+      {[details, dates].map((line, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {line}
+        </Text>
+      ))}
     </Touchable>
   );
 }

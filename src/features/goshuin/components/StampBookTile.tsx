@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DetailLine } from '../../../components/DetailLine';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -40,21 +41,19 @@ export function StampBookTile({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = stampBook?.name ?? t('goshuin.books.none');
-  const caption = joinDetails(t('goshuin.books.pageCount', { count: pages.length }), formatYearRange(pages));
+  const details = [t('goshuin.books.pageCount', { count: pages.length }), formatYearRange(pages)];
 
   return (
     <View>
       <Touchable
-        aria-label={joinDetails(name, caption)}
+        aria-label={joinDetails(name, ...details)}
         onPress={() => navigation.navigate('StampBookReader', { stampBookId: stampBook?.id ?? null })}
       >
         <StampBookCover clothColor={getClothColor(stampBook)} />
         <Text variant="name" maxFontSizeMultiplier={1.4} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.6} color="textSecondary">
-          {caption}
-        </Text>
+        <DetailLine details={details} maxFontSizeMultiplier={1.6} />
       </Touchable>
       {stampBook && (
         <View style={styles.editButton}>

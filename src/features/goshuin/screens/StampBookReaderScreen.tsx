@@ -41,8 +41,10 @@ export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'St
   }
 
   const skeleton = (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
       <SkeletonBlock radius={PAGE_RADIUS} style={styles.skeletonPage} />
+      <SkeletonBlock width="40%" height={20} />
+      <SkeletonBlock width="60%" height={10} />
     </Skeleton>
   );
 
@@ -58,5 +60,6 @@ export function StampBookReaderScreen({ navigation, route }: RootScreenProps<'St
 }
 
 const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center' },
   skeletonPage: { height: 'auto', aspectRatio: PAGE_ASPECT_RATIO },
 });

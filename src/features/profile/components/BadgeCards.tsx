@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { BadgeTile } from '../../../components/badges/BadgeTile';
 import { formatRemaining } from '../../../components/badges/formatRemaining';
 import { Card } from '../../../components/ui/Card';
-import { Paragraph } from '../../../components/ui/Paragraph';
+import { Text } from '../../../components/ui/Text';
 import { SPACING } from '../../../constants/theme';
 import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
@@ -44,9 +44,13 @@ export function BadgeStrip({ badges, nextGoal, emptyMessage, onPress }: BadgeStr
         <BadgeTile badge={nextGoal.badge} isLocked caption={formatRemaining(nextGoal, t)} {...tileProps} />
       )}
       {badges.length === 0 && (
-        <Paragraph color="textSecondary" style={[styles.emptyMessage, hasLargeText && styles.fullWidth]}>
+        <Text
+          color="textSecondary"
+          isCentered={!nextGoal || hasLargeText}
+          style={[styles.emptyMessage, hasLargeText && styles.fullWidth]}
+        >
           {emptyMessage}
-        </Paragraph>
+        </Text>
       )}
     </Card>
   );

@@ -50,7 +50,7 @@ export function CategoryChart({ buckets }: { buckets: readonly VisitBucket<SpotC
               <Text variant="bodyStrong">{t(`common.category.${key}`)}</Text>
               <Text variant="caption" color="textSecondary">
                 {joinDetails(
-                  t('common.visitCount', { count: visitCount }),
+                  t('statistics.visitCount', { count: visitCount }),
                   `${Math.round((visitCount / totalCount) * 100)}%`,
                 )}
               </Text>

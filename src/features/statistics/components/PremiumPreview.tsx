@@ -75,6 +75,6 @@ export function PremiumPreview() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.card },
-  benefit: { flexDirection: 'row', gap: SPACING.md },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   benefitText: { flex: 1 },
 });

@@ -46,7 +46,7 @@ export function VisitBarChart({
     .map(({ key, visitCount }) =>
       t('statistics.chartEntry', {
         period: formatPeriod(key),
-        visits: t('common.visitCount', { count: visitCount }),
+        visits: t('statistics.visitCount', { count: visitCount }),
       }),
     )
     .join(', ');

@@ -27,7 +27,7 @@ export function VisitCharts() {
 
   const formatYear = (year: string) => t('statistics.year', { year });
   const formatTotal = (buckets: readonly VisitBucket[]) =>
-    t('common.visitCount', { count: sumVisitCounts(buckets) });
+    t('statistics.visitCount', { count: sumVisitCounts(buckets) });
 
   function formatBusiest(buckets: readonly VisitBucket[], formatPeriod: (key: string) => string) {
     const busiest = findBusiestBucket(buckets);
