@@ -1,5 +1,6 @@
 import { doc, setDoc, Timestamp } from 'firebase/firestore';
 
+import type { OpenedApp } from '../../browser/openApp';
 import { adminFirestore } from '../../support/admin';
 import { getSpot } from '../../support/catalogSpots';
 import { seedVisit } from '../../support/seedVisit';
@@ -33,14 +34,18 @@ async function createUserWithActivity() {
   return user;
 }
 
+async function openActivities(app: OpenedApp) {
+  await app.navigate('Activity');
+  await app.waitFor(app.t('activity.unread'));
+}
+
 export const scenes: Scene[] = [
-  { name: 'list', user: createUserWithActivity, run: (app) => app.navigate('Activity') },
+  { name: 'list', user: createUserWithActivity, run: openActivities },
   {
     name: 'offline',
     user: createUserWithActivity,
     async run(app) {
-      await app.navigate('Activity');
-      await app.waitFor(app.t('activity.unread'));
+      await openActivities(app);
       await app.setOffline(true);
     },
   },

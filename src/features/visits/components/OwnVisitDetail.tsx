@@ -29,9 +29,9 @@ export function OwnVisitDetail({ visit, onDelete }: OwnVisitDetailProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { profile } = useSession();
-  // The profile's figures come from the server, which has not yet counted pending visits.
-  const { spotCount, rank } = useProgress();
-  const author = { ...profile, spotCount, rankLevel: rank.level };
+  // The profile's `spotCount` comes from the server, which has not yet counted pending visits.
+  const { spotCount } = useProgress();
+  const author = { ...profile, spotCount };
   const { deleteVisit } = useJournal();
   const entry = useOutbox().find((candidate) => getEntryKey(candidate) === visit.id);
 
