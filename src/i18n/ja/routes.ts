@@ -71,7 +71,7 @@ export const routes: JapaneseMessages<typeof english> = {
     selectUnvisited: '未訪問をすべて選択',
     clearSelection: '選択を解除',
     save_other: '{{count, number}}件を保存',
-    sameDay_other: '{{count, number}}か所はこの日に記録済みです。',
+    sameDay_other: '{{count, number}}か所はこの日に記録済み',
     skipSameDay_other: '除外する',
     beforeCircuit: '開始日より前の日付のため、前の周回の記録になります。',
   },

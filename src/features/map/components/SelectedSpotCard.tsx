@@ -35,10 +35,10 @@ export function SelectedSpotCard({ spot, onClose }: { spot: Spot; onClose: () =>
       <ScrollView>
         <View style={styles.heading}>
           <View style={styles.fill}>
-            <Text role="heading" variant="subheading">
+            <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.3}>
               {format.getName(spot)}
             </Text>
-            <DetailLine details={[format.formatSpotSubtitle(spot), status]} />
+            <DetailLine maxFontSizeMultiplier={1.4} details={[format.formatSpotSubtitle(spot), status]} />
           </View>
           <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
         </View>
