@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { VisitThumbnail } from '../../../components/visits/VisitThumbnail';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../i18n/createFormatter';
 import type { DocumentRecord, OutboxEntry, SaveEntry } from '../../../services/journal/outboxEntries';
 import { applyEntry } from '../../../services/journal/pendingVisits';
@@ -19,12 +20,13 @@ const COLLECTION_ICONS: Record<DocumentRecord['collection'], IconName> = {
 function SaveEntryRow({ entry }: { entry: SaveEntry }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const visit = applyEntry(entry);
   const spot = useCatalog().getSpot(visit.spotId);
 
   return (
     <ListRow
-      leading={<VisitThumbnail visit={visit} size={36} />}
+      leading={!hasLargeText && <VisitThumbnail visit={visit} size={36} />}
       title={format.getVisitTitle(visit, spot)}
       subtitle={joinDetails(t(`sync.entries.${entry.kind}`), format.formatShortDate(visit.visitDate))}
     />
