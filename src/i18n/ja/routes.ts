@@ -34,7 +34,7 @@ export const routes: JapaneseMessages<typeof english> = {
     title: '近くの巡礼',
     distance: 'ここから{{distance}}',
     status: {
-      undetermined: '近くの巡礼を探す',
+      undetermined: '近くで探す',
       locating: '近くの巡礼を探しています…',
       located: '{{distance}}以内に未訪問の巡礼地はありません',
       denied: '位置情報をオンにして探す',

@@ -38,7 +38,10 @@ export function SelectedSpotCard({ spot, onClose }: { spot: Spot; onClose: () =>
             <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.3}>
               {format.getName(spot)}
             </Text>
-            <DetailLine maxFontSizeMultiplier={1.4} details={[format.formatSpotSubtitle(spot), status]} />
+            <DetailLine
+              maxFontSizeMultiplier={1.4}
+              details={[format.getSecondaryName(spot), format.getPrefectureName(spot.prefectureCode), status]}
+            />
           </View>
           <IconButton isPlain icon="close" label={t('common.close')} onPress={onClose} />
         </View>
