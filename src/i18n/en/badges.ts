@@ -7,7 +7,7 @@ export const badges = {
   earned: 'Earned',
   earnedOn: 'Earned on {{date}}',
   earnedCount: '{{earnedCount}} of {{totalCount}} earned',
-  notVisited: 'Not visited yet',
+  notVisited: 'Not visited',
   remaining: '{{count, number}} to go',
   needsPremium: 'Premium',
   requirement: {
@@ -18,7 +18,7 @@ export const badges = {
     allPrefectures: 'Record a visit in each of Japan’s 47 prefectures.',
   },
   routeCompleted: 'You’ve completed this route. Its badge is yours as soon as you join Premium.',
-  routesArePremium: 'Route badges come with Premium. Every route you complete is remembered until then.',
+  routesArePremium: 'Route badges come with Premium. Routes you complete before then count too.',
   seePremium: 'See Premium',
   openRoute: 'Open route',
   openVisits: 'See my visits there',

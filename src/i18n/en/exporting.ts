@@ -1,11 +1,11 @@
 export const exporting = {
   title: 'Export',
-  heading: 'Take your journal with you',
-  introduction: 'All your visits and photos in one ZIP file.',
+  heading: 'Keep your own copy',
+  introduction: 'Your whole journal in one ZIP file.',
   contents: {
     title: 'In the file',
     visits: 'Visits',
-    visitsDetail: 'A spreadsheet for Excel, and JSON',
+    visitsDetail: 'CSV for Excel, and JSON',
     photos: 'Photos',
     goshuin: 'Goshuin',
     imagesDetail: 'Full size, named by date and place',
@@ -14,7 +14,7 @@ export const exporting = {
   },
   privateNote: 'The file includes your private visits, so take care who you send it to.',
   downloadNote: 'Photos that aren’t on this phone are downloaded, so Wi-Fi is best.',
-  offlineNote: 'You’re offline, so photos that aren’t on this phone will be left out.',
+  offlineNote: 'Photos that aren’t on this phone will be left out.',
   absentVisits_one: '{{count, number}} visit hasn’t reached this phone yet and would be left out.',
   absentVisits_other: '{{count, number}} visits haven’t reached this phone yet and would be left out.',
   absentLists: 'Your stamp books and lists haven’t reached this phone yet and may be left out.',
@@ -46,5 +46,5 @@ export const exporting = {
   failedTitle: 'Couldn’t create the export',
   failedMessage: 'Check that your phone has enough free space, then try again.',
   emptyTitle: 'Nothing to export yet',
-  emptyMessage: 'Once you have recorded a visit, you can take a copy of your journal from here.',
+  emptyMessage: 'Record a visit, then take a copy of your journal from here.',
 };

@@ -17,7 +17,7 @@ export const badges: JapaneseMessages<typeof english> = {
     prefecture: '{{name}}で\n記録をつけると\n獲得できます。',
     count_other: '{{count, number}}か所を巡ると\n獲得できます。',
     route: 'すべて巡ると\n獲得できます。',
-    allPrefectures: '47都道府県を\nすべて訪れると\n獲得できます。',
+    allPrefectures: '全国を巡ると\n獲得できます。',
   },
   routeCompleted: 'この巡礼は達成済みです。\nプレミアムに登録すると、\nすぐにバッジを受け取れます。',
   routesArePremium: '巡礼バッジはプレミアムの特典です。登録前に達成した分も対象です。',

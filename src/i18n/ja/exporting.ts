@@ -17,7 +17,7 @@ export const exporting: JapaneseMessages<typeof english> = {
   },
   privateNote: '非公開の記録も含まれます。送り先にご注意ください。',
   downloadNote: 'この端末にない写真はダウンロードするため、Wi-Fiでの利用をおすすめします。',
-  offlineNote: 'オフラインのため、この端末にない写真は含まれません。',
+  offlineNote: 'この端末にない写真は含まれません。',
   absentVisits_other:
     '{{count, number}}件の記録がまだこの端末に同期されていないため、ファイルに含まれません。',
   absentLists: '御朱印帳などがまだこの端末に同期されていないため、ファイルに含まれない場合があります。',
@@ -27,7 +27,7 @@ export const exporting: JapaneseMessages<typeof english> = {
     preparing: '記録を書き出しています…',
     progress: '画像 {{processedCount, number}} / {{totalCount, number}}枚',
     missing: '{{count, number}}枚を取得できませんでした',
-    hint: '完了するまで、\nアプリを開いたままにしてください。',
+    hint: 'アプリを閉じずに\nお待ちください。',
     stopTitle: '書き出しを\n中止しますか？',
     stop: '中止する',
     keepGoing: '続ける',

@@ -35,7 +35,7 @@ export function ExportOverview({ source, hasFailed }: { source: ExportSource; ha
           action={{ label: t('sync.syncNow'), onPress: syncNow }}
         />
       )}
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t('exporting.offlineNote')} />}
+      {!isOnline && <Notice icon="images-outline" message={t('exporting.offlineNote')} />}
       <EmptyState picture="book" title={t('exporting.heading')} message={t('exporting.introduction')} />
       <ExportContents source={source} />
       {isOnline && (
