@@ -1,4 +1,5 @@
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import type { AppServices } from '../../src/services/AppServices';
@@ -26,6 +27,7 @@ export interface DevEnvironment {
   pushService: FakePushService;
   isAutomated: boolean;
   signIn: (email: string, password: string) => Promise<void>;
+  disconnectFirestore: () => Promise<void>;
 }
 
 function trustDemoImages(store: MediaStore, baseUrl: string): MediaStore {
@@ -79,6 +81,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
       await signOut(firebase.auth);
       await signInWithEmailAndPassword(firebase.auth, email, password);
     },
+    disconnectFirestore: () => disableNetwork(firebase.firestore),
   };
   return globalThis.devEnvironment;
 }

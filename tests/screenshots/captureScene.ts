@@ -48,6 +48,8 @@ export async function captureScene(browser: Browser, scene: Scene, variant: Vari
     const outputPaths: string[] = [];
     for (const width of variant.widths) {
       await app.setPhoneWidth(width);
+      // Chromium drops a theme's change event when a render reads the media query first.
+      await app.waitUntilSettled();
       for (const theme of variant.themes) {
         await page.emulateMedia({ colorScheme: theme });
         // The page learns of the new theme in its next frame.
@@ -68,6 +70,8 @@ export async function captureScene(browser: Browser, scene: Scene, variant: Vari
     await page.screenshot({ path: getOutputPath(scene, variant, 'failed') });
     throw app.pageErrors[0] ?? error;
   } finally {
+    // The emulator would keep writing to the closed page's listeners, and stall the other scenes.
+    await page.evaluate(() => globalThis.devEnvironment.disconnectFirestore());
     await page.close();
   }
 }
