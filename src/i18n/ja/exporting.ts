@@ -4,7 +4,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 export const exporting: JapaneseMessages<typeof english> = {
   title: '記録を書き出す',
   heading: '記録を\n手元に残す',
-  introduction: '記録と写真をZIPにまとめます。',
+  introduction: '記録と写真を\nZIPで保存します。',
   contents: {
     title: 'ファイルの内容',
     visits: '記録',
@@ -36,10 +36,10 @@ export const exporting: JapaneseMessages<typeof english> = {
     title: 'ファイルが\nできました',
     incompleteTitle: '一部の画像が\nありません',
     imageCount_other: '画像{{count, number}}枚',
-    missingTitle_other: '{{count, number}}枚の画像が不足しています',
+    missingTitle_other: '{{count, number}}枚の画像が不足',
     missingMessage:
       '通信状況を確認して、もう一度作成してください。不足している画像は missing-images.txt に記載しています。',
-    hint: 'アプリの外に保存しましょう。',
+    hint: 'アプリの外に\n保存しましょう。',
     share: '保存・共有',
     again: 'もう一度作成',
     shareFailed: '共有画面を開けませんでした。もう一度お試しください。',

@@ -3,7 +3,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 
 export const profile: JapaneseMessages<typeof english> = {
   rank: '{{rank}} · レベル{{level}}',
-  toNextRank_other: '「{{rank}}」まであと{{count, number}}か所',
+  toNextRank_other: '{{rank}}まであと{{count, number}}か所',
   highestRank: '最高ランクに到達しました',
   count: { visits: '記録', places: 'スポット' },
   relation: { followers: 'フォロワー', following: 'フォロー中' },

@@ -67,7 +67,7 @@ export function BadgeSheet({ goal, earnedDate, onClose }: BadgeSheetProps) {
     <Sheet isVisible onClose={onClose} footer={footer}>
       <View style={styles.content}>
         <BadgeSeal badge={badge} isLocked={status !== 'earned'} size={132} />
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" variant="title" isCentered maxFontSizeMultiplier={1.2}>
           {name}
         </Text>
         <Paragraph color="textSecondary">

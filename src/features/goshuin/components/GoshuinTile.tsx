@@ -56,7 +56,12 @@ export const GoshuinTile = memo(function GoshuinTile({
       </View>
       <View>
         <View style={styles.nameRow}>
-          <Text variant="name" maxFontSizeMultiplier={1.3} numberOfLines={2} style={styles.name}>
+          <Text
+            variant="name"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={isSelecting ? 1 : 2}
+            style={styles.name}
+          >
             {spotName}
           </Text>
           {isSelecting && (
