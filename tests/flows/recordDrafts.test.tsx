@@ -25,6 +25,27 @@ it('restores the note and photos after the app is killed', async () => {
   expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
 });
 
+it('keeps a photo that was still being prepared when the user chose to wait instead of closing', async () => {
+  const { user, phone } = await launchWithForm();
+  const { encodeJpeg } = phone.imageLibrary;
+  let startEncoding = () => {};
+  jest.spyOn(phone.imageLibrary, 'encodeJpeg').mockImplementationOnce(async (...args) => {
+    await new Promise<void>((resolve) => (startEncoding = resolve));
+    return encodeJpeg(...args);
+  });
+  phone.imageLibrary.queueImages(1);
+  await pressButton('Photos: add from library');
+  await screen.findByLabelText('Preparing the picture');
+
+  await pressButton('Close');
+  await pressDialogButton('Wait');
+  startEncoding();
+
+  await waitFor(async () =>
+    expect(await readDrafts(phone.keyValueStore, user.uid)).toMatchObject([{ values: { photos: [{}] } }]),
+  );
+});
+
 it('removes the draft of a saved visit', async () => {
   const { user, phone } = await launchWithForm();
 

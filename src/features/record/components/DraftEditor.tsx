@@ -15,6 +15,7 @@ import { useLoadSpots } from '../../../hooks/catalog/useSpot';
 import { useSpotRequests } from '../../../hooks/catalog/useSpotRequests';
 import { useSaveVisits } from '../../../hooks/journal/useSaveVisits';
 import { useConfirm } from '../../../hooks/useConfirm';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { useDraftAutosave } from '../hooks/useDraftAutosave';
 import { useSubmitVisit } from '../hooks/useSubmitVisit';
@@ -61,6 +62,13 @@ export function DraftEditor({
     form,
     isWaitingForSpot: request !== undefined,
     onDraftRemoved: onStartNewDraft,
+  });
+
+  useLeaveGuard(images.isPreparing, {
+    title: t('record.images.leaveTitle'),
+    message: t('record.images.leaveMessage'),
+    confirmLabel: t('record.images.leave'),
+    cancelLabel: t('record.images.wait'),
   });
 
   const applyIncomingSpot = useEffectEvent((nextSpotId: string) => {
