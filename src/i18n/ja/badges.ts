@@ -4,7 +4,7 @@ import type { JapaneseMessages } from '../JapaneseMessages';
 export const badges: JapaneseMessages<typeof english> = {
   title: 'バッジ',
   seeAll: 'すべて見る（{{count, number}}）',
-  none: 'バッジはまだありません',
+  none: 'まだありません',
   firstBadgeHint: '最初の記録で\nバッジを獲得。',
   group: { prefectures: '都道府県', routes: '巡礼', milestones: '節目' },
   earned: '獲得済み',
