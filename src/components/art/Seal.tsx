@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ColorName } from '../../constants/theme';
@@ -16,7 +17,7 @@ interface SealProps {
 }
 
 /** A round seal with a vertical brush inscription. Decorative: show its name beside it. */
-export function Seal({ inscription, color = 'seal', size = 64 }: SealProps) {
+export const Seal = memo(function Seal({ inscription, color = 'seal', size = 64 }: SealProps) {
   const inkColor = useTheme().colors[color];
   const characters = Array.from(inscription);
   const glyphSize = GLYPH_SIZE_BY_LENGTH[characters.length] ?? 0;
@@ -39,4 +40,4 @@ export function Seal({ inscription, color = 'seal', size = 64 }: SealProps) {
       ))}
     </Svg>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { RANKS, type Rank } from '@meguricho/domain/progress/rank';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { joinDetails } from '../../../i18n/createFormatter';
 const MIN_ITEM_WIDTH = 114;
 
 /** The user's rank, the progress to the next one, and the list of all ranks. */
-export function RankCard() {
+export const RankCard = memo(function RankCard() {
   const { t } = useTranslation();
   const { rank, spotCount } = useProgress();
 
@@ -37,7 +38,7 @@ export function RankCard() {
       </View>
     </NavySurface>
   );
-}
+});
 
 function RankListItem({ rank, isReached }: { rank: Rank; isReached: boolean }) {
   const { t } = useTranslation();

@@ -18,11 +18,11 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import type { RootScreenProps } from '../../../navigation/routeParams';
 import { useDraftAutosave } from '../hooks/useDraftAutosave';
-import { useSubmitVisit } from '../hooks/useSubmitVisit';
 import { useVisitEditor } from '../hooks/useVisitEditor';
 import { DraftSpotStep } from './DraftSpotStep';
 import { RequestedSpot } from './RequestedSpot';
 import type { VisitResult } from './ResultSheet';
+import { SaveButton } from './SaveButton';
 import { VisitFields } from './VisitFields';
 
 interface DraftEditorProps {
@@ -84,13 +84,13 @@ export function DraftEditor({
     if (incomingSpotId) applyIncomingSpot(incomingSpotId);
   }, [incomingSpotId]);
 
-  const { submitVisit, isSubmitting } = useSubmitVisit(form, async (values: VisitFormValues) => {
+  async function saveDraft(values: VisitFormValues) {
     if (!spot) return;
     const content = { ...values, ...getVisitSpotFields(spot), note: values.note.trim() };
     const outcome = await saveVisits([{ id: draft.id, content }]);
     removeStoredDraft();
     onSaved({ spot, visitDate: values.visitDate, outcome });
-  });
+  }
 
   async function discardDraft() {
     const isConfirmed = await confirm({
@@ -133,11 +133,7 @@ export function DraftEditor({
       }
       footer={
         spot ? (
-          <Button
-            label={t('record.save')}
-            isLoading={isSubmitting || images.isPreparing}
-            onPress={submitVisit}
-          />
+          <SaveButton editor={editor} label={t('record.save')} onSave={saveDraft} />
         ) : (
           <Button
             variant="primary"

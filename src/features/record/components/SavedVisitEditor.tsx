@@ -1,12 +1,11 @@
 import { getVisitSpotFields } from '@meguricho/domain/visits/spotFields';
 import type { Visit } from '@meguricho/domain/visits/visit';
-import { toVisitFormValues } from '@meguricho/domain/visits/visitForm';
+import { toVisitFormValues, type VisitFormValues } from '@meguricho/domain/visits/visitForm';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
@@ -15,8 +14,8 @@ import { useJournal } from '../../../hooks/journal/useJournal';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormat } from '../../../hooks/useFormat';
 import { useEditAutosave } from '../hooks/useEditAutosave';
-import { useSubmitVisit } from '../hooks/useSubmitVisit';
 import { useVisitEditor } from '../hooks/useVisitEditor';
+import { SaveButton } from './SaveButton';
 import { SpotCard } from './SpotCard';
 import { SpotChooser } from './SpotChooser';
 import { VisitFields } from './VisitFields';
@@ -46,12 +45,12 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  const { submitVisit, isSubmitting } = useSubmitVisit(form, async ({ spotId, ...values }) => {
+  async function saveChanges({ spotId, ...values }: VisitFormValues) {
     const spotFields = spot && spotId !== original.spotId ? getVisitSpotFields(spot) : {};
     await journal.editVisit(original.id, { ...values, ...spotFields }, original);
     showToast('success', t('record.changesSaved'));
     setIsSaved(true);
-  });
+  }
 
   if (editor.isChangingSpot) return <SpotChooser editor={editor} />;
 
@@ -59,13 +58,7 @@ export function SavedVisitEditor({ visit }: { visit: Visit }) {
     <Screen
       isScrollable
       header={<Header kind="modal" title={t('record.editTitle')} />}
-      footer={
-        <Button
-          label={t('record.saveChanges')}
-          isLoading={isSubmitting || images.isPreparing}
-          onPress={submitVisit}
-        />
-      }
+      footer={<SaveButton editor={editor} label={t('record.saveChanges')} onSave={saveChanges} />}
     >
       {isRestored && <Notice icon="create-outline" message={t('record.changesRestored')} />}
       <VisitFields

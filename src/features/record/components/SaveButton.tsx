@@ -4,11 +4,19 @@ import { useFormState, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { Button } from '../../../components/ui/Button';
 import { showToast } from '../../../components/ui/Toast';
-import type { VisitForm } from './useVisitForm';
+import type { VisitEditor } from '../hooks/useVisitEditor';
 
-/** Validates the form and calls `save`, one run at a time. When `save` rejects, the form keeps its values. */
-export function useSubmitVisit(form: VisitForm, save: (values: VisitFormValues) => Promise<void>) {
+interface SaveButtonProps {
+  editor: VisitEditor;
+  label: string;
+  /** When it rejects, the form keeps its values. */
+  onSave: (values: VisitFormValues) => Promise<void>;
+}
+
+/** Validates the form and calls `onSave`, one run at a time. Only this button renders for the submission's state. */
+export function SaveButton({ editor: { form, images }, label, onSave }: SaveButtonProps) {
   const { t } = useTranslation();
   const { isSubmitting } = useFormState({ control: form.control });
   // A second tap can arrive before `isSubmitting` has disabled the button.
@@ -25,12 +33,12 @@ export function useSubmitVisit(form: VisitForm, save: (values: VisitFormValues) 
     isLocked.current = true;
     Keyboard.dismiss();
     try {
-      await form.handleSubmit(save, showInvalidFields)();
+      await form.handleSubmit(onSave, showInvalidFields)();
     } catch {
       showToast('error', t('common.saveFailed'));
     }
     isLocked.current = false;
   }
 
-  return { submitVisit, isSubmitting };
+  return <Button label={label} isLoading={isSubmitting || images.isPreparing} onPress={submitVisit} />;
 }
