@@ -31,7 +31,9 @@ it('signs up, records a visit offline with photos and a goshuin, sees the progre
   await app.waitFor('Pending');
 
   await app.setOffline(false);
-  await app.find('Pending').waitFor({ state: 'hidden', timeout: 60_000 });
   await app.navigate('SyncStatus');
-  await app.waitFor('Everything is synced');
-}, 120_000);
+  await app.find('Everything is synced').waitFor({ timeout: 60_000 });
+  // The Timeline tab keeps its pending card until it is selected.
+  await app.navigate('Tabs', { screen: 'Timeline' }, { pop: true });
+  await app.find('Pending').waitFor({ state: 'hidden' });
+});
