@@ -62,7 +62,8 @@ describe('pins', () => {
 
     fireEvent.press(screen.getByTestId('map-marker'));
 
-    expect(screen.getByText('2 visits')).toBeOnTheScreen();
+    for (const detail of ['善通寺 ·', 'Kagawa ·', '2 visits'])
+      expect(screen.getByText(detail)).toBeOnTheScreen();
   });
 
   it.each(['kagawa-jinne-in', 'kagawa-kannon-ji'])(

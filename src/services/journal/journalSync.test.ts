@@ -36,7 +36,8 @@ describe('two phones', () => {
     phone.setOffline(false);
     await syncPhones(phone);
 
-    expect(server.visitHistory.filter(({ isPrivate }) => !isPrivate)).toHaveLength(1);
+    // Going private is two writes: the flag alone, and then the edit.
+    expect(server.visitHistory.map(({ isPrivate }) => isPrivate)).toEqual([true, false, true, true]);
     expect(server.listVisits()).toMatchObject([{ isPrivate: true }]);
   });
 
