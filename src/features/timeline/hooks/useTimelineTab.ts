@@ -13,11 +13,13 @@ export function useTimelineTab(
 ): { list: PagedList<CardVisit>; hasFollowees: boolean } {
   const isFollowing = tab === 'following';
   const { userIds, isError, refetch } = useRelatedUserIds('followees', { isEnabled: isFollowing });
-  const scope = useMemo(() => {
-    if (!isFollowing) return { filter };
-    // Sorted, so that the stored ids and the server's give the same query key.
-    return userIds ? { filter, userIds: [...userIds].sort() } : null;
-  }, [isFollowing, filter, userIds]);
+  const allScope = useMemo(() => ({ filter }), [filter]);
+  // Sorted, so that the stored ids and the server's give the same query key.
+  const followingScope = useMemo(
+    () => (userIds ? { filter, userIds: [...userIds].sort() } : null),
+    [filter, userIds],
+  );
+  const scope = isFollowing ? followingScope : allScope;
   const list = useTimeline(tab, scope);
 
   return {
