@@ -7,7 +7,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
 import { getUserKey, readStoredValue, writeStoredValue } from '../services/storage/storedValues';
 
-/** Returns what `useStoredCopy` last stored: undefined while reading, and null when nothing is stored. */
+/** Returns what `usePersistValue` last stored: undefined while reading, and null when nothing is stored. */
 export function useStoredValue<Value>(
   storageName: string,
   schema: z.ZodType<Value>,
@@ -25,16 +25,11 @@ export function useStoredValue<Value>(
   return storedValue;
 }
 
-/** Stores each `fetchedValue` on the device and returns the last one stored, for a launch without a connection. */
-export function useStoredCopy<Value>(
-  storageName: string,
-  schema: z.ZodType<Value>,
-  fetchedValue: Value | undefined,
-): Value | null | undefined {
+/** Stores each `fetchedValue` on the device. For a caller that needs `useStoredValue` before it fetches. */
+export function usePersistValue(storageName: string, fetchedValue: unknown): void {
   const { keyValueStore } = useServices();
   const storageKey = getUserKey(useSession().uid, storageName);
   const queryClient = useQueryClient();
-  const storedValue = useStoredValue(storageName, schema);
 
   useEffect(() => {
     const queryKey = queryKeys.storedCopy(storageKey);
@@ -42,6 +37,15 @@ export function useStoredCopy<Value>(
     queryClient.setQueryData(queryKey, fetchedValue);
     writeStoredValue(keyValueStore, storageKey, fetchedValue).catch(() => undefined);
   }, [fetchedValue, keyValueStore, queryClient, storageKey]);
+}
 
+/** Stores each `fetchedValue` on the device and returns the last one stored, for a launch without a connection. */
+export function useStoredCopy<Value>(
+  storageName: string,
+  schema: z.ZodType<Value>,
+  fetchedValue: Value | undefined,
+): Value | null | undefined {
+  const storedValue = useStoredValue(storageName, schema);
+  usePersistValue(storageName, fetchedValue);
   return storedValue;
 }

@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../contexts/SessionContext';
 import { fetchBlockedUserIds } from '../../services/community/blocks';
 import { fetchFolloweeIds } from '../../services/community/follows';
-import { useStoredCopy, useStoredValue } from '../useStoredCopy';
+import { usePersistValue, useStoredValue } from '../useStoredCopy';
 
 const RELATIONS = {
   followees: { queryKey: queryKeys.followeeIds(), fetchUserIds: fetchFolloweeIds },
@@ -30,7 +30,7 @@ export function useRelatedUserIds(relation: Relation, { isEnabled = true } = {})
     enabled: isEnabled && storedUserIds !== undefined,
     staleTime: Infinity,
   });
-  useStoredCopy(relation, userIdsSchema, data);
+  usePersistValue(relation, data);
 
   return { userIds: data ?? storedUserIds ?? undefined, isError, refetch };
 }

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../../../constants/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSession } from '../../../contexts/SessionContext';
-import { useStoredCopy, useStoredValue } from '../../../hooks/useStoredCopy';
+import { usePersistValue, useStoredValue } from '../../../hooks/useStoredCopy';
 import { badgeDatesSchema, fetchBadgeDates } from '../../../services/badges/badgeDates';
 
 const STORAGE_NAME = 'badgeDates';
@@ -22,7 +22,7 @@ export function useBadgeDates(): (badgeCode: string) => CalendarDate | null {
     enabled: isDateMissing,
     staleTime: Infinity,
   });
-  useStoredCopy(STORAGE_NAME, badgeDatesSchema, fetchedDates);
+  usePersistValue(STORAGE_NAME, fetchedDates);
 
   return (badgeCode) => {
     const earnedAt = storedDates?.[badgeCode];

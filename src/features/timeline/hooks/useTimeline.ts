@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import type { PagedList } from '../../../hooks/community/usePages';
 import { useVisitCards, useVisitPages } from '../../../hooks/community/useVisitPages';
-import { useStoredCopy, useStoredValue } from '../../../hooks/useStoredCopy';
+import { usePersistValue, useStoredValue } from '../../../hooks/useStoredCopy';
 import { PAGE_SIZE } from '../../../services/community/paging';
 import { useLiveFirstPage } from './useLiveFirstPage';
 
@@ -35,7 +35,7 @@ export function useTimeline(tab: TimelineTab, scope: VisitScope | null): PagedLi
     () => (isFiltered ? undefined : firstVisits?.slice(0, PAGE_SIZE)),
     [isFiltered, firstVisits],
   );
-  useStoredCopy(STORAGE_NAMES[tab], storedVisitsSchema, visitsToStore);
+  usePersistValue(STORAGE_NAMES[tab], visitsToStore);
 
   const visits = useMemo(() => {
     if (!pages || !firstVisits) return storedVisits ?? [];
