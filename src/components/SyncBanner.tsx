@@ -33,8 +33,7 @@ export function SyncBanner() {
   const { syncNow, isRunning } = useSyncNow();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
-  const { pendingCount, refusedCount, unreadableCount, hasSyncFailed, upload } = status;
-  const attentionCount = refusedCount + unreadableCount;
+  const { pendingCount, attentionCount, hasSyncFailed, upload } = status;
 
   const isDisconnected = !isOnline || (hasSyncFailed && pendingCount > 0);
   const isBusy = upload !== null || pendingCount >= MIN_ANNOUNCED_WRITE_COUNT;

@@ -14,6 +14,8 @@ export interface SyncStatus {
   pendingCount: number;
   refusedCount: number;
   unreadableCount: number;
+  /** The refused and the unreadable entries, which wait for the user. */
+  attentionCount: number;
   isSyncing: boolean;
   hasSyncFailed: boolean;
   upload: UploadProgress | null;
@@ -74,7 +76,7 @@ export function useUnreadableEntries(): readonly UnreadableEntry[] {
   return useJournalState((state) => state.unreadableEntries);
 }
 
-/** Each entry is in one of the three counts. */
+/** Each entry is pending, refused or unreadable. */
 export function useSyncStatus(): SyncStatus {
   return useJournalState(
     useShallow(({ outbox, unreadableEntries, isSyncing, hasSyncFailed, upload }) => {
@@ -83,6 +85,7 @@ export function useSyncStatus(): SyncStatus {
         pendingCount: outbox.length - refusedCount,
         refusedCount,
         unreadableCount: unreadableEntries.length,
+        attentionCount: refusedCount + unreadableEntries.length,
         isSyncing,
         hasSyncFailed,
         upload,

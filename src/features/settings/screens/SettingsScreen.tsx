@@ -26,8 +26,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { profile, email } = useSession();
   const hasLargeText = useHasLargeText();
-  const { pendingCount, refusedCount, unreadableCount } = useSyncStatus();
-  const unsyncedCount = pendingCount + refusedCount + unreadableCount;
+  const { pendingCount, refusedCount, attentionCount } = useSyncStatus();
+  const unsyncedCount = pendingCount + attentionCount;
   const { confirmSignOut, isSigningOut } = useSignOut(pendingCount + refusedCount);
 
   return (

@@ -23,8 +23,7 @@ export function SyncSummary() {
   const hasLargeText = useHasLargeText();
   const status = useSyncStatus();
   const progressText = useSyncProgressText(status);
-  const { refusedCount, unreadableCount, hasSyncFailed, upload } = status;
-  const attentionCount = refusedCount + unreadableCount;
+  const { attentionCount, unreadableCount, hasSyncFailed, upload } = status;
   const isDisconnected = !useIsOnline() || hasSyncFailed;
 
   function getSummary(): Summary {
