@@ -13,7 +13,7 @@ import { showToast } from '../../../components/ui/Toast';
 import { RefusalPanel } from '../../../components/visits/RefusalPanel';
 import { useSession } from '../../../contexts/SessionContext';
 import { useJournal, useOutbox } from '../../../hooks/journal/useJournal';
-import { useProgress } from '../../../hooks/progress/useProgress';
+import { useVisitTotals } from '../../../hooks/progress/useVisitTotals';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { getEntryKey } from '../../../services/journal/outboxEntries';
 import { VisitDetailBody } from './VisitDetailBody';
@@ -29,9 +29,7 @@ export function OwnVisitDetail({ visit, onDelete }: OwnVisitDetailProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { profile } = useSession();
-  // The profile's `spotCount` comes from the server, which has not yet counted pending visits.
-  const { spotCount } = useProgress();
-  const author = { ...profile, spotCount };
+  const author = { ...profile, ...useVisitTotals() };
   const { deleteVisit } = useJournal();
   const entry = useOutbox().find((candidate) => getEntryKey(candidate) === visit.id);
 
